@@ -1,0 +1,63 @@
+/** Packages that ship untranspiled ES modules or JSX. */
+const TRANSPILED_PACKAGE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry',
+  '@shopify',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'lucide-react-native',
+  'marked',
+];
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${TRANSPILED_PACKAGE_PREFIXES.join('|')}))`,
+    '<rootDir>/generated/vendor/',
+  ],
+};
+
+function createBabelTransform(platform) {
+  const options = {
+    caller: { name: 'metro', bundler: 'metro', platform },
+    // Jest runs CommonJS, where `import()` needs an experimental Node flag.
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+  };
+  return { '\\.[jt]sx?$': ['babel-jest', options], '\\.mjs$': ['babel-jest', options] };
+}
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    transform: createBabelTransform(platform),
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupPhone.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      transform: createBabelTransform('ios'),
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};

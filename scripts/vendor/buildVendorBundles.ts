@@ -1,0 +1,31 @@
+import { readdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { build } from 'esbuild';
+
+const ENTRY_DIRECTORY = 'scripts/vendor/entries';
+const OUTPUT_DIRECTORY = 'generated/vendor';
+
+/** Bundles `entries/<name>.ts` to `<name>.js`, with a declaration that reuses the entry's types. */
+async function buildVendorBundle(name: string): Promise<void> {
+  await build({
+    entryPoints: [`${ENTRY_DIRECTORY}/${name}.ts`],
+    outfile: `${OUTPUT_DIRECTORY}/${name}.js`,
+    bundle: true,
+    minify: true,
+    format: 'cjs',
+    target: 'es2020',
+  });
+  await writeFile(
+    `${OUTPUT_DIRECTORY}/${name}.d.ts`,
+    `export * from '../../${ENTRY_DIRECTORY}/${name}';\n`,
+  );
+}
+
+/** Pre-bundles the libraries that Metro cannot resolve or tree-shake. */
+async function buildVendorBundles(): Promise<void> {
+  const fileNames = await readdir(ENTRY_DIRECTORY);
+  await Promise.all(fileNames.map((fileName) => buildVendorBundle(path.parse(fileName).name)));
+}
+
+void buildVendorBundles();
