@@ -1,0 +1,2 @@
+id: mathematics
+isBundled: true
