@@ -1,0 +1,18 @@
+- { id: bio-cell-card-01, lessonId: bio-cell, front: 'Unde se află ADN-ul unei celule procariote?', back: 'Direct în citoplasmă, unde formează nucleoidul.' }
+- { id: bio-cell-card-02, lessonId: bio-cell, front: 'Din ce este alcătuită membrana celulară?', back: 'Din două straturi de fosfolipide și din proteine (mozaic fluid).' }
+- { id: bio-cell-card-03, lessonId: bio-cell, front: 'Ce rol are mitocondria?', back: 'Produce ATP prin respirație aerobă.' }
+- { id: bio-cell-card-04, lessonId: bio-cell, front: 'Ce organite fără membrană sintetizează proteine?', back: 'Ribozomii.' }
+- { id: bio-cell-card-05, lessonId: bio-cell, front: 'Ce conțin lizozomii?', back: 'Enzime hidrolitice, pentru digestia intracelulară.' }
+- { id: bio-cell-card-06, lessonId: bio-cell, front: 'Care sunt cele trei tipuri de plastide ale plantelor?', back: 'Cloroplaste, cromoplaste și leucoplaste.' }
+- { id: bio-cell-card-07, lessonId: bio-cell, front: 'Ce rol are aparatul Golgi?', back: 'Prelucrează și ambalează produșii de secreție.' }
+- { id: bio-cell-card-08, lessonId: bio-cell, front: 'Care sunt componentele nucleului celular?', back: 'Membrană dublă cu pori, carioplasmă, nucleoli și cromatină.' }
+- { id: bio-cell-card-09, lessonId: bio-cell, front: 'Prin ce diferă reticulul endoplasmatic rugos de cel neted?', back: 'Cel rugos are ribozomi atașați.' }
+- { id: bio-cell-division-card-01, lessonId: bio-cell-division, front: 'Care sunt cele două etape ale ciclului celular?', back: 'Interfaza și diviziunea.' }
+- { id: bio-cell-division-card-02, lessonId: bio-cell-division, front: 'Care este ordinea fazelor mitozei?', back: 'Profază, metafază, anafază, telofază.' }
+- { id: bio-cell-division-card-03, lessonId: bio-cell-division, front: 'Ce rezultă din mitoza unei celule diploide?', back: 'Două celule diploide, identice genetic.' }
+- { id: bio-cell-division-card-04, lessonId: bio-cell-division, front: 'Ce rezultă din meioza unei celule diploide?', back: 'Patru celule haploide.' }
+- { id: bio-cell-division-card-05, lessonId: bio-cell-division, front: 'Ce este un bivalent, în meioză?', back: 'O pereche de cromozomi omologi alăturați, cu patru cromatide în total.' }
+- { id: bio-cell-division-card-06, lessonId: bio-cell-division, front: 'Ce se separă în anafaza I?', back: 'Cromozomii omologi, care rămân bicromatidici.' }
+- { id: bio-cell-division-card-07, lessonId: bio-cell-division, front: 'Cum se numesc cele două etape ale meiozei?', back: 'Reducțională (meioza I) și ecvațională (meioza II).' }
+- { id: bio-cell-division-card-08, lessonId: bio-cell-division, front: 'Ce rol are fusul de diviziune?', back: 'Fixează cromozomii și îi deplasează spre polii celulei.' }
+- { id: bio-cell-division-card-09, lessonId: bio-cell-division, front: 'Câte celule rezultă dintr-una după $k$ mitoze succesive?', back: '$2^k$ celule.' }

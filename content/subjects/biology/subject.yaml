@@ -1,0 +1,2 @@
+id: biology
+isBundled: true
