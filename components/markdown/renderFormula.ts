@@ -1,0 +1,123 @@
+import { convertTexToSvg } from '../../generated/vendor/mathjax';
+
+/** Sizes are in em. `height` is the total height, of which `depth` lies below the baseline. */
+export type RenderedFormula = {
+  status: 'rendered';
+  svg: string;
+  width: number;
+  height: number;
+  depth: number;
+};
+
+export type FormulaResult = RenderedFormula | { status: 'failed'; message: string };
+
+const UNITS_PER_EM = 1000;
+const MAX_CACHE_SIZE = 1000;
+const MAX_TEX_LENGTH = 2000;
+const MAX_BRACE_DEPTH = 10;
+/** Android draws an SVG into a bitmap of its full size. */
+const MAX_WIDTH_EM = 80;
+const MAX_HEIGHT_EM = 40;
+
+/** Commands that create a link, keep state between formulas, or expand exponentially. */
+const FORBIDDEN_COMMAND =
+  /\\(?:ref|eqref|label|tag|mmlToken|DeclareMathOperator|newcolumntype|pmb)(?![a-zA-Z])/;
+/** MathJax allocates every column of `*{n}{c}` and `\begin{alignat}{n}` before it checks `n`. */
+const EXCESSIVE_COLUMN_COUNT = /\*\s*\{\s*\d{3,}\s*\}|at\*?\s*\}\s*(?:\[[^\]]*\]\s*)?\{\s*\d{3,}/;
+
+const ROOT_SVG = /^<svg [^>]*viewBox="([^"]+)"[^>]*>(.*)<\/svg>$/s;
+const NESTED_SVG = /<svg ([^>]*)>(.*?)<\/svg>/gs;
+const UNUSED_ATTRIBUTE = / (?:data-[\w-]+|class|style)="[^"]*"/g;
+
+const resultsByKey = new Map<string, FormulaResult>();
+
+function getBraceDepth(tex: string): number {
+  let depth = 0;
+  let maxDepth = 0;
+  for (const [token] of tex.matchAll(/\\.|[{}]/g)) {
+    if (token === '{') depth += 1;
+    if (token === '}') depth = Math.max(0, depth - 1);
+    maxDepth = Math.max(maxDepth, depth);
+  }
+  return maxDepth;
+}
+
+function validateTex(tex: string): void {
+  if (tex.length > MAX_TEX_LENGTH) {
+    throw new RangeError(`tex.length must be at most ${MAX_TEX_LENGTH}, received ${tex.length}`);
+  }
+  if (getBraceDepth(tex) > MAX_BRACE_DEPTH) {
+    throw new RangeError(`tex must nest at most ${MAX_BRACE_DEPTH} levels of braces`);
+  }
+  const forbiddenMatch = FORBIDDEN_COMMAND.exec(tex) ?? EXCESSIVE_COLUMN_COUNT.exec(tex);
+  if (forbiddenMatch) throw new SyntaxError(`tex must not contain ${forbiddenMatch[0]}`);
+}
+
+/** TeX reads `%` as the start of a comment, which would silently cut `20% + 5` short. */
+function escapePercentSigns(tex: string): string {
+  return tex.replace(/\\.|%/g, (token) => (token === '%' ? '\\%' : token));
+}
+
+function getNumericAttribute(attributes: string, name: string): number[] {
+  const value = new RegExp(`\\b${name}="([^"]*)"`).exec(attributes)?.[1];
+  return value?.split(' ').map(Number) ?? [];
+}
+
+/**
+ * MathJax crops the extender of a stretched bracket or arrow with a nested `<svg>`. On iOS and
+ * Android that element is a view of its own, so it becomes an equivalent clipped group.
+ */
+function replaceNestedSvgs(markup: string): string {
+  return markup.replace(NESTED_SVG, (_match, attributes: string, content: string, offset) => {
+    const [x = 0] = getNumericAttribute(attributes, 'x');
+    const [y = 0] = getNumericAttribute(attributes, 'y');
+    const [minX = 0, minY = 0, width, height] = getNumericAttribute(attributes, 'viewBox');
+    const clipRect = `<rect x="${minX}" y="${minY}" width="${width}" height="${height}"/>`;
+    return (
+      `<g transform="translate(${x - minX},${y - minY})">` +
+      `<defs><clipPath id="clip${offset}">${clipRect}</clipPath></defs>` +
+      `<g clip-path="url(#clip${offset})">${content}</g></g>`
+    );
+  });
+}
+
+function typesetFormula(tex: string, isDisplay: boolean): RenderedFormula {
+  validateTex(tex);
+  const markup = convertTexToSvg(escapePercentSigns(tex), isDisplay).replace(UNUSED_ATTRIBUTE, '');
+  const [, viewBox, content] = ROOT_SVG.exec(markup) ?? [];
+  if (!viewBox || !content) throw new SyntaxError('tex must produce an SVG of a fixed width');
+
+  const [, top = 0, width = 0, height = 0] = viewBox
+    .split(' ')
+    .map((value) => Number(value) / UNITS_PER_EM);
+  if (width > MAX_WIDTH_EM || height > MAX_HEIGHT_EM) {
+    throw new RangeError(
+      `size must be at most ${MAX_WIDTH_EM} x ${MAX_HEIGHT_EM} em, received ${width} x ${height}`,
+    );
+  }
+  const svg = `<svg viewBox="${viewBox}">${replaceNestedSvgs(content)}</svg>`;
+  return { status: 'rendered', svg, width, height, depth: top + height };
+}
+
+function getUncachedResult(tex: string, isDisplay: boolean): FormulaResult {
+  try {
+    return typesetFormula(tex, isDisplay);
+  } catch (error) {
+    return { status: 'failed', message: error instanceof Error ? error.message : String(error) };
+  }
+}
+
+/** Typesets `tex` as an SVG in `currentColor`. Importing this module evaluates MathJax. */
+export function renderFormula(tex: string, isDisplay = false): FormulaResult {
+  const key = `${isDisplay}:${tex}`;
+  const result = resultsByKey.get(key) ?? getUncachedResult(tex, isDisplay);
+
+  // A Map iterates in insertion order, so its first key is the least recently used.
+  resultsByKey.delete(key);
+  resultsByKey.set(key, result);
+  if (resultsByKey.size > MAX_CACHE_SIZE) {
+    const [oldestKey = key] = resultsByKey.keys();
+    resultsByKey.delete(oldestKey);
+  }
+  return result;
+}
