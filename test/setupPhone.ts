@@ -1,3 +1,5 @@
+import '@/locales/i18n';
+
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 

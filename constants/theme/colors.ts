@@ -59,6 +59,7 @@ export const GRADIENTS = {
   summary: ['#2D2068', '#4B32AF', '#6344D4'],
   night: ['#1B1140', '#2D2068', '#4B32AF'],
   primary: ['#7559DD', '#5546C9'],
+  violet: ['#8E78E7', '#6344D4'],
   rose: ['#FB7185', '#E11D48'],
   blue: ['#60A5FA', '#2563EB'],
   green: ['#34D399', '#047857'],

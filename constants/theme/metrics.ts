@@ -15,3 +15,6 @@ export const MAX_GRID_WIDTH = 1040;
 
 /** From this window width, a side rail replaces the tab bar and lists become grids. */
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
+
+/** Limits enlarged text in fixed bars and rings, so that the content keeps its room. */
+export const MAX_CHROME_FONT_SCALE = 1.3;

@@ -1,0 +1,37 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { SubjectId } from '@/domain/subjects/subjectIds';
+
+// Every parameter is a string, because a route is also a URL. A link can carry any value.
+
+export type TabParamList = {
+  Home: undefined;
+  Subjects: { subjectId?: SubjectId } | undefined;
+  Flashcards: undefined;
+  Profile: undefined;
+};
+
+export type StackParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  SubjectChoice: undefined;
+  About: undefined;
+  Chapter: { chapterId: string };
+  Lesson: { lessonId: string };
+  Summary: { chapterId: string };
+  ExercisePlayer: { scope: 'chapter' | 'lesson'; scopeId: string } | { scope: 'missed' };
+  /** A bundled pack's id is its chapter's id. Without `packId`, reviews today's cards. */
+  Review: { packId?: string } | undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<StackParamList>
+>;

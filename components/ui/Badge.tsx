@@ -1,0 +1,44 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SPACING, type Tone, TONES } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { useTheme } from './theme';
+
+const ON_GRADIENT_TONE = { text: 'onPrimary', container: 'onPrimaryOverlay' } as const;
+
+type Props = { label: string; tone?: Tone | 'onGradient'; icon?: LucideIcon };
+
+export function Badge({ label, tone = 'primary', icon }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { text, container } = tone === 'onGradient' ? ON_GRADIENT_TONE : TONES[tone];
+
+  // The outer row keeps the pill at its content's width inside a stretching column.
+  return (
+    <View style={styles.row}>
+      <View style={[styles.pill, { backgroundColor: colors[container] }]}>
+        {icon && <Icon icon={icon} color={text} size={14} />}
+        <AppText variant="captionStrong" color={text} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', maxWidth: '100%' },
+  pill: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.medium,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,89 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { GRADIENTS, RADII, SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { IconTile } from './IconTile';
+
+type Props = {
+  isVisible: boolean;
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isConfirming?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+export function ConfirmDialog({
+  isVisible,
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isConfirming = false,
+  onConfirm,
+  onCancel,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Portal>
+      <Dialog visible={isVisible} onDismiss={onCancel} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.icon}>
+            <IconTile
+              icon={icon}
+              gradient={isDestructive ? GRADIENTS.rose : GRADIENTS.violet}
+              size={64}
+            />
+          </View>
+          <AppText role="heading" variant="heading" align="center">
+            {title}
+          </AppText>
+          <AppText color="textSecondary" align="center">
+            {message}
+          </AppText>
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              size="compact"
+              label={cancelLabel ?? t('cancel')}
+              onPress={onCancel}
+            />
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              size="compact"
+              label={confirmLabel}
+              isLoading={isConfirming}
+              onPress={onConfirm}
+            />
+          </ButtonRow>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '90%',
+    maxWidth: 400,
+    maxHeight: '90%',
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    borderRadius: RADII.sheet,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  icon: { alignItems: 'center' },
+});

@@ -1,0 +1,20 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StateView } from './StateView';
+
+type Props = { title?: string; message?: string; onRetry: () => void };
+
+export function ErrorState({ title, message, onRetry }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <StateView
+      icon={TriangleAlert}
+      title={title ?? t('error.title')}
+      message={message ?? t('error.message')}
+      action={{ label: t('retry'), icon: RefreshCw, onPress: onRetry }}
+    />
+  );
+}

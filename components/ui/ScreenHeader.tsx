@@ -1,0 +1,53 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_CHROME_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  /** Omitted on a tab, whose title is larger. */
+  onBack?: () => void;
+  trailing?: ReactNode;
+};
+
+export function ScreenHeader({ title, subtitle, onBack, trailing }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      {onBack && <IconButton icon={ChevronLeft} accessibilityLabel={t('back')} onPress={onBack} />}
+      <View style={styles.texts}>
+        <AppText
+          role="heading"
+          variant={onBack ? 'subheading' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_TARGET },
+  texts: { flex: 1 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});
