@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+export const idSchema = z.string().min(1);
+
+/** Epoch milliseconds. */
+export const instantSchema = z.number();
+
+export const countSchema = z.int().nonnegative();
+
+/** The fields that every record has. The store sets all of them except `id`. */
+export const baseRecordSchema = z.object({
+  id: idSchema,
+  updatedAt: instantSchema,
+  /** Present on a tombstone. */
+  deletedAt: instantSchema.optional(),
+  /** True while the record has a change that the server has not received. */
+  isDirty: z.boolean(),
+});
+
+export type BaseRecord = z.infer<typeof baseRecordSchema>;
+
+export type WithoutMetadata<T> = Omit<T, 'updatedAt' | 'deletedAt' | 'isDirty'>;

@@ -1,0 +1,47 @@
+import type { z } from 'zod';
+
+import { attemptSchema } from './attemptSchema';
+import type { BaseRecord, WithoutMetadata } from './baseRecordSchema';
+import { cardScheduleSchema } from './cardScheduleSchema';
+import { chosenSubjectSchema } from './chosenSubjectSchema';
+import { draftSchema } from './draftSchema';
+import { exerciseProgressSchema } from './exerciseProgressSchema';
+import { lessonProgressSchema } from './lessonProgressSchema';
+import { profileSchema } from './profileSchema';
+import { studyPositionSchema } from './studyPositionSchema';
+
+export type CollectionDefinition = {
+  schema: z.ZodType<BaseRecord>;
+  /** The collection loads on `loadCollection`, not at start. */
+  isLazy?: boolean;
+  /** The collection never syncs, so its records are never dirty. */
+  isDeviceOnly?: boolean;
+  /** An immutable string field. Records with the same value are stored and loaded together. */
+  partitionField?: string;
+};
+
+const DEFINITIONS = {
+  profile: { schema: profileSchema },
+  chosenSubjects: { schema: chosenSubjectSchema },
+  lessonProgress: { schema: lessonProgressSchema },
+  studyPositions: { schema: studyPositionSchema },
+  drafts: { schema: draftSchema },
+  attempts: { schema: attemptSchema, isLazy: true },
+  cardSchedules: { schema: cardScheduleSchema },
+  exerciseProgress: { schema: exerciseProgressSchema, isDeviceOnly: true },
+} satisfies Record<string, CollectionDefinition>;
+
+export type CollectionName = keyof typeof DEFINITIONS;
+
+export type CollectionRecord<Name extends CollectionName> = z.infer<
+  (typeof DEFINITIONS)[Name]['schema']
+>;
+
+/** What a caller supplies to save a record: `id` and the collection's own fields. */
+export type RecordFields<Name extends CollectionName> = WithoutMetadata<CollectionRecord<Name>> & {
+  id: string;
+};
+
+export const COLLECTIONS: Record<CollectionName, CollectionDefinition> = DEFINITIONS;
+
+export const COLLECTION_NAMES = Object.keys(DEFINITIONS) as CollectionName[];

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+import { baseRecordSchema, countSchema, instantSchema } from './baseRecordSchema';
+
+export const PROFILE_ID = 'profile';
+
+export const profileSchema = baseRecordSchema.extend({
+  createdAt: instantSchema,
+  language: z.enum(['ro', 'en']),
+  themePreference: z.enum(['system', 'light', 'dark']),
+  newCardsPerDay: countSchema,
+});
+
+export type Profile = z.infer<typeof profileSchema>;

@@ -1,0 +1,95 @@
+import type { BaseRecord } from '@/domain/records/baseRecordSchema';
+
+/** In UTF-16 code units, so at most 48 KB of UTF-8. Only a shard with one record is longer. */
+const MAX_SHARD_LENGTH = 16_000;
+
+export type Shard = {
+  key: string;
+  collection: string;
+  recordsById: Map<string, BaseRecord>;
+  serializedLength: number;
+  /** True for a damaged value, which must not be overwritten. */
+  isReadOnly: boolean;
+};
+
+function getSerializedLength(record: BaseRecord | undefined): number {
+  return record ? JSON.stringify(record).length + ','.length : 0;
+}
+
+/**
+ * Assigns the records of one partition to shards of bounded size. A record that outgrows its shard
+ * is copied to another, and its earlier version is dropped only when a later load finds both. No
+ * order of interrupted writes can therefore lose it.
+ */
+export class Partition {
+  private readonly shardsByRecordId = new Map<string, Shard>();
+  private lastShard: Shard | undefined;
+
+  constructor(
+    private readonly collection: string,
+    private readonly allocateKey: () => string,
+  ) {}
+
+  getRecord(id: string): BaseRecord | undefined {
+    return this.shardsByRecordId.get(id)?.recordsById.get(id);
+  }
+
+  getRecords(): BaseRecord[] {
+    const records: BaseRecord[] = [];
+    this.shardsByRecordId.forEach((shard, id) => {
+      const record = shard.recordsById.get(id);
+      if (record) records.push(record);
+    });
+    return records;
+  }
+
+  /** Adds a shard read from storage. Of two versions of a record, the later `updatedAt` wins. */
+  addStoredShard(
+    storedShard: Pick<Shard, 'key' | 'serializedLength' | 'isReadOnly'>,
+    records: BaseRecord[],
+  ): void {
+    const shard: Shard = { ...storedShard, collection: this.collection, recordsById: new Map() };
+    for (const record of records) {
+      const otherVersion = this.getRecord(record.id);
+      if (otherVersion && otherVersion.updatedAt > record.updatedAt) {
+        // The later version may not be stored yet, so this one stays in its shard.
+        shard.recordsById.set(record.id, record);
+        continue;
+      }
+      if (otherVersion) this.shardsByRecordId.get(record.id)?.recordsById.delete(record.id);
+      shard.recordsById.set(record.id, record);
+      this.shardsByRecordId.set(record.id, shard);
+    }
+    this.lastShard = shard;
+  }
+
+  /** Puts `record` in a shard, and returns that shard. */
+  putRecord(record: BaseRecord): Shard {
+    const recordLength = getSerializedLength(record);
+    const getNextLength = (shard: Shard): number =>
+      shard.serializedLength + recordLength - getSerializedLength(shard.recordsById.get(record.id));
+    const hasCapacity = (shard: Shard | undefined): boolean => {
+      if (!shard || shard.isReadOnly) return false;
+      const isOnlyRecord = shard.recordsById.size === 1 && shard.recordsById.has(record.id);
+      return isOnlyRecord || getNextLength(shard) <= MAX_SHARD_LENGTH;
+    };
+
+    const candidates = [this.shardsByRecordId.get(record.id), this.lastShard];
+    const shard = candidates.find(hasCapacity) ?? this.createShard();
+    shard.serializedLength = getNextLength(shard);
+    shard.recordsById.set(record.id, record);
+    this.shardsByRecordId.set(record.id, shard);
+    return shard;
+  }
+
+  private createShard(): Shard {
+    this.lastShard = {
+      key: this.allocateKey(),
+      collection: this.collection,
+      recordsById: new Map(),
+      serializedLength: 0,
+      isReadOnly: false,
+    };
+    return this.lastShard;
+  }
+}

@@ -1,0 +1,124 @@
+import type { BaseRecord } from '@/domain/records/baseRecordSchema';
+import type { KeyValueEntry } from '@/services/keyValueStore/keyValueStore';
+
+import { KeyIndex } from './KeyIndex';
+import { Partition, type Shard } from './Partition';
+import { serializeBatches, type StoredBatch } from './storageFormat';
+import { getJournalPrefix, getKeyPrefix, getShardPrefix } from './storageKeys';
+import { ValueReader, type ValueReaderOptions } from './ValueReader';
+
+export type ShardStoreOptions = ValueReaderOptions & { ownerId: string };
+
+/** Bounds the memory that one call to the native module takes during a large import. */
+const MAX_SHARDS_PER_WRITE = 100;
+
+function serializeShard({ key, collection, recordsById }: Shard): KeyValueEntry {
+  return [key, serializeBatches([{ collection, records: [...recordsById.values()] }])];
+}
+
+/** One owner's shards and journal. The caller must not run two asynchronous methods at once. */
+export class ShardStore {
+  private readonly keyIndex: KeyIndex;
+  private readonly valueReader: ValueReader;
+  private readonly partitionsByPrefix = new Map<string, Partition>();
+  private readonly loadedKeys = new Set<string>();
+  private readonly unsavedShards = new Set<Shard>();
+  private unsavedJournalEntries: KeyValueEntry[] = [];
+  private storedJournalKeys: string[] = [];
+
+  constructor(
+    private readonly options: ShardStoreOptions,
+    allKeys: readonly string[],
+  ) {
+    this.keyIndex = new KeyIndex(options.ownerId, allKeys);
+    this.valueReader = new ValueReader(options, (prefix) => this.keyIndex.allocateKey(prefix));
+  }
+
+  /** Without `partitionId`, returns the records of every partition. Tombstones are included. */
+  async loadRecords(collection: string, partitionId?: string): Promise<BaseRecord[]> {
+    const prefix = getShardPrefix(this.options.ownerId, collection, partitionId);
+    await this.loadShards(collection, prefix);
+    return [...this.partitionsByPrefix]
+      .filter(([partitionPrefix]) => partitionPrefix.startsWith(prefix))
+      .flatMap(([, partition]) => partition.getRecords());
+  }
+
+  /** Stages the transactions that a crash interrupted. Returns true if there were any. */
+  async replayJournal(): Promise<boolean> {
+    const keys = this.keyIndex.getInitialKeys(getJournalPrefix(this.options.ownerId));
+    const entries = await this.valueReader.readValues(keys);
+    for (const { collection, records } of entries.flatMap((entry) => entry.batches)) {
+      for (const record of records) await this.replayRecord(collection, record);
+    }
+    this.storedJournalKeys.push(
+      ...entries.filter((entry) => !entry.isReadOnly).map(({ key }) => key),
+    );
+    return entries.length > 0;
+  }
+
+  /** Assigns records to shards in memory. A transaction of several batches is also journaled. */
+  stageTransaction(batches: StoredBatch[]): void {
+    if (batches.length > 1) {
+      const key = this.keyIndex.allocateKey(getJournalPrefix(this.options.ownerId));
+      this.unsavedJournalEntries.push([key, serializeBatches(batches)]);
+    }
+    for (const { collection, records } of batches) {
+      for (const record of records) {
+        const partition = this.getPartition(collection, this.getRecordPrefix(collection, record));
+        this.unsavedShards.add(partition.putRecord(record));
+      }
+    }
+  }
+
+  /** After a rejection, the next call resumes at the step that failed. */
+  async writeStagedChanges(): Promise<void> {
+    const { keyValueStore } = this.options;
+    if (this.unsavedJournalEntries.length > 0) {
+      await keyValueStore.setMany(this.unsavedJournalEntries);
+      this.storedJournalKeys.push(...this.unsavedJournalEntries.map(([key]) => key));
+      this.unsavedJournalEntries = [];
+    }
+    while (this.unsavedShards.size > 0) {
+      const shards = [...this.unsavedShards].slice(0, MAX_SHARDS_PER_WRITE);
+      await keyValueStore.setMany(shards.map(serializeShard));
+      shards.forEach((shard) => this.unsavedShards.delete(shard));
+    }
+    if (this.storedJournalKeys.length > 0) {
+      await keyValueStore.removeMany(this.storedJournalKeys);
+      this.storedJournalKeys = [];
+    }
+  }
+
+  private async replayRecord(collection: string, record: BaseRecord): Promise<void> {
+    const prefix = this.getRecordPrefix(collection, record);
+    await this.loadShards(collection, prefix);
+    const partition = this.getPartition(collection, prefix);
+    const storedRecord = partition.getRecord(record.id);
+    if (storedRecord && storedRecord.updatedAt >= record.updatedAt) return;
+    this.unsavedShards.add(partition.putRecord(record));
+  }
+
+  private async loadShards(collection: string, prefix: string): Promise<void> {
+    const keys = this.keyIndex.getInitialKeys(prefix).filter((key) => !this.loadedKeys.has(key));
+    for (const { batches, ...shard } of await this.valueReader.readValues(keys)) {
+      const records = batches.flatMap((batch) => batch.records);
+      this.getPartition(collection, getKeyPrefix(shard.key)).addStoredShard(shard, records);
+      this.loadedKeys.add(shard.key);
+    }
+  }
+
+  private getRecordPrefix(collection: string, record: Record<string, unknown>): string {
+    const partitionField = this.options.collections[collection]?.partitionField;
+    const partitionId = partitionField === undefined ? undefined : String(record[partitionField]);
+    return getShardPrefix(this.options.ownerId, collection, partitionId);
+  }
+
+  private getPartition(collection: string, prefix: string): Partition {
+    let partition = this.partitionsByPrefix.get(prefix);
+    if (!partition) {
+      partition = new Partition(collection, () => this.keyIndex.allocateKey(prefix));
+      this.partitionsByPrefix.set(prefix, partition);
+    }
+    return partition;
+  }
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import type { BaseRecord } from '@/domain/records/baseRecordSchema';
+import type { CollectionDefinition } from '@/domain/records/collections';
+
+const SCHEMA_VERSION = 1;
+
+export type CollectionDefinitions = Record<string, CollectionDefinition>;
+
+/** A shard holds one batch. A journal entry holds the batches of one transaction. */
+export type StoredBatch = { collection: string; records: BaseRecord[] };
+
+type ParsedValue = { batches: StoredBatch[]; isDamaged: boolean };
+
+const envelopeSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  batches: z.array(z.object({ collection: z.string(), records: z.array(z.unknown()) })),
+});
+
+export function serializeBatches(batches: StoredBatch[]): string {
+  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, batches });
+}
+
+function parseEnvelope(value: string): z.infer<typeof envelopeSchema> | null {
+  try {
+    return envelopeSchema.parse(JSON.parse(value));
+  } catch {
+    return null;
+  }
+}
+
+/** Returns the valid records of `value`. `isDamaged` is true when anything else was in it. */
+export function parseBatches(value: string, collections: CollectionDefinitions): ParsedValue {
+  const envelope = parseEnvelope(value);
+  if (envelope === null) return { batches: [], isDamaged: true };
+
+  let isDamaged = false;
+  const batches = envelope.batches.map(({ collection, records }) => {
+    const schema = collections[collection]?.schema;
+    const validRecords: BaseRecord[] = [];
+    for (const record of records) {
+      const result = schema?.safeParse(record);
+      if (result?.success) validRecords.push(result.data);
+      else isDamaged = true;
+    }
+    return { collection, records: validRecords };
+  });
+  return { batches, isDamaged };
+}

@@ -1,0 +1,37 @@
+import type { Clock } from '@/services/clock';
+import type { CrashReporter } from '@/services/crashReporter/crashReporter';
+
+import { MemoryKeyValueStore } from './memoryKeyValueStore';
+
+/** Monday 15 February 2027, at local noon. */
+export const TEST_NOW_MS = new Date(2027, 1, 15, 12).getTime();
+
+type ErrorReport = { error: unknown; tags?: Record<string, string> };
+
+export type TestServices = {
+  keyValueStore: MemoryKeyValueStore;
+  clock: Clock & { setNowMs(nowMs: number): void };
+  crashReporter: CrashReporter & { reports: ErrorReport[] };
+};
+
+export function createTestServices(overrides: Partial<TestServices> = {}): TestServices {
+  let currentMs = TEST_NOW_MS;
+  const reports: ErrorReport[] = [];
+
+  return {
+    keyValueStore: new MemoryKeyValueStore(),
+    clock: {
+      getNowMs: () => currentMs,
+      setNowMs: (nowMs) => {
+        currentMs = nowMs;
+      },
+    },
+    crashReporter: {
+      reports,
+      reportError: (error, tags) => {
+        reports.push({ error, tags });
+      },
+    },
+    ...overrides,
+  };
+}
