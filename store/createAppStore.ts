@@ -31,9 +31,10 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 const GUEST_OWNER_ID = 'guest';
 
-export function createAppStore(services: AppServices): AppStore {
+/** A store holds the data of one owner. To switch owner, flush its writes and create another. */
+export function createAppStore(services: AppServices, ownerId = GUEST_OWNER_ID): AppStore {
   const recordRepository = new RecordRepository({
-    ownerId: GUEST_OWNER_ID,
+    ownerId,
     collections: COLLECTIONS,
     keyValueStore: services.keyValueStore,
     crashReporter: services.crashReporter,

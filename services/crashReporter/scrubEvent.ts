@@ -1,7 +1,9 @@
 import type { ErrorEvent, Exception } from '@sentry/react-native';
 
 function scrubException({ type, stacktrace, mechanism }: Exception): Exception {
-  return { type, stacktrace, mechanism };
+  // The stack parser can read a line of a multi-line message as a frame, which has no line number.
+  const frames = stacktrace?.frames?.filter((frame) => frame.lineno !== undefined);
+  return { type, mechanism, stacktrace: { frames } };
 }
 
 /**

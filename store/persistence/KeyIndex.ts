@@ -1,8 +1,8 @@
 import { getSequenceNumber } from './storageKeys';
 
-/** Lists the numbered keys that an owner had at start, and allocates keys that were not in use. */
+/** Tracks one owner's numbered keys, and allocates keys that are not in use. */
 export class KeyIndex {
-  private readonly initialKeys: string[];
+  private readonly keys: Set<string>;
   private lastSequenceNumber: number;
 
   constructor(ownerId: string, allKeys: readonly string[]) {
@@ -11,17 +11,27 @@ export class KeyIndex {
       .map((key) => ({ key, sequenceNumber: getSequenceNumber(key) }))
       .filter(({ sequenceNumber }) => Number.isSafeInteger(sequenceNumber))
       .sort((first, second) => first.sequenceNumber - second.sequenceNumber);
-    this.initialKeys = numberedKeys.map(({ key }) => key);
+    this.keys = new Set(numberedKeys.map(({ key }) => key));
     this.lastSequenceNumber = numberedKeys.at(-1)?.sequenceNumber ?? 0;
   }
 
-  /** Returns the matching keys, oldest first. */
-  getInitialKeys(prefix: string): string[] {
-    return this.initialKeys.filter((key) => key.startsWith(prefix));
+  hasKey(key: string): boolean {
+    return this.keys.has(key);
+  }
+
+  /** Returns the keys that start with `prefix`, oldest first. */
+  getKeys(prefix: string): string[] {
+    return [...this.keys].filter((key) => key.startsWith(prefix));
   }
 
   allocateKey(prefix: string): string {
     this.lastSequenceNumber += 1;
-    return `${prefix}${this.lastSequenceNumber}`;
+    const key = `${prefix}${this.lastSequenceNumber}`;
+    this.keys.add(key);
+    return key;
+  }
+
+  removeKeys(keys: readonly string[]): void {
+    keys.forEach((key) => this.keys.delete(key));
   }
 }

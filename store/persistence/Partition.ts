@@ -8,8 +8,8 @@ export type Shard = {
   collection: string;
   recordsById: Map<string, BaseRecord>;
   serializedLength: number;
-  /** True for a damaged value, which must not be overwritten. */
-  isReadOnly: boolean;
+  /** A damaged shard is never written: its records move to other shards as they change. */
+  isDamaged: boolean;
 };
 
 function getSerializedLength(record: BaseRecord | undefined): number {
@@ -45,7 +45,7 @@ export class Partition {
 
   /** Adds a shard read from storage. Of two versions of a record, the later `updatedAt` wins. */
   addStoredShard(
-    storedShard: Pick<Shard, 'key' | 'serializedLength' | 'isReadOnly'>,
+    storedShard: Pick<Shard, 'key' | 'serializedLength' | 'isDamaged'>,
     records: BaseRecord[],
   ): void {
     const shard: Shard = { ...storedShard, collection: this.collection, recordsById: new Map() };
@@ -56,7 +56,7 @@ export class Partition {
         shard.recordsById.set(record.id, record);
         continue;
       }
-      if (otherVersion) this.shardsByRecordId.get(record.id)?.recordsById.delete(record.id);
+      if (otherVersion) this.removeRecord(otherVersion);
       shard.recordsById.set(record.id, record);
       this.shardsByRecordId.set(record.id, shard);
     }
@@ -69,7 +69,7 @@ export class Partition {
     const getNextLength = (shard: Shard): number =>
       shard.serializedLength + recordLength - getSerializedLength(shard.recordsById.get(record.id));
     const hasCapacity = (shard: Shard | undefined): boolean => {
-      if (!shard || shard.isReadOnly) return false;
+      if (!shard || shard.isDamaged) return false;
       const isOnlyRecord = shard.recordsById.size === 1 && shard.recordsById.has(record.id);
       return isOnlyRecord || getNextLength(shard) <= MAX_SHARD_LENGTH;
     };
@@ -82,13 +82,20 @@ export class Partition {
     return shard;
   }
 
+  private removeRecord(record: BaseRecord): void {
+    const shard = this.shardsByRecordId.get(record.id);
+    if (!shard) return;
+    shard.recordsById.delete(record.id);
+    shard.serializedLength -= getSerializedLength(record);
+  }
+
   private createShard(): Shard {
     this.lastShard = {
       key: this.allocateKey(),
       collection: this.collection,
       recordsById: new Map(),
       serializedLength: 0,
-      isReadOnly: false,
+      isDamaged: false,
     };
     return this.lastShard;
   }

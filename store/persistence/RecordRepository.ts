@@ -49,6 +49,17 @@ export class RecordRepository {
     return this.queuedWrite;
   }
 
+  /**
+   * Erases every partition of `collection` except `retainedIds`, unsaved records included, and
+   * leaves no tombstones. This rolls back a bulk write that is too large for the journal.
+   */
+  prunePartitions(collection: string, retainedIds: readonly string[]): Promise<void> {
+    return this.enqueueTask(async () => {
+      const shardStore = await this.openShardStore();
+      await shardStore.prunePartitions(collection, retainedIds);
+    });
+  }
+
   private startWrite(): void {
     // handleWriteFailure has already reported the error and scheduled a retry.
     this.flushWrites().catch(() => undefined);

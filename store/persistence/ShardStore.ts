@@ -31,7 +31,7 @@ export class ShardStore {
     allKeys: readonly string[],
   ) {
     this.keyIndex = new KeyIndex(options.ownerId, allKeys);
-    this.valueReader = new ValueReader(options, (prefix) => this.keyIndex.allocateKey(prefix));
+    this.valueReader = new ValueReader(options, this.keyIndex);
   }
 
   /** Without `partitionId`, returns the records of every partition. Tombstones are included. */
@@ -45,13 +45,13 @@ export class ShardStore {
 
   /** Stages the transactions that a crash interrupted. Returns true if there were any. */
   async replayJournal(): Promise<boolean> {
-    const keys = this.keyIndex.getInitialKeys(getJournalPrefix(this.options.ownerId));
+    const keys = this.getUnloadedKeys(getJournalPrefix(this.options.ownerId));
     const entries = await this.valueReader.readValues(keys);
     for (const { collection, records } of entries.flatMap((entry) => entry.batches)) {
       for (const record of records) await this.replayRecord(collection, record);
     }
     this.storedJournalKeys.push(
-      ...entries.filter((entry) => !entry.isReadOnly).map(({ key }) => key),
+      ...entries.filter((entry) => !entry.isDamaged).map(({ key }) => key),
     );
     return entries.length > 0;
   }
@@ -59,7 +59,7 @@ export class ShardStore {
   /** Assigns records to shards in memory. A transaction of several batches is also journaled. */
   stageTransaction(batches: StoredBatch[]): void {
     if (batches.length > 1) {
-      const key = this.keyIndex.allocateKey(getJournalPrefix(this.options.ownerId));
+      const key = this.allocateKey(getJournalPrefix(this.options.ownerId));
       this.unsavedJournalEntries.push([key, serializeBatches(batches)]);
     }
     for (const { collection, records } of batches) {
@@ -89,6 +89,27 @@ export class ShardStore {
     }
   }
 
+  async prunePartitions(collection: string, retainedIds: readonly string[]): Promise<void> {
+    const { ownerId, keyValueStore } = this.options;
+    const retainedPrefixes = new Set(
+      retainedIds.map((id) => getShardPrefix(ownerId, collection, id)),
+    );
+    const collectionPrefix = getShardPrefix(ownerId, collection);
+    // A collection without partitions keeps its shards directly under collectionPrefix.
+    retainedPrefixes.add(collectionPrefix);
+    const isPruned = (key: string): boolean =>
+      key.startsWith(collectionPrefix) && !retainedPrefixes.has(getKeyPrefix(key));
+
+    const keys = this.keyIndex.getKeys(collectionPrefix).filter(isPruned);
+    if (keys.length === 0) return;
+    for (const shard of this.unsavedShards) {
+      if (isPruned(shard.key)) this.unsavedShards.delete(shard);
+    }
+    keys.forEach((key) => this.partitionsByPrefix.delete(getKeyPrefix(key)));
+    this.keyIndex.removeKeys(keys);
+    await keyValueStore.removeMany(keys);
+  }
+
   private async replayRecord(collection: string, record: BaseRecord): Promise<void> {
     const prefix = this.getRecordPrefix(collection, record);
     await this.loadShards(collection, prefix);
@@ -99,12 +120,22 @@ export class ShardStore {
   }
 
   private async loadShards(collection: string, prefix: string): Promise<void> {
-    const keys = this.keyIndex.getInitialKeys(prefix).filter((key) => !this.loadedKeys.has(key));
+    const keys = this.getUnloadedKeys(prefix);
     for (const { batches, ...shard } of await this.valueReader.readValues(keys)) {
       const records = batches.flatMap((batch) => batch.records);
       this.getPartition(collection, getKeyPrefix(shard.key)).addStoredShard(shard, records);
       this.loadedKeys.add(shard.key);
     }
+  }
+
+  private getUnloadedKeys(prefix: string): string[] {
+    return this.keyIndex.getKeys(prefix).filter((key) => !this.loadedKeys.has(key));
+  }
+
+  private allocateKey(prefix: string): string {
+    const key = this.keyIndex.allocateKey(prefix);
+    this.loadedKeys.add(key);
+    return key;
   }
 
   private getRecordPrefix(collection: string, record: Record<string, unknown>): string {
@@ -116,7 +147,7 @@ export class ShardStore {
   private getPartition(collection: string, prefix: string): Partition {
     let partition = this.partitionsByPrefix.get(prefix);
     if (!partition) {
-      partition = new Partition(collection, () => this.keyIndex.allocateKey(prefix));
+      partition = new Partition(collection, () => this.allocateKey(prefix));
       this.partitionsByPrefix.set(prefix, partition);
     }
     return partition;

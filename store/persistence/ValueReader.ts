@@ -1,19 +1,15 @@
 import type { CrashReporter } from '@/services/crashReporter/crashReporter';
 import type { KeyValueStore } from '@/services/keyValueStore/keyValueStore';
 
-import {
-  type CollectionDefinitions,
-  parseBatches,
-  serializeBatches,
-  type StoredBatch,
-} from './storageFormat';
+import type { KeyIndex } from './KeyIndex';
+import { type CollectionDefinitions, parseBatches, type StoredBatch } from './storageFormat';
 import { getQuarantineKey } from './storageKeys';
 
 export type ValueReaderOptions = {
   collections: CollectionDefinitions;
   keyValueStore: KeyValueStore;
   crashReporter: CrashReporter;
-  /** Called when a value or a record is skipped. */
+  /** Called when an unreadable value is skipped, and when an invalid value is first found. */
   onDamage: () => void;
 };
 
@@ -21,8 +17,7 @@ type StoredValue = {
   key: string;
   batches: StoredBatch[];
   serializedLength: number;
-  /** True when the value is damaged and has no quarantine copy. */
-  isReadOnly: boolean;
+  isDamaged: boolean;
 };
 
 /** Reads and parses stored values, and quarantines the damaged ones. */
@@ -31,12 +26,12 @@ export class ValueReader {
 
   constructor(
     private readonly options: ValueReaderOptions,
-    private readonly allocateKey: (prefix: string) => string,
+    private readonly keyIndex: KeyIndex,
   ) {}
 
   /**
    * Rejects the first time that a key is unreadable, because the failure may be transient. A retry
-   * skips that key, so that one value cannot keep the student from the rest.
+   * skips that key, so that one value cannot block access to all the others.
    */
   async readValues(keys: string[]): Promise<StoredValue[]> {
     if (keys.length === 0) return [];
@@ -53,8 +48,8 @@ export class ValueReader {
       const value = values[index];
       if (typeof value !== 'string') continue;
       const { batches, isDamaged } = parseBatches(value, this.options.collections);
-      const isReadOnly = isDamaged && !(await this.quarantineValue(key, value, batches));
-      storedValues.push({ key, batches, serializedLength: value.length, isReadOnly });
+      if (isDamaged) await this.quarantineValue(key, value);
+      storedValues.push({ key, batches, serializedLength: value.trimEnd().length, isDamaged });
     }
     return storedValues;
   }
@@ -65,28 +60,28 @@ export class ValueReader {
     try {
       return await keyValueStore.getMany(keys);
     } catch {
-      // One unreadable value rejects the whole batch.
-      const reads = keys.map((key) => keyValueStore.getMany([key]).catch(() => [null]));
-      return (await Promise.all(reads)).flat();
+      // Sequential, because AsyncStorage merges concurrent reads and one failure rejects them all.
+      const values: (string | null)[] = [];
+      for (const key of keys) {
+        const [value] = await keyValueStore.getMany([key]).catch(() => []);
+        values.push(value ?? null);
+      }
+      return values;
     }
   }
 
-  /** Copies `value` to a quarantine key, then replaces it with `validBatches`. False on failure. */
-  private async quarantineValue(
-    key: string,
-    value: string,
-    validBatches: StoredBatch[],
-  ): Promise<boolean> {
+  /** The original stays under `key`, so that a release that can parse it recovers its records. */
+  private async quarantineValue(key: string, value: string): Promise<void> {
     const { keyValueStore, crashReporter, onDamage } = this.options;
-    crashReporter.reportError(new Error('Stored value is invalid'), { operation: 'parseValue' });
+    const quarantineKey = getQuarantineKey(key);
+    if (this.keyIndex.hasKey(quarantineKey)) return;
+
+    crashReporter.reportError(new Error(`Value of ${key} is invalid`), { operation: 'parseValue' });
     onDamage();
     try {
-      await keyValueStore.setMany([[this.allocateKey(`${getQuarantineKey(key)}/`), value]]);
-      await keyValueStore.setMany([[key, serializeBatches(validBatches)]]);
-      return true;
+      await keyValueStore.setMany([[quarantineKey, value]]);
     } catch (error) {
       crashReporter.reportError(error, { operation: 'quarantineValue' });
-      return false;
     }
   }
 }

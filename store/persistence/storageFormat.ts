@@ -5,6 +5,13 @@ import type { CollectionDefinition } from '@/domain/records/collections';
 
 const SCHEMA_VERSION = 1;
 
+/**
+ * AsyncStorage on iOS keeps values of up to 1,024 characters in its manifest. When a value shrinks
+ * to that length, it deletes the value's file before it writes the manifest, so a crash or a full
+ * disk in between loses the value. Padding keeps every value in a file of its own.
+ */
+const MIN_VALUE_LENGTH = 1_025;
+
 export type CollectionDefinitions = Record<string, CollectionDefinition>;
 
 /** A shard holds one batch. A journal entry holds the batches of one transaction. */
@@ -18,7 +25,7 @@ const envelopeSchema = z.object({
 });
 
 export function serializeBatches(batches: StoredBatch[]): string {
-  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, batches });
+  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, batches }).padEnd(MIN_VALUE_LENGTH);
 }
 
 function parseEnvelope(value: string): z.infer<typeof envelopeSchema> | null {
