@@ -1,0 +1,27 @@
+- { id: bio-microorganisms-card-01, lessonId: bio-microorganisms, front: 'Care este ordinea taxonilor, de la regn la specie?', back: 'Regn, încrengătură, clasă, ordin, familie, gen, specie.' }
+- { id: bio-microorganisms-card-02, lessonId: bio-microorganisms, front: 'Care sunt cele cinci regnuri ale lumii vii?', back: 'Monera, Protista, Fungi, Plante și Animale.' }
+- { id: bio-microorganisms-card-03, lessonId: bio-microorganisms, front: 'Din ce este alcătuit un virion?', back: 'Dintr-o capsidă proteică și un genom de ADN sau de ARN.' }
+- { id: bio-microorganisms-card-04, lessonId: bio-microorganisms, front: 'Ce este un provirus?', back: 'Genomul viral integrat în cromozomul celulei-gazdă.' }
+- { id: bio-microorganisms-card-05, lessonId: bio-microorganisms, front: 'Cum se înmulțesc bacteriile?', back: 'Asexuat, prin diviziune directă.' }
+- { id: bio-microorganisms-card-06, lessonId: bio-microorganisms, front: 'Ce mod de nutriție au sporozoarele?', back: 'Heterotrof parazit.' }
+- { id: bio-microorganisms-card-07, lessonId: bio-microorganisms, front: 'La ce îi folosește euglenei stigma?', back: 'La orientarea spre lumină.' }
+- { id: bio-microorganisms-card-08, lessonId: bio-microorganisms, front: 'Numește trei ascomicete.', back: 'Drojdia de bere, cornul-secarei și zbârciogul.' }
+- { id: bio-microorganisms-card-09, lessonId: bio-microorganisms, front: 'Ce este miceliul?', back: 'Corpul unei ciuperci pluricelulare, alcătuit din hife.' }
+- { id: bio-plants-card-01, lessonId: bio-plants, front: 'Ce grupe de plante sunt cormofite?', back: 'Pteridofitele, gimnospermele și angiospermele.' }
+- { id: bio-plants-card-02, lessonId: bio-plants, front: 'Prin ce se fixează mușchii de sol?', back: 'Prin rizoizi. Nu au rădăcini adevărate.' }
+- { id: bio-plants-card-03, lessonId: bio-plants, front: 'Ce sunt sorii unei ferigi?', back: 'Grupuri de sporangi aflate pe dosul frunzelor.' }
+- { id: bio-plants-card-04, lessonId: bio-plants, front: 'De ce nu formează gimnospermele fructe?', back: 'Nu au ovar: ovulele lor sunt descoperite.' }
+- { id: bio-plants-card-05, lessonId: bio-plants, front: 'Ce sunt spermatofitele?', back: 'Plantele cu sămânță: gimnospermele și angiospermele.' }
+- { id: bio-plants-card-06, lessonId: bio-plants, front: 'Cum recunoști o monocotiledonată?', back: 'Are un cotiledon, rădăcină fasciculată, nervuri paralele sau arcuate și flori pe tipul 3.' }
+- { id: bio-plants-card-07, lessonId: bio-plants, front: 'Cum recunoști o dicotiledonată?', back: 'Are două cotiledoane, nervuri penate sau palmate și flori pe tipul 5 sau 4.' }
+- { id: bio-plants-card-08, lessonId: bio-plants, front: 'Din ce grup face parte mătasea-broaștei?', back: 'Din algele verzi pluricelulare.' }
+- { id: bio-plants-card-09, lessonId: bio-plants, front: 'Ce importanță au briofitele în natură?', back: 'Rețin apa, apără solul de eroziune și formează turba.' }
+- { id: bio-animals-card-01, lessonId: bio-animals, front: 'Numește două grupe de celenterate, cu câte un exemplu.', back: 'Hidrozoare (hidra de apă dulce) și scifozoare (meduza *Aurelia*).' }
+- { id: bio-animals-card-02, lessonId: bio-animals, front: 'Din ce încrengătură fac parte trematodele și cestodele?', back: 'Din platelminți (viermi lați).' }
+- { id: bio-animals-card-03, lessonId: bio-animals, front: 'Numește trei nematode parazite.', back: 'Limbricul, oxiurul și trichina.' }
+- { id: bio-animals-card-04, lessonId: bio-animals, front: 'Care sunt cele trei grupe principale de moluște?', back: 'Gasteropode, lamelibranhiate și cefalopode.' }
+- { id: bio-animals-card-05, lessonId: bio-animals, front: 'Care sunt regiunile corpului unei insecte?', back: 'Capul, toracele și abdomenul.' }
+- { id: bio-animals-card-06, lessonId: bio-animals, front: 'Cum respiră o broască adultă?', back: 'Prin plămâni și prin piele.' }
+- { id: bio-animals-card-07, lessonId: bio-animals, front: 'Ce înseamnă că un animal este poikiloterm?', back: 'Temperatura corpului său variază cu temperatura mediului.' }
+- { id: bio-animals-card-08, lessonId: bio-animals, front: 'Ce adaptări la zbor au păsările?', back: 'Aripi, pene, oase pneumatice și saci aerieni.' }
+- { id: bio-animals-card-09, lessonId: bio-animals, front: 'Numește trei parcuri naționale din România.', back: 'De exemplu, Retezat, Piatra Craiului și Ceahlău.' }
