@@ -1,0 +1,18 @@
+- { id: bio-mendel-card-01, lessonId: bio-mendel, front: 'Ce este ereditatea, în biologie?', back: 'Însușirea organismelor de a transmite caractere urmașilor.' }
+- { id: bio-mendel-card-02, lessonId: bio-mendel, front: 'Ce sunt alelele?', back: 'Variante ale aceleiași gene.' }
+- { id: bio-mendel-card-03, lessonId: bio-mendel, front: 'Ce este un organism heterozigot?', back: 'Un organism cu două alele diferite ale unei gene, de exemplu Aa.' }
+- { id: bio-mendel-card-04, lessonId: bio-mendel, front: 'Cum se numesc legile mendeliene ale eredității?', back: 'Legea purității gameților și legea segregării independente a perechilor de caractere.' }
+- { id: bio-mendel-card-05, lessonId: bio-mendel, front: 'Ce raport genotipic rezultă din Aa × Aa?', back: '1 AA : 2 Aa : 1 aa.' }
+- { id: bio-mendel-card-06, lessonId: bio-mendel, front: 'Care este raportul fenotipic în F2 la dihibridarea mendeliană?', back: '9 : 3 : 3 : 1.' }
+- { id: bio-mendel-card-07, lessonId: bio-mendel, front: 'Ce gameți formează un dublu heterozigot AaBb?', back: 'AB, Ab, aB și ab.' }
+- { id: bio-mendel-card-08, lessonId: bio-mendel, front: 'Ce genotipuri determină grupa sangvină B?', back: '$L^BL^B$ și $L^Bl$.' }
+- { id: bio-mendel-card-09, lessonId: bio-mendel, front: 'Ce fenotip are heterozigotul în dominanța incompletă?', back: 'Unul intermediar între fenotipurile celor doi homozigoți.' }
+- { id: bio-variability-card-01, lessonId: bio-variability, front: 'Ce este crossing-overul?', back: 'Schimbul reciproc de gene între cromozomii omologi, în profaza I a meiozei.' }
+- { id: bio-variability-card-02, lessonId: bio-variability, front: 'Ce sunt genele înlănțuite?', back: 'Gene din același cromozom, care tind să se transmită împreună.' }
+- { id: bio-variability-card-03, lessonId: bio-variability, front: 'Ce heterozomi au cele două sexe la tipul Drosophila?', back: 'Femela este XX, iar masculul este XY.' }
+- { id: bio-variability-card-04, lessonId: bio-variability, front: 'Cum se clasifică mutațiile după materialul genetic afectat?', back: 'Genice, cromozomale și genomice.' }
+- { id: bio-variability-card-05, lessonId: bio-variability, front: 'Ce este poliploidia?', back: 'Prezența a mai mult de două seturi întregi de cromozomi: 3n, 4n etc.' }
+- { id: bio-variability-card-06, lessonId: bio-variability, front: 'Ce este aneuploidia?', back: 'Prezența în plus sau lipsa unor cromozomi izolați, ca în trisomie (2n + 1) și monosomie (2n – 1).' }
+- { id: bio-variability-card-07, lessonId: bio-variability, front: 'Care sunt cele trei categorii de factori mutageni?', back: 'Fizici (radiații), chimici (acid nitros) și biologici (virusuri).' }
+- { id: bio-variability-card-08, lessonId: bio-variability, front: 'Numește două boli recesive legate de cromozomul X.', back: 'Hemofilia și daltonismul.' }
+- { id: bio-variability-card-09, lessonId: bio-variability, front: 'Câți cromozomi are o celulă somatică umană cu trisomie 21?', back: '47 de cromozomi.' }
