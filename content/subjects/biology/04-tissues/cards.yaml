@@ -1,0 +1,10 @@
+- { id: bio-tissues-card-01, lessonId: bio-tissues, front: 'Ce sunt meristemele?', back: 'Țesuturi vegetale embrionare, ale căror celule se divid și asigură creșterea.' }
+- { id: bio-tissues-card-02, lessonId: bio-tissues, front: 'Ce transportă vasele lemnoase?', back: 'Seva brută: apă și săruri minerale.' }
+- { id: bio-tissues-card-03, lessonId: bio-tissues, front: 'Unde se găsește parenchim de depozitare?', back: 'În organe cu rezerve: tuberculi, bulbi, semințe.' }
+- { id: bio-tissues-card-04, lessonId: bio-tissues, front: 'Care sunt cele patru tipuri fundamentale de țesuturi animale?', back: 'Epitelial, conjunctiv, muscular și nervos.' }
+- { id: bio-tissues-card-05, lessonId: bio-tissues, front: 'Cum se clasifică epiteliile după funcție?', back: 'De acoperire, secretoare (glandulare) și senzoriale.' }
+- { id: bio-tissues-card-06, lessonId: bio-tissues, front: 'Care sunt cele trei componente ale unui țesut conjunctiv?', back: 'Celulele, fibrele și substanța fundamentală.' }
+- { id: bio-tissues-card-07, lessonId: bio-tissues, front: 'Cum sunt așezate lamelele în țesutul osos compact?', back: 'Concentric, în jurul canalelor Havers.' }
+- { id: bio-tissues-card-08, lessonId: bio-tissues, front: 'Cum arată o fibră musculară netedă?', back: 'Este fusiformă, fără striații, cu un singur nucleu central.' }
+- { id: bio-tissues-card-09, lessonId: bio-tissues, front: 'În ce ordine străbate impulsul părțile unui neuron?', back: 'Dendrite, corp celular, axon.' }
+- { id: bio-tissues-card-10, lessonId: bio-tissues, front: 'Ce produc țesuturile secretoare ale plantelor?', back: 'Nectar, rășină, latex sau uleiuri aromate.' }
