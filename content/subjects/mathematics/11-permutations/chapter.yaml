@@ -1,0 +1,4 @@
+id: math-chapter-permutations
+title: Permutări
+schoolYear: 11
+syllabusVariants: [m1]
