@@ -1,0 +1,4 @@
+id: math-chapter-matrices-determinants
+title: Matrice și determinanți
+schoolYear: 11
+syllabusVariants: []
