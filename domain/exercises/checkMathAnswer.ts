@@ -1,0 +1,77 @@
+import { areValuesEqual } from '../math/compareValues';
+import { listVariables } from '../math/expressionTree';
+import { isSimplified } from '../math/isSimplified';
+import { listAlternativeReadings } from '../math/listAlternativeReadings';
+import type { MathInputReason, MathValue } from '../math/mathTypes';
+import { listChains, listLinks, listResults } from '../math/mathValue';
+import { normalizeNotation } from '../math/normalizeNotation';
+import { parseMathInput } from '../math/parseMathInput';
+import { hasEulerProduct } from '../math/parseQuantity';
+import { areUnitsEqual } from '../math/units';
+import type { MathAnswer } from './answerKeySchemas';
+
+type MathCheckResult =
+  | { status: 'correct' | 'incorrect'; reason?: undefined }
+  | { status: 'unparseable'; reason: MathInputReason };
+
+function parseKey({ value, kind, unit }: MathAnswer): MathValue | undefined {
+  // The author of "5e-3" may mean 5*e-3 or 5*10^-3, and must write one of those.
+  if (!unit && hasEulerProduct(value)) return undefined;
+  const result = parseMathInput(value, kind, unit);
+  return result.status === 'parsed' ? result.value : undefined;
+}
+
+function hasDifferentUnit(actual: MathValue, expectedUnit: string): boolean {
+  const acceptedUnits = expectedUnit === 'rad' ? ['rad', '°'] : [normalizeNotation(expectedUnit)];
+  return listChains(actual)
+    .flatMap(listLinks)
+    .some(
+      ({ unit }) =>
+        unit && !acceptedUnits.some((acceptedUnit) => areUnitsEqual(unit, acceptedUnit)),
+    );
+}
+
+/** Detects another letter for the variable, or an integration constant that the key omits. */
+function hasUnknownVariable(actual: MathValue, expected: MathValue): boolean {
+  const expectedVariables = listVariables(...listResults(expected));
+  const knownVariables = expectedVariables.length > 0 ? expectedVariables : ['x'];
+  return listVariables(...listResults(actual)).some((name) => !knownVariables.includes(name));
+}
+
+/** Returns the ambiguity under whose other reading `input` is correct, if there is one. */
+function findAmbiguity(
+  input: string,
+  expected: MathValue,
+  answer: MathAnswer,
+): MathInputReason | undefined {
+  return listAlternativeReadings(input).find(({ text }) => {
+    const result = parseMathInput(text, answer.kind, answer.unit);
+    return result.status === 'parsed' && areValuesEqual(result.value, expected, answer);
+  })?.reason;
+}
+
+/**
+ * Compares typed mathematics with `answer` by value. An `unparseable` result is no verdict: it
+ * earns nothing, is not a miss, and has a `reason` that selects the hint.
+ */
+export function checkMathAnswer(input: string, answer: MathAnswer): MathCheckResult {
+  const result = parseMathInput(input, answer.kind, answer.unit);
+  if (result.status === 'unparseable') return result;
+  const actual = result.value;
+  const expected = parseKey(answer);
+  if (!expected) return { status: 'unparseable', reason: 'invalidKey' };
+  if (answer.unit && hasDifferentUnit(actual, answer.unit)) {
+    return { status: 'unparseable', reason: 'differentUnit' };
+  }
+
+  if (!areValuesEqual(actual, expected, answer)) {
+    const reason = hasUnknownVariable(actual, expected)
+      ? 'unknownVariable'
+      : findAmbiguity(input, expected, answer);
+    return reason ? { status: 'unparseable', reason } : { status: 'incorrect' };
+  }
+  if (answer.form === 'simplified' && !isSimplified(actual, expected, answer.tolerance)) {
+    return { status: 'unparseable', reason: 'notSimplified' };
+  }
+  return { status: 'correct' };
+}
