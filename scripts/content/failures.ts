@@ -8,14 +8,14 @@ export function locateFailures(location: SourceLocation, messages: readonly stri
   return [...new Set(messages)].map((message) => ({ filePath, itemId, message }));
 }
 
-export function formatFailure({ filePath, itemId, message }: Failure): string {
-  return itemId === undefined ? `${filePath}: ${message}` : `${filePath} [${itemId}]: ${message}`;
+export function formatLocation({ filePath, itemId }: SourceLocation): string {
+  return itemId === undefined ? filePath : `${filePath} [${itemId}]`;
 }
 
 /** Prints `failures` and sets a failing exit code when there is at least one. */
 export function reportFailures(failures: readonly Failure[]): void {
   if (failures.length === 0) return;
-  console.error(failures.map(formatFailure).join('\n'));
-  console.error(`Failures: ${failures.length}`);
+  for (const failure of failures) console.log(`${formatLocation(failure)}: ${failure.message}`);
+  console.log(`Failures: ${failures.length}`);
   process.exitCode = 1;
 }
