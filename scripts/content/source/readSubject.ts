@@ -33,7 +33,7 @@ function readFigures(chapterDirectory: string, failures: Failure[]): FigureSourc
 }
 
 /** Returns the valid part of the chapter, or undefined when `chapter.yaml` is invalid. */
-export function readChapter(directory: string, failures: Failure[]): ChapterSource | undefined {
+function readChapter(directory: string, failures: Failure[]): ChapterSource | undefined {
   const filePath = path.join(directory, 'chapter.yaml');
   const summaryPath = path.join(directory, 'summary.md');
   const header = readYamlFile(filePath, chapterHeaderSchema, failures);

@@ -1,0 +1,7 @@
+export function checkMinimum(name: string, value: number, minimum: number): string[] {
+  return value >= minimum ? [] : [`${name} must be at least ${minimum}, received ${value}`];
+}
+
+export function checkMaximum(name: string, value: number, maximum: number): string[] {
+  return value <= maximum ? [] : [`${name} must be at most ${maximum}, received ${value}`];
+}

@@ -1,0 +1,28 @@
+import type { Requirement, Rubric } from '@/domain/exercises/rubricSchema';
+
+function checkTotal(rubric: Rubric, points: number): string[] {
+  const total = rubric.reduce((sum, requirement) => sum + requirement.maxPoints, 0);
+  return total === points ? [] : [`rubric maxPoints add up to ${total}, expected ${points}`];
+}
+
+function checkLevels({ levels, maxPoints }: Requirement): string[] {
+  if (levels === undefined) return [];
+  const scores = levels.map((level) => level.points);
+  const isDescending = scores.every((score, index) => score > (scores[index + 1] ?? 0));
+  if (isDescending && scores[0] === maxPoints) return [];
+  return [`rubric levels must decrease from maxPoints ${maxPoints}, received ${scores.join(', ')}`];
+}
+
+function checkWordCountRange({ minWordCount = 0, maxWordCount = Infinity }: Requirement): string[] {
+  if (minWordCount <= maxWordCount) return [];
+  return [`rubric minWordCount ${minWordCount} exceeds maxWordCount ${maxWordCount}`];
+}
+
+/** Checks the rubric of an item that is worth `points`. */
+export function checkRubric(rubric: Rubric, points: number): string[] {
+  return [
+    ...checkTotal(rubric, points),
+    ...rubric.flatMap(checkLevels),
+    ...rubric.flatMap(checkWordCountRange),
+  ];
+}
