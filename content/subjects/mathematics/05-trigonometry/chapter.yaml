@@ -1,0 +1,4 @@
+id: math-chapter-trigonometry
+title: Trigonometrie și aplicații
+schoolYear: 9
+syllabusVariants: []
