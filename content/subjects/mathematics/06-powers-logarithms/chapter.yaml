@@ -1,0 +1,4 @@
+id: math-chapter-powers-logarithms
+title: Puteri, radicali, logaritmi
+schoolYear: 10
+syllabusVariants: []
