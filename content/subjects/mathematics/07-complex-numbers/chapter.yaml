@@ -1,0 +1,4 @@
+id: math-chapter-complex-numbers
+title: Numere complexe
+schoolYear: 10
+syllabusVariants: []
