@@ -1,0 +1,92 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StackScreenProps } from '@/app/navigation/routeTypes';
+import { LessonActions } from '@/components/subjects/LessonActions';
+import { LinkCard } from '@/components/subjects/LinkCard';
+import { useSubjectAccent } from '@/components/subjects/useSubjectAccent';
+import { IconTile } from '@/components/ui/IconTile';
+import { NotFoundState } from '@/components/ui/NotFoundState';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SUBJECT_THEMES } from '@/constants/theme/subjectThemes';
+import { useLesson } from '@/hooks/subjects/useLesson';
+import { useReadingProgress } from '@/hooks/subjects/useReadingProgress';
+import { findLesson, type LessonLocation } from '@/services/content/contentIndex';
+
+import { SubjectArticle } from './SubjectArticle';
+
+type Props = StackScreenProps<'Lesson'>;
+
+type ReaderProps = Pick<Props, 'navigation'> & { location: LessonLocation };
+
+function LessonReader({ navigation, location }: ReaderProps): ReactElement {
+  const { t } = useTranslation(['subjects', 'common']);
+  const { subject, lesson } = location;
+  const { isCovered, toggleCovered, nextLesson } = useLesson(location);
+  const { progress, scrollViewProps } = useReadingProgress();
+  const accentColor = useSubjectAccent(subject.id);
+  const subjectName = t(`common:subjects.${subject.id}`);
+  const duration = t('common:minuteCount', { count: lesson.readingMinutes });
+
+  const nextLessonCard = nextLesson && (
+    <LinkCard
+      title={t('lesson.next')}
+      subtitle={nextLesson.title}
+      leading={<IconTile icon={BookOpen} gradient={SUBJECT_THEMES[subject.id].iconGradient} />}
+      onPress={() => navigation.replace('Lesson', { lessonId: nextLesson.id })}
+    />
+  );
+
+  return (
+    <Screen
+      scrollViewProps={scrollViewProps}
+      header={
+        <>
+          <ScreenHeader
+            title={lesson.title}
+            subtitle={`${subjectName} · ${duration}`}
+            onBack={navigation.goBack}
+          />
+          <ProgressBar
+            progress={progress}
+            accessibilityLabel={t('lesson.readingProgress')}
+            color={accentColor}
+            height={3}
+          />
+        </>
+      }
+      footer={
+        <LessonActions
+          isCovered={isCovered}
+          onToggleCovered={toggleCovered}
+          onPractice={() =>
+            navigation.navigate('ExercisePlayer', { scope: 'lesson', scopeId: lesson.id })
+          }
+        />
+      }
+    >
+      <SubjectArticle
+        subjectId={subject.id}
+        getSource={(content) => content.lessonsById[lesson.id]?.body}
+        footer={nextLessonCard}
+      />
+    </Screen>
+  );
+}
+
+export function LessonScreen({ navigation, route }: Props): ReactElement {
+  const { lessonId } = route.params;
+  const location = findLesson(lessonId);
+
+  if (!location) {
+    return (
+      <Screen>
+        <NotFoundState onBack={navigation.goBack} />
+      </Screen>
+    );
+  }
+  return <LessonReader key={lessonId} navigation={navigation} location={location} />;
+}

@@ -1,0 +1,65 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TabScreenProps } from '@/app/navigation/routeTypes';
+import { ChapterList } from '@/components/subjects/ChapterList';
+import { CoverageCard } from '@/components/subjects/CoverageCard';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { StateView } from '@/components/ui/StateView';
+import { SUBJECT_THEMES } from '@/constants/theme/subjectThemes';
+import { getCoverage } from '@/domain/subjects/coverage';
+import { useStudyProgress } from '@/hooks/subjects/useStudyProgress';
+import { useSyllabusChapters } from '@/hooks/subjects/useSyllabusChapters';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectChosenSubjects } from '@/store/subjects/chosenSubjects';
+
+export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>): ReactElement {
+  const { t } = useTranslation(['subjects', 'common']);
+  const chosenSubjects = useAppSelector(selectChosenSubjects);
+  const subject =
+    chosenSubjects.find(({ id }) => id === route.params?.subjectId) ?? chosenSubjects[0];
+  const chapters = useSyllabusChapters(subject?.id);
+  const lessons = chapters.flatMap((chapter) => chapter.lessons);
+  const progress = useStudyProgress();
+
+  return (
+    <Screen width="grid" header={<ScreenHeader title={t('common:tabs.Subjects')} />}>
+      <ChipGroup
+        accessibilityLabel={t('chosenSubjects')}
+        options={chosenSubjects.map(({ id }) => ({
+          value: id,
+          label: t(`common:subjects.${id}`),
+          color: SUBJECT_THEMES[id].color,
+        }))}
+        selectedValue={subject?.id}
+        onSelect={(subjectId) => navigation.setParams({ subjectId })}
+      />
+      {subject && chapters.length > 0 ? (
+        <>
+          <CoverageCard
+            subjectId={subject.id}
+            title={t(`common:subjects.${subject.id}`)}
+            badgeLabels={subject.syllabusVariants.map((variant) => t(`variants.${variant}`))}
+            coverage={getCoverage(lessons, progress)}
+          />
+          <ChapterList
+            subjectId={subject.id}
+            chapters={chapters}
+            progress={progress}
+            onOpenChapter={(chapterId) => navigation.navigate('Chapter', { chapterId })}
+          />
+        </>
+      ) : (
+        <StateView
+          icon={BookOpen}
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ label: t('empty.action'), onPress: () => navigation.navigate('SubjectChoice') }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { SPACING } from '@/constants/theme';
+
+type Props = { title: string; subtitle: string; leading: ReactNode; onPress: () => void };
+
+export function LinkCard({ onPress, ...rowProps }: Props): ReactElement {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <ListRow {...rowProps} hasChevron />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.md },
+});
