@@ -47,6 +47,15 @@ export class MemoryKeyValueStore implements KeyValueStore {
     }
   }
 
+  findKeys(substring: string): string[] {
+    return [...this.values.keys()].filter((key) => key.includes(substring));
+  }
+
+  /** Returns a store with the same values and no faults, as a new process would find it. */
+  clone(): MemoryKeyValueStore {
+    return new MemoryKeyValueStore(this.values);
+  }
+
   private assertCapacity(key: string, valueBytes: number): void {
     if (this.capacityBytes === Infinity) return;
     let totalBytes = valueBytes;

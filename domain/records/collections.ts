@@ -27,7 +27,7 @@ const DEFINITIONS = {
   studyPositions: { schema: studyPositionSchema },
   drafts: { schema: draftSchema },
   attempts: { schema: attemptSchema, isLazy: true },
-  cardSchedules: { schema: cardScheduleSchema },
+  cardSchedules: { schema: cardScheduleSchema, partitionField: 'packId' },
   exerciseProgress: { schema: exerciseProgressSchema, isDeviceOnly: true },
 } satisfies Record<string, CollectionDefinition>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { baseRecordSchema, countSchema, instantSchema } from './baseRecordSchema';
+import { baseRecordSchema, instantSchema } from './baseRecordSchema';
 
 export const PROFILE_ID = 'profile';
 
@@ -8,7 +8,7 @@ export const profileSchema = baseRecordSchema.extend({
   createdAt: instantSchema,
   language: z.enum(['ro', 'en']),
   themePreference: z.enum(['system', 'light', 'dark']),
-  newCardsPerDay: countSchema,
+  newCardsPerDay: z.int().nonnegative(),
 });
 
 export type Profile = z.infer<typeof profileSchema>;

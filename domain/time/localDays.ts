@@ -11,7 +11,9 @@ function createLocalDate(instantMs: number, timeZone?: string): Date {
 
 /** Returns the first instant of the local day `dayOffset` calendar days after `instantMs`. */
 export function getLocalDayStart(instantMs: number, dayOffset = 0, timeZone?: string): number {
-  return startOfDay(addDays(createLocalDate(instantMs, timeZone), dayOffset)).getTime();
+  // Adding days to 23:30 overshoots where a clock change skips that hour on the target day.
+  const dayStart = startOfDay(createLocalDate(instantMs, timeZone));
+  return startOfDay(addDays(dayStart, dayOffset)).getTime();
 }
 
 /** Returns the number of local midnights from `startMs` to `endMs`, negative if `endMs` is earlier. */

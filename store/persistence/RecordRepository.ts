@@ -1,7 +1,7 @@
 import type { BaseRecord } from '@/domain/records/baseRecordSchema';
 
 import { ShardStore, type ShardStoreOptions } from './ShardStore';
-import type { StoredBatch } from './storageFormat';
+import { assertValueLength, type StoredBatch } from './storageFormat';
 import type { SaveStatus } from './storageStatusSlice';
 
 type RecordRepositoryOptions = ShardStoreOptions & {
@@ -38,6 +38,7 @@ export class RecordRepository {
 
   /** Starts to store `batches`. Several batches are atomic, and must together fit in one value. */
   saveBatches(batches: StoredBatch[]): void {
+    assertValueLength(batches);
     this.pendingTransactions.push(batches);
     if (this.failureCount === 0) this.options.onSaveStatusChange('saving');
     this.startWrite();

@@ -3,7 +3,7 @@ import type { KeyValueEntry } from '@/services/keyValueStore/keyValueStore';
 
 import { KeyIndex } from './KeyIndex';
 import { Partition, type Shard } from './Partition';
-import { serializeBatches, type StoredBatch } from './storageFormat';
+import { isJournaled, serializeBatches, type StoredBatch } from './storageFormat';
 import { getJournalPrefix, getKeyPrefix, getShardPrefix } from './storageKeys';
 import { ValueReader, type ValueReaderOptions } from './ValueReader';
 
@@ -56,9 +56,9 @@ export class ShardStore {
     return entries.length > 0;
   }
 
-  /** Assigns records to shards in memory. A transaction of several batches is also journaled. */
+  /** Assigns records to shards in memory, for the next `writeStagedChanges`. */
   stageTransaction(batches: StoredBatch[]): void {
-    if (batches.length > 1) {
+    if (isJournaled(batches)) {
       const key = this.allocateKey(getJournalPrefix(this.options.ownerId));
       this.unsavedJournalEntries.push([key, serializeBatches(batches)]);
     }

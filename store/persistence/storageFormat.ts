@@ -12,6 +12,9 @@ const SCHEMA_VERSION = 1;
  */
 const MIN_VALUE_LENGTH = 1_025;
 
+/** At most 900 KB of UTF-8. Android stores a row over 2 MB but cannot read it back. */
+const MAX_VALUE_LENGTH = 300_000;
+
 export type CollectionDefinitions = Record<string, CollectionDefinition>;
 
 /** A shard holds one batch. A journal entry holds the batches of one transaction. */
@@ -26,6 +29,24 @@ const envelopeSchema = z.object({
 
 export function serializeBatches(batches: StoredBatch[]): string {
   return JSON.stringify({ schemaVersion: SCHEMA_VERSION, batches }).padEnd(MIN_VALUE_LENGTH);
+}
+
+/** A transaction of several batches is journaled, which makes it atomic. */
+export function isJournaled(batches: StoredBatch[]): boolean {
+  return batches.length > 1;
+}
+
+/** Throws a RangeError when a record or the journal entry of `batches` is too long for one value. */
+export function assertValueLength(batches: StoredBatch[]): void {
+  const payloads = isJournaled(batches) ? [batches] : batches.flatMap((batch) => batch.records);
+  for (const payload of payloads) {
+    const { length } = JSON.stringify(payload);
+    if (length > MAX_VALUE_LENGTH) {
+      throw new RangeError(
+        `Serialized length must be at most ${MAX_VALUE_LENGTH}, received ${length}`,
+      );
+    }
+  }
 }
 
 function parseEnvelope(value: string): z.infer<typeof envelopeSchema> | null {
