@@ -1,0 +1,4 @@
+id: math-chapter-linear-systems
+title: Sisteme de ecuații liniare
+schoolYear: 11
+syllabusVariants: []
