@@ -7,7 +7,7 @@ import { listChains, listLinks, listResults } from '../math/mathValue';
 import { normalizeNotation } from '../math/normalizeNotation';
 import { parseMathInput } from '../math/parseMathInput';
 import { hasEulerProduct } from '../math/parseQuantity';
-import { areUnitsEqual } from '../math/units';
+import { isUnitAccepted } from '../math/units';
 import type { MathAnswer } from './answerKeySchemas';
 
 type MathCheckResult =
@@ -22,13 +22,9 @@ function parseKey({ value, kind, unit }: MathAnswer): MathValue | undefined {
 }
 
 function hasDifferentUnit(actual: MathValue, expectedUnit: string): boolean {
-  const acceptedUnits = expectedUnit === 'rad' ? ['rad', '°'] : [normalizeNotation(expectedUnit)];
   return listChains(actual)
     .flatMap(listLinks)
-    .some(
-      ({ unit }) =>
-        unit && !acceptedUnits.some((acceptedUnit) => areUnitsEqual(unit, acceptedUnit)),
-    );
+    .some(({ unit }) => unit && !isUnitAccepted(unit, normalizeNotation(expectedUnit)));
 }
 
 /** Detects another letter for the variable, or an integration constant that the key omits. */

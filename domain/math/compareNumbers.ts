@@ -24,7 +24,8 @@ export function areNumbersEqual(left: Complex, right: Complex, tolerance = 0): b
   return getDistance(left, right) <= tolerance + roundingError;
 }
 
-function hasLongDecimal(expression: Expression): boolean {
+/** Detects a decimal such as 0,3333333333333333, which a double cannot tell from 1/3. */
+export function hasLongDecimal(expression: Expression): boolean {
   return listNodes(expression).some(
     (node) =>
       node.type === 'number' &&
@@ -56,8 +57,6 @@ export function isQuantityEqual(
   expected: Expression,
   answer: MathAnswer,
 ): boolean {
-  const isRounded = hasLongDecimal(quantity.expression) && !hasLongDecimal(expected);
-  if (isRounded && answer.tolerance === undefined) return false;
   const expectedValue = evaluateExpression(expected);
   return listInterpretations(quantity, expectedValue, answer).some((expression) =>
     areNumbersEqual(evaluateExpression(expression), expectedValue, answer.tolerance),

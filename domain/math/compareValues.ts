@@ -1,9 +1,9 @@
 import type { MathAnswer } from '../exercises/answerKeySchemas';
 import { areExpressionsEqual } from './compareExpressions';
-import { isQuantityEqual } from './compareNumbers';
+import { hasLongDecimal, isQuantityEqual } from './compareNumbers';
 import { areRealSetsEqual } from './compareRealSets';
 import type { Chain, MathValue } from './mathTypes';
-import { listLinks } from './mathValue';
+import { listLinks, listResults } from './mathValue';
 
 type Comparator<Item> = (actual: Item, expected: Item) => boolean;
 
@@ -30,6 +30,10 @@ export function areValuesEqual(
   expected: MathValue,
   answer: MathAnswer,
 ): boolean {
+  const isRounded =
+    listResults(actual).some(hasLongDecimal) && !listResults(expected).some(hasLongDecimal);
+  if (isRounded && answer.tolerance === undefined) return false;
+
   const isChainEqual: Comparator<Chain> = (chain, { result }) =>
     listLinks(chain).every((link) => isQuantityEqual(link, result.expression, answer));
   const isRowEqual: Comparator<Chain[]> = (row, expectedRow) =>

@@ -34,3 +34,16 @@ export function listVariables(...expressions: Expression[]): string[] {
 export function isConstant(expression: Expression): boolean {
   return listNodes(expression).every((node) => node.type !== 'variable');
 }
+
+export function isSum(expression: Expression): boolean {
+  return hasOperator(expression, 'add', 'subtract');
+}
+
+/** Returns the terms of a sum, without their signs. */
+export function listTerms(expression: Expression): Expression[] {
+  if (expression.type === 'unary' && expression.operator === 'unaryMinus') {
+    return listTerms(expression.operand);
+  }
+  if (expression.type !== 'binary' || !isSum(expression)) return [expression];
+  return [...listTerms(expression.left), ...listTerms(expression.right)];
+}

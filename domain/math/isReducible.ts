@@ -1,5 +1,5 @@
 import { evaluateExpression } from './evaluateExpression';
-import { hasOperator, isConstant, isOneOf, listNodes } from './expressionTree';
+import { hasOperator, isConstant, isOneOf, isSum, listNodes, listTerms } from './expressionTree';
 import { formatExpression } from './formatExpression';
 import {
   INVERSE_TRIGONOMETRIC_FUNCTIONS,
@@ -46,10 +46,6 @@ function hasDuplicates(keys: string[]): boolean {
   return new Set(keys).size < keys.length;
 }
 
-function isSum(expression: Expression): boolean {
-  return hasOperator(expression, 'add', 'subtract');
-}
-
 function isPowerOfTen(expression: Expression): boolean {
   return (
     expression.type === 'binary' &&
@@ -63,15 +59,6 @@ function hasRootOrImaginaryUnit(expression: Expression): boolean {
   return listNodes(expression).some(
     (node) => hasOperator(node, 'sqrt', 'root') || (node.type === 'constant' && node.name === 'i'),
   );
-}
-
-/** Returns the terms of a sum, without their signs. */
-function listTerms(expression: Expression): Expression[] {
-  if (expression.type === 'unary' && expression.operator === 'unaryMinus') {
-    return listTerms(expression.operand);
-  }
-  if (expression.type !== 'binary' || !isSum(expression)) return [expression];
-  return [...listTerms(expression.left), ...listTerms(expression.right)];
 }
 
 /** Returns the factors of a product or quotient, without their signs. */
@@ -103,12 +90,17 @@ function getTermKey(term: Expression): string {
     .join('');
 }
 
+/** True for 2(x - 1) and √2(√2 + 1), but not for a factored form such as (x - 1)(y - 1). */
+function isMultipleOfSum(term: Expression): boolean {
+  const factors = listSymbolicFactors(term);
+  const hasSum = factors.some(({ expression, isDivisor }) => isSum(expression) && !isDivisor);
+  return hasSum && (factors.length === 1 || isConstant(term));
+}
+
 function isSumReducible(sum: Expression): boolean {
   const terms = listTerms(sum);
   const hasZeroTerm = terms.some((term) => term.type === 'number' && term.value === 0);
-  const hasBracketsToExpand =
-    isConstant(sum) &&
-    terms.flatMap(listSymbolicFactors).some(({ expression }) => isSum(expression));
+  const hasBracketsToExpand = terms.some(isMultipleOfSum);
   return (
     hasZeroTerm ||
     hasBracketsToExpand ||
@@ -178,6 +170,7 @@ function isUnaryReducible(expression: UnaryExpression): boolean {
   const { re, im } = evaluateExpression(expression);
   if (operator === 'abs' || im !== 0) return true;
   if (operator === 'sqrt' && hasPowerDivisor(evaluateExpression(operand).re, 2)) return true;
+  if (operator === 'sqrt' && hasRootOrImaginaryUnit(operand)) return true;
   if (isOneOf(TRIGONOMETRIC_FUNCTIONS, operator)) {
     // The syllabus computes the exact values for the multiples of 15°.
     const multiple = evaluateExpression(operand).re / (Math.PI / 12);

@@ -1,13 +1,13 @@
 import { areNumbersEqual } from './compareNumbers';
 import { isFiniteValue } from './complex';
 import { evaluateExpression } from './evaluateExpression';
-import { listNodes } from './expressionTree';
+import { isSum, listNodes, listTerms } from './expressionTree';
 import { formatExpression } from './formatExpression';
 import { isReducible } from './isReducible';
 import type { Expression, MathValue } from './mathTypes';
 import { listChains, listResults } from './mathValue';
 
-/** Factored and expanded forms are both final, so an expression may be longer than its key. */
+/** A form with brackets, such as (x² - 1)/(x - 1), is final only up to this size over its key. */
 const MAX_NODE_COUNT_RATIO = 2;
 
 function areAllInKey(expressions: Expression[], expected: MathValue, tolerance?: number): boolean {
@@ -25,9 +25,11 @@ export function isSimplified(actual: MathValue, expected: MathValue, tolerance?:
   const results = listResults(actual);
   const nodes = results.flatMap(listNodes);
   const expectedNodes = listResults(expected).flatMap(listNodes);
-  if (actual.kind === 'expression' && nodes.length > MAX_NODE_COUNT_RATIO * expectedNodes.length) {
-    return false;
-  }
+
+  const isExpanded = !results.flatMap(listTerms).flatMap(listNodes).some(isSum);
+  const isLong = nodes.length > MAX_NODE_COUNT_RATIO * expectedNodes.length;
+  if (actual.kind === 'expression' && isLong && !isExpanded) return false;
+
   // [1, 3] ∪ [2, 5] has endpoints that its result lacks.
   if (actual.kind === 'interval' && !areAllInKey(results, expected, tolerance)) return false;
 

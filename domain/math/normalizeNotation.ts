@@ -27,12 +27,15 @@ const REPLACEMENTS: readonly Replacement[] = [
   createWordReplacement('plus', '+'),
   createWordReplacement('minus', '-'),
   createWordReplacement('supra|pe', '/'),
+  createWordReplacement('(?:de )?grade celsius', '°C'),
   createWordReplacement('(?:de )?grade', '°'),
   createWordReplacement('la sut[aă]', '%'),
   [/∛|cbrt/gi, 'root_(3)'],
   [/∜/g, 'root_(4)'],
   [/\*\*/g, '^'],
   [/[·⋅∙•×∗]/g, '*'],
+  // The name of a line, as in "d: y = 2x".
+  [/^[a-z]{1,2}\d? ?: ?(?=y ?=)/i, ''],
   // In 1/2 : 3/4 the divisor is the whole fraction.
   [/[:÷] ?(\d+\/\d+)/g, '/($1)'],
   [/[:÷⁄∕]/g, '/'],

@@ -19,6 +19,9 @@ const VARIABLE_PATTERN = /[a-z](?:_?\(?\d+)?/gi;
 /** A capital E or I names an expression or an integral, not the constant e or i. */
 const CAPITAL_NAME_PATTERN = /\b[EI]/;
 
+/** The diploid chromosome number, in biology. */
+const DIPLOID_LABEL = '2n';
+
 const MAX_APPROXIMATION_ERROR = 0.05;
 
 function createChain(links: Quantity[], label?: string): Chain {
@@ -40,6 +43,7 @@ function tryParseQuantity(text: string, expectedUnit?: string): Quantity | MathI
 function parseStep(text: string, expectedUnit?: string): Quantity | undefined {
   const maskedText = maskBrackets(text);
   if (SYMBOL_LABEL_PATTERN.test(maskedText) || CAPITAL_NAME_PATTERN.test(text)) return undefined;
+  if (text === DIPLOID_LABEL) return undefined;
 
   const step = tryParseQuantity(text, expectedUnit);
   if (!(step instanceof MathInputError)) return step;

@@ -6,6 +6,7 @@ import { parseConstantChain } from './parseChain';
 const ROW_BRACKETS = ['()', '[]'];
 /** With one of these in a list, a comma directly between digits is decimal. */
 const EXPLICIT_SEPARATOR_PATTERN = /[;∨∧=]|, | ,/;
+const REPEATING_DECIMAL_COMMA_PATTERN = /(\d),(?=\d*\(\d+\))/g;
 const SET_LABEL_PATTERN = /^[^=∈{;∨∧]+[=∈] ?(?=[{∅])/;
 /** The label of two solutions, as in `x1,2 = ±3`. */
 const DOUBLE_INDEX_PATTERN = /([a-z])_?[({]?\d\)?, ?_?\(?\d[)}]? ?=/gi;
@@ -25,7 +26,8 @@ function splitExplicitList(text: string): string[] {
 /** Splits a list. Every comma separates, unless the list also has a clearer separator. */
 export function splitList(text: string): string[] {
   const hasExplicitSeparator = EXPLICIT_SEPARATOR_PATTERN.test(maskBrackets(text));
-  return hasExplicitSeparator ? splitExplicitList(text) : splitTopLevel(text, ',');
+  if (hasExplicitSeparator) return splitExplicitList(text);
+  return splitTopLevel(text.replace(REPEATING_DECIMAL_COMMA_PATTERN, '$1.'), ',');
 }
 
 /** Removes the label and the braces of `S = {…}` or `x ∈ {…}`. */

@@ -50,10 +50,17 @@ function getUnitKey(unit: string): string {
 }
 
 /** Compares normalized units. Case counts only where it tells milli from mega, as in mW and MW. */
-export function areUnitsEqual(left: string, right: string): boolean {
+function areUnitsEqual(left: string, right: string): boolean {
   const hasPrefixes = MILLI_OR_MEGA_PATTERN.test(left) && MILLI_OR_MEGA_PATTERN.test(right);
   if (hasPrefixes && left[0] !== right[0]) return false;
   return getUnitKey(left) === getUnitKey(right);
+}
+
+/** Besides `expectedUnit`, accepts degrees for an angle in radians or a temperature in °C. */
+export function isUnitAccepted(unit: string, expectedUnit: string): boolean {
+  return (
+    areUnitsEqual(unit, expectedUnit) || (unit === '°' && ['rad', '°C'].includes(expectedUnit))
+  );
 }
 
 function isKnownUnit(unit: string): boolean {
