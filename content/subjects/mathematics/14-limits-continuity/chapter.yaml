@@ -1,0 +1,4 @@
+id: math-chapter-limits-continuity
+title: Limite și continuitate
+schoolYear: 11
+syllabusVariants: []
