@@ -11,20 +11,19 @@ import { NotFoundState } from '@/components/ui/NotFoundState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { getCoverage } from '@/domain/subjects/coverage';
-import { useStudyProgress } from '@/hooks/subjects/useStudyProgress';
-import { useSyllabusChapters } from '@/hooks/subjects/useSyllabusChapters';
-import { findChapter } from '@/services/content/contentIndex';
+import { calculateCoverage } from '@/domain/progress/coverage';
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectStudiedIds } from '@/store/progress/coverage';
+import { selectSyllabusChapter } from '@/store/subjects/syllabus';
 
 export function ChapterScreen({ navigation, route }: StackScreenProps<'Chapter'>): ReactElement {
   const { t } = useTranslation(['subjects', 'common']);
   const { chapterId } = route.params;
-  const subjectId = findChapter(chapterId)?.subject.id;
-  const chapters = useSyllabusChapters(subjectId);
-  const chapter = chapters.find(({ id }) => id === chapterId);
-  const progress = useStudyProgress();
+  const location = useAppSelector((state) => selectSyllabusChapter(state, chapterId));
+  const studiedIds = useFocusedSelector(selectStudiedIds);
 
-  if (!subjectId || !chapter) {
+  if (!location) {
     return (
       <Screen>
         <NotFoundState onBack={navigation.goBack} />
@@ -32,9 +31,10 @@ export function ChapterScreen({ navigation, route }: StackScreenProps<'Chapter'>
     );
   }
 
+  const { subject, chapter } = location;
   const { lessons } = chapter;
-  const coverage = getCoverage(lessons, progress);
-  const nextLesson = lessons.find(({ id }) => !progress.coveredLessonIds.has(id));
+  const coverage = calculateCoverage(lessons, studiedIds);
+  const nextLesson = lessons.find(({ id }) => !studiedIds.coveredLessonIds.has(id));
   const openLesson = (lessonId: string): void => navigation.navigate('Lesson', { lessonId });
   const openExercises = (): void =>
     navigation.navigate('ExercisePlayer', { scope: 'chapter', scopeId: chapterId });
@@ -49,10 +49,10 @@ export function ChapterScreen({ navigation, route }: StackScreenProps<'Chapter'>
     <Screen
       header={
         <ScreenHeader
-          title={t(`common:subjects.${subjectId}`)}
+          title={t(`common:subjects.${subject.id}`)}
           subtitle={t('chapter.position', {
-            chapterNumber: chapters.indexOf(chapter) + 1,
-            chapterCount: chapters.length,
+            chapterNumber: subject.chapters.indexOf(chapter) + 1,
+            chapterCount: subject.chapters.length,
           })}
           onBack={navigation.goBack}
         />
@@ -60,16 +60,16 @@ export function ChapterScreen({ navigation, route }: StackScreenProps<'Chapter'>
       footer={<Button {...mainAction} trailingIcon={ArrowRight} />}
     >
       <CoverageCard
-        subjectId={subjectId}
+        subjectId={subject.id}
         title={chapter.title}
         badgeLabels={[t(`schoolYears.${chapter.schoolYear}`)]}
         coverage={coverage}
       />
       <SectionHeader title={t('chapter.lessons')} />
       <LessonList
-        subjectId={subjectId}
+        subjectId={subject.id}
         lessons={lessons}
-        coveredLessonIds={progress.coveredLessonIds}
+        coveredLessonIds={studiedIds.coveredLessonIds}
         onOpenLesson={openLesson}
       />
       <SectionHeader title={t('chapter.practiceSection')} />

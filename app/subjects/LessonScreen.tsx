@@ -14,7 +14,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SUBJECT_THEMES } from '@/constants/theme/subjectThemes';
 import { useLesson } from '@/hooks/subjects/useLesson';
 import { useReadingProgress } from '@/hooks/subjects/useReadingProgress';
-import { findLesson, type LessonLocation } from '@/services/content/contentIndex';
+import { useAppSelector } from '@/hooks/useStore';
+import type { LessonLocation } from '@/services/content/contentIndex';
+import { selectSyllabusLessons } from '@/store/subjects/syllabus';
 
 import { SubjectArticle } from './SubjectArticle';
 
@@ -79,7 +81,9 @@ function LessonReader({ navigation, location }: ReaderProps): ReactElement {
 
 export function LessonScreen({ navigation, route }: Props): ReactElement {
   const { lessonId } = route.params;
-  const location = findLesson(lessonId);
+  const location = useAppSelector(selectSyllabusLessons).find(
+    ({ lesson }) => lesson.id === lessonId,
+  );
 
   if (!location) {
     return (

@@ -10,20 +10,24 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateView } from '@/components/ui/StateView';
 import { SUBJECT_THEMES } from '@/constants/theme/subjectThemes';
-import { getCoverage } from '@/domain/subjects/coverage';
-import { useStudyProgress } from '@/hooks/subjects/useStudyProgress';
-import { useSyllabusChapters } from '@/hooks/subjects/useSyllabusChapters';
+import { calculateCoverage } from '@/domain/progress/coverage';
+import { useMissedExerciseIds } from '@/hooks/subjects/useMissedExerciseIds';
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectStudiedIds } from '@/store/progress/coverage';
 import { selectChosenSubjects } from '@/store/subjects/chosenSubjects';
+import { selectSyllabus } from '@/store/subjects/syllabus';
 
 export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>): ReactElement {
-  const { t } = useTranslation(['subjects', 'common']);
+  const { t } = useTranslation(['subjects', 'common', 'onboarding']);
   const chosenSubjects = useAppSelector(selectChosenSubjects);
   const subject =
     chosenSubjects.find(({ id }) => id === route.params?.subjectId) ?? chosenSubjects[0];
-  const chapters = useSyllabusChapters(subject?.id);
+  const syllabus = useAppSelector(selectSyllabus);
+  const chapters = syllabus.find(({ id }) => id === subject?.id)?.chapters ?? [];
   const lessons = chapters.flatMap((chapter) => chapter.lessons);
-  const progress = useStudyProgress();
+  const studiedIds = useFocusedSelector(selectStudiedIds);
+  const missedExerciseIds = useMissedExerciseIds();
 
   return (
     <Screen width="grid" header={<ScreenHeader title={t('common:tabs.Subjects')} />}>
@@ -42,13 +46,16 @@ export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>
           <CoverageCard
             subjectId={subject.id}
             title={t(`common:subjects.${subject.id}`)}
-            badgeLabels={subject.syllabusVariants.map((variant) => t(`variants.${variant}`))}
-            coverage={getCoverage(lessons, progress)}
+            badgeLabels={subject.syllabusVariants.map((variant) =>
+              t(`onboarding:variants.${variant}`),
+            )}
+            coverage={calculateCoverage(lessons, studiedIds)}
           />
           <ChapterList
             subjectId={subject.id}
             chapters={chapters}
-            progress={progress}
+            studiedIds={studiedIds}
+            missedExerciseIds={missedExerciseIds}
             onOpenChapter={(chapterId) => navigation.navigate('Chapter', { chapterId })}
           />
         </>

@@ -7,14 +7,15 @@ import { Button } from '@/components/ui/Button';
 import { NotFoundState } from '@/components/ui/NotFoundState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { findChapter } from '@/services/content/contentIndex';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSyllabusChapter } from '@/store/subjects/syllabus';
 
 import { SubjectArticle } from './SubjectArticle';
 
 export function SummaryScreen({ navigation, route }: StackScreenProps<'Summary'>): ReactElement {
   const { t } = useTranslation('subjects');
   const { chapterId } = route.params;
-  const location = findChapter(chapterId);
+  const location = useAppSelector((state) => selectSyllabusChapter(state, chapterId));
 
   if (!location) {
     return (

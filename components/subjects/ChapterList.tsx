@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Grid } from '@/components/ui/Grid';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { ChapterOutline } from '@/domain/content/contentTypes';
-import { type Coverage, getCoverage, type StudyProgress } from '@/domain/subjects/coverage';
+import { calculateCoverage, type Coverage, type StudiedIds } from '@/domain/progress/coverage';
 import type { SubjectId } from '@/domain/subjects/subjectIds';
 
 import { StepCard } from './StepCard';
@@ -13,11 +13,29 @@ import { StepCard } from './StepCard';
 type Props = {
   subjectId: SubjectId;
   chapters: readonly ChapterOutline[];
-  progress: StudyProgress;
+  studiedIds: StudiedIds;
+  missedExerciseIds: ReadonlySet<string>;
   onOpenChapter: (chapterId: string) => void;
 };
 
-function describeCoverage(coverage: Coverage, t: TFunction<['subjects', 'common']>): string[] {
+type ChapterGroup = { schoolYear: ChapterOutline['schoolYear']; chapters: ChapterOutline[] };
+
+/** Groups consecutive chapters only, so that the list keeps the study order. */
+function groupBySchoolYear(chapters: readonly ChapterOutline[]): ChapterGroup[] {
+  const groups: ChapterGroup[] = [];
+  for (const chapter of chapters) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.schoolYear === chapter.schoolYear) lastGroup.chapters.push(chapter);
+    else groups.push({ schoolYear: chapter.schoolYear, chapters: [chapter] });
+  }
+  return groups;
+}
+
+function describeCoverage(
+  coverage: Coverage,
+  missedCount: number,
+  t: TFunction<['subjects', 'common']>,
+): string[] {
   const { lessonCount, coveredLessonCount, exerciseCount, attemptedExerciseCount } = coverage;
   const exercisesText = t('attemptedExercises', {
     attemptedCount: attemptedExerciseCount,
@@ -33,26 +51,34 @@ function describeCoverage(coverage: Coverage, t: TFunction<['subjects', 'common'
   if (coverage.ratio < 1) {
     return [t('lessonRatio', { coveredCount: coveredLessonCount, lessonCount }), exercisesText];
   }
-  if (coverage.missedExerciseCount > 0) {
-    return [t('chapter.completed'), t('missedExercises', { count: coverage.missedExerciseCount })];
+  if (missedCount > 0) {
+    return [t('chapter.completed'), t('missedExercises', { count: missedCount })];
   }
   return [t('chapter.completed'), exercisesText];
 }
 
 /** The chapters under a heading per school year. */
-export function ChapterList({ subjectId, chapters, progress, onOpenChapter }: Props): ReactElement {
+export function ChapterList({
+  subjectId,
+  chapters,
+  studiedIds,
+  missedExerciseIds,
+  onOpenChapter,
+}: Props): ReactElement {
   const { t } = useTranslation(['subjects', 'common']);
-  const schoolYears = [...new Set(chapters.map((chapter) => chapter.schoolYear))];
 
   function renderChapter(chapter: ChapterOutline): ReactElement {
-    const coverage = getCoverage(chapter.lessons, progress);
+    const coverage = calculateCoverage(chapter.lessons, studiedIds);
+    const missedCount = chapter.lessons
+      .flatMap((lesson) => lesson.exerciseIds)
+      .filter((id) => missedExerciseIds.has(id)).length;
     return (
       <StepCard
         key={chapter.id}
         subjectId={subjectId}
         stepNumber={chapters.indexOf(chapter) + 1}
         title={chapter.title}
-        subtitle={describeCoverage(coverage, t).join(' · ')}
+        subtitle={describeCoverage(coverage, missedCount, t).join(' · ')}
         progress={coverage.ratio}
         onPress={() => onOpenChapter(chapter.id)}
       />
@@ -61,12 +87,10 @@ export function ChapterList({ subjectId, chapters, progress, onOpenChapter }: Pr
 
   return (
     <>
-      {schoolYears.map((schoolYear) => (
-        <Fragment key={schoolYear}>
-          <SectionHeader title={t(`schoolYears.${schoolYear}`)} />
-          <Grid>
-            {chapters.filter((chapter) => chapter.schoolYear === schoolYear).map(renderChapter)}
-          </Grid>
+      {groupBySchoolYear(chapters).map((group, index) => (
+        <Fragment key={index}>
+          <SectionHeader title={t(`schoolYears.${group.schoolYear}`)} />
+          <Grid>{group.chapters.map(renderChapter)}</Grid>
         </Fragment>
       ))}
     </>

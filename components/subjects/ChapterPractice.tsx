@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { GRADIENTS } from '@/constants/theme';
-import type { Coverage } from '@/domain/subjects/coverage';
+import type { Coverage } from '@/domain/progress/coverage';
 
 type Props = {
   coverage: Coverage;

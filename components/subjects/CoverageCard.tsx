@@ -9,7 +9,7 @@ import { SummaryCard } from '@/components/ui/SummaryCard';
 import { useTheme } from '@/components/ui/theme';
 import { SPACING } from '@/constants/theme';
 import { SUBJECT_THEMES } from '@/constants/theme/subjectThemes';
-import type { Coverage } from '@/domain/subjects/coverage';
+import type { Coverage } from '@/domain/progress/coverage';
 import type { SubjectId } from '@/domain/subjects/subjectIds';
 
 const MAX_RING_FONT_SCALE = 1.2;

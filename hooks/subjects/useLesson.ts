@@ -1,19 +1,17 @@
-import { selectionAsync } from 'expo-haptics';
 import { useEffect } from 'react';
 
 import type { LessonOutline } from '@/domain/content/contentTypes';
+import { playSelectionHaptic } from '@/hooks/haptics';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import type { LessonLocation } from '@/services/content/contentIndex';
 import { selectRecord } from '@/store/records/recordSelectors';
 import { saveRecord } from '@/store/records/recordThunks';
 import { saveStudyPosition } from '@/store/subjects/studyPosition';
 
-import { useSyllabusChapters } from './useSyllabusChapters';
-
 type LessonState = {
   isCovered: boolean;
   toggleCovered: () => void;
-  /** The following lesson of the student's syllabus, which can be in the next chapter. */
+  /** The following lesson of `subject`, which can be in the next chapter. */
   nextLesson: LessonOutline | undefined;
 };
 
@@ -23,9 +21,8 @@ export function useLesson({ subject, chapter, lesson }: LessonLocation): LessonS
   const isCovered = useAppSelector(
     (state) => selectRecord(state, 'lessonProgress', lesson.id)?.isCovered ?? false,
   );
-  const syllabusLessons = useSyllabusChapters(subject.id).flatMap(({ lessons }) => lessons);
-  const lessonIndex = syllabusLessons.findIndex(({ id }) => id === lesson.id);
-  const nextLesson = lessonIndex === -1 ? undefined : syllabusLessons[lessonIndex + 1];
+  const subjectLessons = subject.chapters.flatMap(({ lessons }) => lessons);
+  const nextLesson = subjectLessons[subjectLessons.indexOf(lesson) + 1];
 
   useEffect(() => {
     dispatch(saveStudyPosition({ activity: 'lesson', chapterId: chapter.id, lessonId: lesson.id }));
@@ -33,7 +30,7 @@ export function useLesson({ subject, chapter, lesson }: LessonLocation): LessonS
 
   function toggleCovered(): void {
     dispatch(saveRecord('lessonProgress', { id: lesson.id, isCovered: !isCovered }));
-    void selectionAsync();
+    playSelectionHaptic();
   }
 
   return { isCovered, toggleCovered, nextLesson };
