@@ -1,0 +1,19 @@
+- { id: bio-nutrition-card-01, lessonId: bio-nutrition, front: 'Ce este un organism autotrof?', back: 'Un organism care își produce substanțele organice din substanțe anorganice.' }
+- { id: bio-nutrition-card-02, lessonId: bio-nutrition, front: 'Care sunt produșii fotosintezei?', back: 'Substanțele organice și oxigenul.' }
+- { id: bio-nutrition-card-03, lessonId: bio-nutrition, front: 'Ce se întâmplă în faza de lumină a fotosintezei?', back: 'Are loc fotoliza apei, se eliberează oxigen și se formează ATP.' }
+- { id: bio-nutrition-card-04, lessonId: bio-nutrition, front: 'Unde are loc faza de întuneric a fotosintezei?', back: 'În stroma cloroplastului.' }
+- { id: bio-nutrition-card-05, lessonId: bio-nutrition, front: 'Ce rol are clorofila b?', back: 'Captează lumina și îi transferă energia clorofilei a.' }
+- { id: bio-nutrition-card-06, lessonId: bio-nutrition, front: 'De unde își iau hrana organismele saprofite?', back: 'Din resturi organice și din organisme moarte.' }
+- { id: bio-nutrition-card-07, lessonId: bio-nutrition, front: 'Numește două plante parazite.', back: 'Torțelul (cuscuta) și lupoaia.' }
+- { id: bio-nutrition-card-08, lessonId: bio-nutrition, front: 'Din ce parteneri este format un lichen?', back: 'Dintr-o ciupercă și o algă verde sau o cianobacterie.' }
+- { id: bio-nutrition-card-09, lessonId: bio-nutrition, front: 'Care sunt cele trei metode de evidențiere a fotosintezei?', back: 'După dioxidul de carbon absorbit, după oxigenul produs și după substanța organică produsă.' }
+- { id: bio-digestion-card-01, lessonId: bio-digestion, front: 'Care sunt, în ordine, segmentele tubului digestiv la mamifere?', back: 'Cavitate bucală, faringe, esofag, stomac, intestin subțire, intestin gros.' }
+- { id: bio-digestion-card-02, lessonId: bio-digestion, front: 'Unde are loc digestia intracelulară?', back: 'În vacuolele digestive din celulă, cu ajutorul enzimelor din lizozomi.' }
+- { id: bio-digestion-card-03, lessonId: bio-digestion, front: 'Ce enzimă începe digestia proteinelor la mamifere?', back: 'Pepsina, din sucul gastric.' }
+- { id: bio-digestion-card-04, lessonId: bio-digestion, front: 'Ce secreție digestivă a mamiferelor nu conține enzime?', back: 'Bila, produsă de ficat.' }
+- { id: bio-digestion-card-05, lessonId: bio-digestion, front: 'Numește trei enzime din sucul pancreatic al mamiferelor.', back: 'Tripsina, amilaza și lipaza.' }
+- { id: bio-digestion-card-06, lessonId: bio-digestion, front: 'În ce nutrimente sunt descompuse grăsimile din hrană?', back: 'În acizi grași și glicerol.' }
+- { id: bio-digestion-card-07, lessonId: bio-digestion, front: 'Care sunt camerele stomacului la rumegătoare?', back: 'Ierbarul, ciurul, foiosul și cheagul.' }
+- { id: bio-digestion-card-08, lessonId: bio-digestion, front: 'De ce au erbivorele intestinul mai lung decât carnivorele?', back: 'Hrana vegetală, bogată în celuloză, se digeră mai greu.' }
+- { id: bio-digestion-card-09, lessonId: bio-digestion, front: 'Cum se manifestă hepatita virală acută?', back: 'Prin icter, urină închisă la culoare, greață și oboseală.' }
+- { id: bio-digestion-card-10, lessonId: bio-digestion, front: 'Cum previi toxiinfecțiile alimentare?', back: 'Speli mâinile, păstrezi alimentele la rece și gătești bine carnea și ouăle.' }
