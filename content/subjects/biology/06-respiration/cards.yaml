@@ -1,0 +1,10 @@
+- { id: bio-respiration-card-01, lessonId: bio-respiration, front: 'Ce rol are respirația celulară în lumea vie?', back: 'Eliberează energia din substanțele organice și o face disponibilă sub formă de ATP.' }
+- { id: bio-respiration-card-02, lessonId: bio-respiration, front: 'Prin ce diferă respirația anaerobă de cea aerobă?', back: 'Nu folosește oxigen, oxidează incomplet substanțele și eliberează mai puțină energie.' }
+- { id: bio-respiration-card-03, lessonId: bio-respiration, front: 'Ce produc drojdiile prin fermentarea glucozei?', back: 'Alcool etilic și dioxid de carbon.' }
+- { id: bio-respiration-card-04, lessonId: bio-respiration, front: 'Care fermentație are nevoie de oxigen: alcoolică, lactică sau acetică?', back: 'Fermentația acetică.' }
+- { id: bio-respiration-card-05, lessonId: bio-respiration, front: 'Cum se evidențiază respirația la plante?', back: 'După consumul de substanță organică, după consumul de oxigen și după dioxidul de carbon produs.' }
+- { id: bio-respiration-card-06, lessonId: bio-respiration, front: 'Ce face diafragma unui mamifer în inspirație?', back: 'Se contractă și se deplasează spre abdomen, mărind volumul cutiei toracice.' }
+- { id: bio-respiration-card-07, lessonId: bio-respiration, front: 'Cum sunt adaptate alveolele mamiferelor la schimbul de gaze?', back: 'Au suprafață totală mare, perete foarte subțire și multe capilare.' }
+- { id: bio-respiration-card-08, lessonId: bio-respiration, front: 'Ce volum de aer din plămâni nu intră în capacitatea vitală?', back: 'Volumul rezidual, care nu poate fi expirat.' }
+- { id: bio-respiration-card-09, lessonId: bio-respiration, front: 'Ce microorganism produce tuberculoza?', back: 'Bacilul Koch, o bacterie transmisă prin aer.' }
+- { id: bio-respiration-card-10, lessonId: bio-respiration, front: 'Ce este bronșita și cum se manifestă?', back: 'Inflamația mucoasei bronhiilor, cu tuse, expectorație și uneori febră.' }
