@@ -1,0 +1,18 @@
+- { id: bio-circulation-card-01, lessonId: bio-circulation, front: 'Ce două forțe fac seva brută să urce?', back: 'Presiunea radiculară și forța de sucțiune a frunzelor.' }
+- { id: bio-circulation-card-02, lessonId: bio-circulation, front: 'Prin ce structuri absoarbe rădăcina apa?', back: 'Prin perișorii absorbanți.' }
+- { id: bio-circulation-card-03, lessonId: bio-circulation, front: 'Ce lichide formează mediul intern al mamiferelor?', back: 'Sângele, limfa și lichidul interstițial.' }
+- { id: bio-circulation-card-04, lessonId: bio-circulation, front: 'Care sunt elementele figurate din sângele mamiferelor?', back: 'Hematiile (eritrocitele), leucocitele și trombocitele.' }
+- { id: bio-circulation-card-05, lessonId: bio-circulation, front: 'Care este traseul circulației mari la mamifere?', back: 'Ventriculul stâng, aorta, țesuturi, venele cave, atriul drept.' }
+- { id: bio-circulation-card-06, lessonId: bio-circulation, front: 'Care este traseul circulației mici la mamifere?', back: 'Ventriculul drept, artera pulmonară, plămâni, venele pulmonare, atriul stâng.' }
+- { id: bio-circulation-card-07, lessonId: bio-circulation, front: 'Ce camere ale inimii mamiferelor desparte valva tricuspidă?', back: 'Atriul drept și ventriculul drept.' }
+- { id: bio-circulation-card-08, lessonId: bio-circulation, front: 'Astuparea căror vase produce infarctul miocardic?', back: 'A arterelor coronare, care hrănesc inima.' }
+- { id: bio-circulation-card-09, lessonId: bio-circulation, front: 'Cum previi ateroscleroza?', back: 'Faci mișcare, nu fumezi și mănânci puține grăsimi animale.' }
+- { id: bio-excretion-card-01, lessonId: bio-excretion, front: 'Ce este transpirația plantelor?', back: 'Eliminarea apei sub formă de vapori, mai ales prin stomate.' }
+- { id: bio-excretion-card-02, lessonId: bio-excretion, front: 'Ce este ostiola?', back: 'Deschiderea dintre cele două celule ale unei stomate.' }
+- { id: bio-excretion-card-03, lessonId: bio-excretion, front: 'La ce îi folosește plantei transpirația?', back: 'Asigură urcarea sevei brute și împiedică supraîncălzirea frunzelor.' }
+- { id: bio-excretion-card-04, lessonId: bio-excretion, front: 'Care este unitatea structurală și funcțională a rinichiului la mamifere?', back: 'Nefronul.' }
+- { id: bio-excretion-card-05, lessonId: bio-excretion, front: 'Ce zone se văd într-o secțiune prin rinichiul unui mamifer?', back: 'Corticala, la exterior, și medulara, la interior.' }
+- { id: bio-excretion-card-06, lessonId: bio-excretion, front: 'Prin ce procese se formează urina la mamifere?', back: 'Filtrare glomerulară, reabsorbție tubulară și secreție tubulară.' }
+- { id: bio-excretion-card-07, lessonId: bio-excretion, front: 'Care sunt căile urinare din afara rinichilor unui mamifer?', back: 'Ureterele, vezica urinară și uretra.' }
+- { id: bio-excretion-card-08, lessonId: bio-excretion, front: 'Cum se manifestă litiaza urinară?', back: 'Prin dureri lombare puternice (colică renală), greață și sânge în urină.' }
+- { id: bio-excretion-card-09, lessonId: bio-excretion, front: 'Ce poate cauza insuficiența renală acută?', back: 'Intoxicațiile, infecțiile grave, hemoragiile și deshidratarea.' }
