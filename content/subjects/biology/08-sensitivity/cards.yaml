@@ -1,0 +1,18 @@
+- { id: bio-senses-card-01, lessonId: bio-senses, front: 'Ce sunt tropismele?', back: 'Mișcări de creștere ale plantelor, orientate după direcția stimulului.' }
+- { id: bio-senses-card-02, lessonId: bio-senses, front: 'Ce fel de mișcare este deschiderea lalelei la căldură?', back: 'O termonastie.' }
+- { id: bio-senses-card-03, lessonId: bio-senses, front: 'Care sunt cele trei învelișuri ale ochiului la mamifere?', back: 'Sclerotica, coroida și retina.' }
+- { id: bio-senses-card-04, lessonId: bio-senses, front: 'Ce medii străbate lumina până la retina unui mamifer?', back: 'Corneea, umoarea apoasă, cristalinul și umoarea sticloasă.' }
+- { id: bio-senses-card-05, lessonId: bio-senses, front: 'Ce celule le permit mamiferelor să deosebească culorile?', back: 'Celulele cu conuri din retină.' }
+- { id: bio-senses-card-06, lessonId: bio-senses, front: 'Unde focalizează ochiul miop razele venite de departe?', back: 'În fața retinei.' }
+- { id: bio-senses-card-07, lessonId: bio-senses, front: 'Ce este strabismul?', back: 'Lipsa alinierii axelor celor doi ochi, din cauza acțiunii necoordonate a mușchilor lor externi.' }
+- { id: bio-senses-card-08, lessonId: bio-senses, front: 'Care sunt oscioarele urechii medii la mamifere?', back: 'Ciocanul, nicovala și scărița.' }
+- { id: bio-senses-card-09, lessonId: bio-senses, front: 'Unde sunt receptorii echilibrului în urechea mamiferelor?', back: 'În utriculă, în saculă și la baza canalelor semicirculare.' }
+- { id: bio-coordination-card-01, lessonId: bio-coordination, front: 'Ce componente parcurge impulsul într-un reflex al unui mamifer?', back: 'Receptor, cale aferentă, centru nervos, cale eferentă, efector.' }
+- { id: bio-coordination-card-02, lessonId: bio-coordination, front: 'Ce funcții are măduva spinării la mamifere?', back: 'Funcția reflexă și funcția de conducere.' }
+- { id: bio-coordination-card-03, lessonId: bio-coordination, front: 'Care sunt părțile encefalului la mamifere?', back: 'Trunchiul cerebral, cerebelul, diencefalul și emisferele cerebrale.' }
+- { id: bio-coordination-card-04, lessonId: bio-coordination, front: 'Din ce este format trunchiul cerebral al mamiferelor?', back: 'Din bulb rahidian, punte și mezencefal.' }
+- { id: bio-coordination-card-05, lessonId: bio-coordination, front: 'Ce rol are cerebelul mamiferelor?', back: 'Menține echilibrul și tonusul muscular și asigură precizia mișcărilor.' }
+- { id: bio-coordination-card-06, lessonId: bio-coordination, front: 'Cum se manifestă boala Parkinson?', back: 'Prin tremur în repaus, rigiditate musculară și mers cu pași mici.' }
+- { id: bio-coordination-card-07, lessonId: bio-coordination, front: 'Consumul căror substanțe este un factor de risc pentru sistemul nervos?', back: 'Drogurile, alcoolul, tutunul și cafeaua în exces.' }
+- { id: bio-coordination-card-08, lessonId: bio-coordination, front: 'Care sunt oasele membrului anterior al unui mamifer?', back: 'Humerus, radius, ulnă, carpiene, metacarpiene și falange.' }
+- { id: bio-coordination-card-09, lessonId: bio-coordination, front: 'Cum calcă un mamifer unguligrad?', back: 'Pe vârful degetelor, protejat de copite, ca la cal sau la cerb.' }

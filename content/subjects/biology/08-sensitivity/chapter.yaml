@@ -1,0 +1,4 @@
+id: bio-chapter-sensitivity
+title: Funcțiile de relație
+schoolYear: 10
+syllabusVariants: [plant-animal]
