@@ -1,0 +1,10 @@
+- { id: bio-reproduction-card-01, lessonId: bio-reproduction, front: 'Numește trei metode de înmulțire vegetativă artificială.', back: 'Butășirea, marcotajul și altoirea.' }
+- { id: bio-reproduction-card-02, lessonId: bio-reproduction, front: 'Ce este androceul?', back: 'Totalitatea staminelor unei flori.' }
+- { id: bio-reproduction-card-03, lessonId: bio-reproduction, front: 'Care sunt părțile gineceului?', back: 'Ovarul, stilul și stigmatul.' }
+- { id: bio-reproduction-card-04, lessonId: bio-reproduction, front: 'Ce este polenizarea la angiosperme?', back: 'Transportul polenului de la antere pe stigmat.' }
+- { id: bio-reproduction-card-05, lessonId: bio-reproduction, front: 'Ce rezultă din dubla fecundație?', back: 'Zigotul principal (2n), care dă embrionul, și zigotul accesoriu (3n), care dă endospermul.' }
+- { id: bio-reproduction-card-06, lessonId: bio-reproduction, front: 'Din ce este alcătuită o sămânță?', back: 'Din tegument, embrion și rezerve hrănitoare, aflate în endosperm sau în cotiledoane.' }
+- { id: bio-reproduction-card-07, lessonId: bio-reproduction, front: 'Numește două tipuri de fructe cărnoase.', back: 'Drupa (prună, cireașă) și baca (roșie, boabă de strugure).' }
+- { id: bio-reproduction-card-08, lessonId: bio-reproduction, front: 'Cum se numește fixarea embrionului uman în mucoasa uterului?', back: 'Nidație.' }
+- { id: bio-reproduction-card-09, lessonId: bio-reproduction, front: 'Care este primul semn al sifilisului?', back: 'Șancrul, o rană nedureroasă la locul de pătrundere a bacteriei.' }
+- { id: bio-reproduction-card-10, lessonId: bio-reproduction, front: 'Pe ce căi se poate transmite virusul care produce SIDA?', back: 'Prin contact sexual neprotejat, prin sânge și de la mamă la copil.' }
