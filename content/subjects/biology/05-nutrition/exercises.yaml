@@ -157,7 +157,7 @@
   blanks:
     - { kind: text, value: aminoacizi, alternatives: [aminoacizii, aminoacid] }
     - { kind: text, value: glucoză }
-  explanation: Enzimele desfac moleculele mari în unitățile din care sunt construite. Aminoacizii și glucoza pot fi apoi absorbite.
+  explanation: Enzimele desfac moleculele mari în unitățile din care sunt construite. Abia aceste molecule mici pot fi absorbite.
 - id: bio-digestion-03
   lessonId: bio-digestion
   type: multipleChoice
