@@ -1,0 +1,4 @@
+id: math-chapter-analytic-geometry
+title: Geometrie analitică
+schoolYear: 10
+syllabusVariants: []
