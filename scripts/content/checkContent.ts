@@ -2,6 +2,7 @@ import { SUBJECT_IDS } from '@/domain/subjects/subjectIds';
 
 import { checkSubjects } from './check/checkSubjects';
 import { countContent } from './check/countContent';
+import { getFormulaCachePath, loadFormulaCache, saveFormulaCache } from './check/formulaCache';
 import { exitWithUsage, isSubjectId } from './commandArguments';
 import { type Failure, reportFailures } from './failures';
 import { SUBJECT_MINIMUMS } from './rules/subjectMinimums';
@@ -27,4 +28,8 @@ const subjectIds = requestedIds.length > 0 ? [...new Set(requestedIds)] : SUBJEC
 const readFailures: Failure[] = [];
 const subjects = subjectIds.map((id) => readSubject(SUBJECTS_DIRECTORY, id, readFailures));
 printCounts(subjects);
+
+const formulaCachePath = getFormulaCachePath();
+loadFormulaCache(formulaCachePath);
 reportFailures([...readFailures, ...checkSubjects(subjects, SUBJECT_MINIMUMS)]);
+saveFormulaCache(formulaCachePath);

@@ -1,32 +1,11 @@
-import { renderFormula } from '@/components/markdown/renderFormula';
 import { CALLOUT_KINDS, isCalloutKind, type MarkdownNode } from '@/domain/markdown/markdownTypes';
 
 import { checkCedillas, checkGlyphs } from './characterRules';
+import { checkFormula } from './formulaRules';
 import { getMarkdownNodes, getProse } from './markdownNodes';
 
 const CODE_LANGUAGES = ['cpp', 'pseudocode', 'text'];
-/** What YAML makes of `\frac`, `\times` or `\beta` between double quotes. */
-const CONTROL_CHARACTER_PATTERN = /(?!\n)\p{Cc}/u;
 const UNBALANCED_DELIMITER_PATTERN = /(\$|\*\*).{0,30}/g;
-
-const messagesByTex = new Map<string, string[]>();
-
-function getRenderMessages(tex: string, isDisplay: boolean): string[] {
-  if (CONTROL_CHARACTER_PATTERN.test(tex)) {
-    return [`formula ${JSON.stringify(tex)} has a control character; use single quotes in YAML`];
-  }
-  const result = renderFormula(tex, isDisplay);
-  return result.status === 'failed' ? [`formula $${tex}$ does not render: ${result.message}`] : [];
-}
-
-function checkFormula(node: MarkdownNode): string[] {
-  if (!('tex' in node)) return [];
-  const key = `${node.type}:${node.tex}`;
-  const isDisplay = node.type === 'displayFormula';
-  const messages = messagesByTex.get(key) ?? getRenderMessages(node.tex, isDisplay);
-  messagesByTex.set(key, messages);
-  return messages;
-}
 
 function checkCalloutKind(node: MarkdownNode): string[] {
   if (node.type !== 'callout' || isCalloutKind(node.kind)) return [];
