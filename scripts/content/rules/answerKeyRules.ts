@@ -1,12 +1,13 @@
 import type { MathAnswer } from '@/domain/exercises/answerKeySchemas';
-import { checkMathAnswer } from '@/domain/exercises/checkMathAnswer';
+import { hasOperator, listNodes } from '@/domain/math/expressionTree';
+import { isReducible } from '@/domain/math/isReducible';
+import type { Expression } from '@/domain/math/mathTypes';
+import { listResults } from '@/domain/math/mathValue';
+import { parseMathInput } from '@/domain/math/parseMathInput';
 
 import { isInputAccepted, type TypedAnswer } from '../typedAnswers';
 import { convertTexToInput } from './convertTexToInput';
 import { getFormulas } from './markdownNodes';
-
-const NUMBER_OR_VARIABLE_PATTERN = /^[+-]?\s*(?:[\d ]+(?:[.,]\d+)?°?|[\p{L}∞])$/u;
-const FRACTION_PATTERN = /^[+-]?\s*\(?\d+\/\d+\)?$/;
 
 /** Fails when the app's checker rejects the key's own value or one of its alternatives. */
 export function checkKeyAccepted(answer: TypedAnswer): string[] {
@@ -16,11 +17,16 @@ export function checkKeyAccepted(answer: TypedAnswer): string[] {
     .map((input) => `the ${answer.kind} checker does not accept its own key "${input}"`);
 }
 
+function isCalculation(node: Expression): boolean {
+  if (!('operator' in node)) return false;
+  return isReducible(node) || !hasOperator(node, 'unaryMinus', 'divide', 'degrees', 'percent');
+}
+
 /** A given number, variable or irreducible fraction can equal the result by coincidence. */
-function isGivenValue(input: string, { unit = '' }: MathAnswer): boolean {
-  const value = input.replace(unit, '').trim();
-  if (!FRACTION_PATTERN.test(value)) return NUMBER_OR_VARIABLE_PATTERN.test(value);
-  return checkMathAnswer(value, { kind: 'number', value, form: 'simplified' }).status === 'correct';
+function isGivenValue(input: string, { kind, unit }: MathAnswer): boolean {
+  const result = parseMathInput(input, kind, unit);
+  const expressions = result.status === 'parsed' ? listResults(result.value) : [];
+  return expressions.length === 1 && !expressions.flatMap(listNodes).some(isCalculation);
 }
 
 /** Fails when copying a formula of `prompt`, or one side of an equality, is a correct answer. */
