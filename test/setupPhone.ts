@@ -10,6 +10,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// The preset has no app manifest, from which expo-linking reads the scheme.
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `sporlabac://${path}`,
+}));
 
 setUpTests();
 // A cold Babel cache compiles a lazily loaded screen while a query waits for it.

@@ -35,3 +35,10 @@ export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenPro
   BottomTabScreenProps<TabParamList, Name>,
   NativeStackScreenProps<StackParamList>
 >;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types `useNavigation` by declaration merging.
+    interface RootParamList extends StackParamList {}
+  }
+}

@@ -25,6 +25,7 @@ export const common = {
     title: 'Your latest changes are not saved',
     message: 'Free up some storage and keep the app open. Saving is retried automatically.',
   },
+  damagedData: 'Some of your saved data could not be read. The rest of your progress is intact.',
   tabs: { Home: 'Home', Subjects: 'Subjects', Flashcards: 'Flashcards', Profile: 'Profile' },
   subjects: {
     romanian: 'Romanian',

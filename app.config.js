@@ -1,0 +1,40 @@
+const { version } = require('./package.json');
+
+const APPLICATION_ID = 'ro.sporlabac.app';
+const BRAND_COLOR = '#4B32AF';
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Spor la Bac',
+  slug: 'spor-la-bac',
+  description:
+    'Lecții, exerciții și carduri pentru Bacalaureatul din 2027, chiar și fără internet.',
+  scheme: 'sporlabac',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: 'ro' },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+  },
+  web: { favicon: './assets/icon-small.png', lang: 'ro', themeColor: BRAND_COLOR },
+  plugins: [
+    '@sentry/react-native/expo',
+    './plugins/withAsyncStorageSize',
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: BRAND_COLOR },
+    ],
+  ],
+};

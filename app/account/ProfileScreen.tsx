@@ -1,0 +1,35 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TabScreenProps } from '@/app/navigation/routeTypes';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { GRADIENTS } from '@/constants/theme';
+
+import { AppearanceSettings } from './AppearanceSettings';
+import { StudySettings } from './StudySettings';
+
+export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactElement {
+  const { t } = useTranslation('profile');
+  return (
+    <Screen header={<ScreenHeader title={t('title')} />}>
+      <SectionHeader title={t('studySection')} />
+      <StudySettings />
+      <SectionHeader title={t('appSection')} />
+      <AppearanceSettings />
+      <Card>
+        <ListRow
+          title={t('about.title')}
+          subtitle={t('about.subtitle')}
+          leading={<IconTile icon={Info} gradient={GRADIENTS.blue} />}
+          onPress={() => navigation.navigate('About')}
+        />
+      </Card>
+    </Screen>
+  );
+}

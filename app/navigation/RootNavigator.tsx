@@ -1,0 +1,48 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTheme } from '@/components/ui/theme';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectChosenSubjects } from '@/store/subjects/chosenSubjects';
+
+import { createLazyScreen } from './createLazyScreen';
+import { LINKING } from './linking';
+import type { StackParamList } from './routeTypes';
+import { STACK_ROUTES } from './stackRoutes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const OnboardingScreen = createLazyScreen(
+  async () => (await import('../onboarding/OnboardingScreen')).OnboardingScreen,
+);
+
+export function RootNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const hasSubjects = useAppSelector((state) => selectChosenSubjects(state).length > 0);
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {hasSubjects ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {STACK_ROUTES.map(({ name, component }) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

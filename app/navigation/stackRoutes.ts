@@ -1,0 +1,27 @@
+import type { ComponentType } from 'react';
+
+import { createLazyScreen } from './createLazyScreen';
+import type { StackParamList, StackScreenProps } from './routeTypes';
+
+type StackRouteName = Exclude<keyof StackParamList, 'Onboarding' | 'Tabs'>;
+
+type StackRoute = { name: StackRouteName; path: string; component: ComponentType };
+
+function defineRoute<Name extends StackRouteName>(
+  name: Name,
+  path: string,
+  importModule: () => Promise<
+    Record<`${NoInfer<Name>}Screen`, ComponentType<StackScreenProps<NoInfer<Name>>>>
+  >,
+): StackRoute {
+  const component = createLazyScreen<StackScreenProps<Name>>(
+    async () => (await importModule())[`${name}Screen`],
+  );
+  return { name, path, component: component as ComponentType };
+}
+
+/** The screens above the tabs. The module of route `X` exports `XScreen`. */
+export const STACK_ROUTES: StackRoute[] = [
+  defineRoute('SubjectChoice', 'subject-choice', () => import('../onboarding/SubjectChoiceScreen')),
+  defineRoute('About', 'about', () => import('../account/AboutScreen')),
+];

@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ComponentType } from 'react';
+
+import { HomeScreen } from '../home/HomeScreen';
+import { createLazyScreen } from './createLazyScreen';
+import type { TabParamList, TabScreenProps } from './routeTypes';
+
+type TabRoute = {
+  name: keyof TabParamList;
+  path: string;
+  icon: LucideIcon;
+  component: ComponentType;
+};
+
+function defineTab<Name extends keyof TabParamList>(
+  name: Name,
+  path: string,
+  icon: LucideIcon,
+  component: ComponentType<TabScreenProps<NoInfer<Name>>>,
+): TabRoute {
+  return { name, path, icon, component: component as ComponentType };
+}
+
+export const TAB_ROUTES: TabRoute[] = [
+  defineTab('Home', '', House, HomeScreen),
+  defineTab(
+    'Profile',
+    'profile',
+    UserRound,
+    createLazyScreen(async () => (await import('../account/ProfileScreen')).ProfileScreen),
+  ),
+];

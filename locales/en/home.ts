@@ -1,0 +1,44 @@
+export const home = {
+  greeting: 'Happy studying!',
+  exam: {
+    today: 'Today. Good luck!',
+    finished: 'Exam over',
+    countdownLabel: '{{subject}}: {{timeLeft}}. Show the exam calendar',
+    calendarTitle: 'Your written papers',
+    paperFinished: 'Finished',
+    results:
+      'First results are published on 23 June 2027, and final results on 1 July. Confirm the dates at school.',
+    finishedTitle: 'The June papers are over',
+    finishedMessage:
+      'Well done for all your work! If you sit the second session, everything stays here.',
+  },
+  score: {
+    title: 'Preparation score',
+    label: 'Preparation score: {{score}} out of 100',
+    outOf: 'of 100',
+    disclaimer: 'It shows your work so far. It is not a grade.',
+    parts: { coverage: 'Coverage', retention: 'Retention', simulation: 'Last simulation' },
+    explanationTitle: 'How the score is calculated',
+    explanations: {
+      coverage: 'Lessons covered and exercises attempted, out of all those in your subjects.',
+      retention: 'How many of the cards you have started are reviewed on time.',
+      simulation: 'The points of your latest fully assessed simulation.',
+    },
+    weight: '{{percent}}% of the score',
+    explanationNote:
+      'Until your first simulation, the score comes from the first two parts. It does not predict your grade or compare you with anyone.',
+  },
+  today: {
+    title: 'Due today',
+    missed_one: '{{count}} missed exercise',
+    missed_other: '{{count}} missed exercises',
+    noMissed: 'No missed exercises due',
+    noMissedHint: 'What you miss returns here the next day',
+  },
+  continue: {
+    title: 'Continue',
+    startTitle: 'Start here',
+    lesson: '{{subject}} · lesson of {{duration}}',
+    exercises: '{{subject}} · {{attemptedCount}} of {{total}}',
+  },
+};

@@ -1,0 +1,11 @@
+import { i18n } from './i18n';
+
+const DATE_FORMATS = {
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+/** Formats `instantMs` in the app's language and the device's time zone, with an initial capital. */
+export function formatDate(instantMs: number, format: keyof typeof DATE_FORMATS): string {
+  const text = new Date(instantMs).toLocaleString(i18n.language, DATE_FORMATS[format]);
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,0 +1,21 @@
+import { APP_CONFIG } from '@/config/appConfig';
+
+import type { AppServices } from './appServices';
+import { systemClock } from './clock';
+import { createSentryCrashReporter } from './crashReporter/sentryCrashReporter';
+import { deviceKeyValueStore } from './keyValueStore/deviceKeyValueStore';
+
+/** Builds the services that need no back end. Every entry point uses them. */
+export function createDeviceServices(): Pick<
+  AppServices,
+  'keyValueStore' | 'clock' | 'crashReporter'
+> {
+  return {
+    keyValueStore: deviceKeyValueStore,
+    clock: systemClock,
+    crashReporter: createSentryCrashReporter({
+      dsn: APP_CONFIG.sentryDsn,
+      release: `spor-la-bac@${APP_CONFIG.version}`,
+    }),
+  };
+}

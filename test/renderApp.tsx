@@ -1,0 +1,61 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { App } from '@/app/App';
+import type { AppDispatch } from '@/store/createAppStore';
+import { flushWrites } from '@/store/persistence/persistenceThunks';
+import { saveSubjectChoices } from '@/store/subjects/chosenSubjects';
+
+import { createTestServices, type TestServices } from './createTestServices';
+import { startTestStore } from './startTestStore';
+
+type RenderOptions = {
+  /** Chosen before the app starts. Without any, the app opens on onboarding. */
+  subjects?: Parameters<typeof saveSubjectChoices>[0];
+  /** Stores further records before the app starts. */
+  seed?: (dispatch: AppDispatch) => unknown;
+  /** The deep link that starts the app, such as `lesson/bio-cell`. */
+  path?: string;
+  services?: TestServices;
+};
+
+/** Lets pending promises, such as storage writes and lazy imports, finish. */
+export async function flushPromises() {
+  await act(async () => {});
+}
+
+/** Starts the whole app on test services, and returns those services. */
+export async function renderApp({
+  subjects,
+  seed,
+  path = '',
+  services = createTestServices(),
+}: RenderOptions = {}) {
+  if (subjects || seed) {
+    const { dispatch } = await startTestStore(services);
+    if (subjects) dispatch(saveSubjectChoices(subjects));
+    await seed?.(dispatch);
+    await dispatch(flushWrites());
+  }
+
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`sporlabac://${path}`);
+  render(<App services={services} />);
+  await flushPromises();
+  return services;
+}
+
+/** Ends the app and starts it again on the same storage. */
+export async function restartApp(services: TestServices, path?: string) {
+  await flushPromises();
+  screen.unmount();
+  await renderApp({ services, path });
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await flushPromises();
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
