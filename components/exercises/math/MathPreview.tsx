@@ -1,0 +1,57 @@
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Markdown } from '@/components/markdown/Markdown';
+import { AppText } from '@/components/ui/AppText';
+import { SPACING } from '@/constants/theme';
+import { formatMathValue } from '@/domain/math/formatMathValue';
+import type { MathAnswerKind } from '@/domain/math/mathTypes';
+
+import { MathHint } from './MathHint';
+
+type ParserModule = typeof import('@/domain/math/parseMathInput');
+
+type Props = { input: string; kind: MathAnswerKind; unit?: string; isHintShown: boolean };
+
+/** Loads the parser on first use, so that importing the field does not evaluate it. */
+function useParserModule(): ParserModule | undefined {
+  const [parserModule, setParserModule] = useState<ParserModule>();
+  useEffect(() => {
+    import('@/domain/math/parseMathInput').then(setParserModule, () => {
+      // On the web the bundle is a request that can fail. The field works without a preview.
+    });
+  }, []);
+  return parserModule;
+}
+
+/** Shows how the checker reads `input`, or why it cannot. */
+export function MathPreview({ input, kind, unit, isHintShown }: Props): ReactElement | null {
+  const { t } = useTranslation('mathInput');
+  // Typesetting must not delay the keystroke.
+  const deferredInput = useDeferredValue(input);
+  const result = useParserModule()?.parseMathInput(deferredInput, kind, unit);
+
+  if (result?.status !== 'parsed') {
+    const reason = result?.reason === 'empty' ? undefined : result?.reason;
+    return isHintShown ? <MathHint kind={kind} reason={reason} /> : null;
+  }
+  return (
+    <View style={styles.row}>
+      <AppText variant="caption" color="textSecondary">
+        {t('preview')}
+      </AppText>
+      <View style={styles.formula}>
+        <Markdown
+          source={`\\(\\displaystyle ${formatMathValue(result.value)}\\)`}
+          textFormat="plain"
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  formula: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+export const mathInput = {
+  preview: 'Read as:',
+  cellLabel: '{{label}}, row {{rowNumber}}, column {{columnNumber}}',
+  status: { correct: 'Correct answer', incorrect: 'Wrong answer' },
+  instructions: {
+    number: 'You can type fractions, roots or decimals.',
+    expression: 'Type the expression. Use ^ for powers.',
+    solutionSet: 'Type all the values, separated by semicolons.',
+    tuple: 'Type the values in the order asked, separated by semicolons.',
+    interval: 'Type an interval, a union of intervals or an inequality.',
+    matrix: 'Type one value for each entry of the matrix.',
+  },
+  hints: {
+    empty: 'Type an answer first.',
+    tooLong: 'An answer can have at most {{maxLength}} characters. Type only the result.',
+    unbalancedBrackets: 'A bracket or a modulus bar has no match.',
+    unknownSymbol:
+      'A letter or a sign is not recognised. Type only the result, with no explanation.',
+    unknownVariable: 'Use only the variables in the question, with no other letters.',
+    incomplete: 'The answer looks unfinished: a value is missing.',
+    missingOperator: 'A sign is missing before a number. Use ^ for powers.',
+    missingLogarithmBase: 'Give the base of the logarithm, as in log_2(5), or use ln or lg.',
+    undefinedValue: 'The value cannot be worked out: it is undefined or has too many digits.',
+    unsolvedEquation: 'Finish solving: leave the unknown alone on one side.',
+    invalidInterval: 'The smaller end comes first, and infinity takes a round bracket.',
+    ambiguousComma:
+      'The comma can be read in two ways. Separate values with “;” and write decimals with a point.',
+    ambiguousThousands:
+      'The number can be read in two ways. Write thousands with no point or comma.',
+    ambiguousGrouping:
+      'This can be read in two ways. Put the denominator, exponent or argument in brackets.',
+    ambiguousExponent:
+      'The letter e can be read in two ways. Type *10^ for a power of ten, or *e for the number e.',
+    ambiguousOrder: 'Type only the values, without names, in the order asked.',
+    differentUnit: 'Give the result in the unit asked for.',
+    notSimplified: 'There is still work to do. Give the result in its simplest form.',
+    invalidKey: 'We cannot check this exercise. Your answer does not count as a mistake.',
+  },
+  symbols: {
+    squareRoot: 'Square root',
+    power: 'Power',
+    fraction: 'Fraction bar',
+    parentheses: 'Brackets',
+    pi: 'Pi',
+    infinity: 'Infinity',
+    plus: 'Plus',
+    minus: 'Minus',
+    separator: 'Semicolon',
+    emptySet: 'Empty set',
+    union: 'Union',
+    difference: 'Set difference',
+    reals: 'Real numbers',
+    leftOpen: 'Open on the left',
+    leftClosed: 'Closed on the left',
+    rightClosed: 'Closed on the right',
+    rightOpen: 'Open on the right',
+  },
+};
