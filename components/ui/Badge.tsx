@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.medium,
   },

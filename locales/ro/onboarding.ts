@@ -3,7 +3,7 @@ export const onboarding = {
     title: 'Bacul din 2027,',
     titleAccent: 'pas cu pas',
     message: 'Lecții clare, exerciții explicate și carduri, doar pentru materiile tale.',
-    offline: 'Merge offline',
+    offline: 'Offline',
     noAccount: 'Fără cont',
     noAdvertising: 'Fără reclame',
   },
