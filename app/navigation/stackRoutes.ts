@@ -24,4 +24,7 @@ function defineRoute<Name extends StackRouteName>(
 export const STACK_ROUTES: StackRoute[] = [
   defineRoute('SubjectChoice', 'subject-choice', () => import('../onboarding/SubjectChoiceScreen')),
   defineRoute('About', 'about', () => import('../account/AboutScreen')),
+  defineRoute('Chapter', 'chapter/:chapterId', () => import('../subjects/ChapterScreen')),
+  defineRoute('Lesson', 'lesson/:lessonId', () => import('../subjects/LessonScreen')),
+  defineRoute('Summary', 'summary/:chapterId', () => import('../subjects/SummaryScreen')),
 ];

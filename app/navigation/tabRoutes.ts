@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentType } from 'react';
 
@@ -25,6 +26,12 @@ function defineTab<Name extends keyof TabParamList>(
 
 export const TAB_ROUTES: TabRoute[] = [
   defineTab('Home', '', House, HomeScreen),
+  defineTab(
+    'Subjects',
+    'subjects',
+    LibraryBig,
+    createLazyScreen(async () => (await import('../subjects/SubjectsScreen')).SubjectsScreen),
+  ),
   defineTab(
     'Profile',
     'profile',

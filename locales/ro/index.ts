@@ -4,3 +4,4 @@ export { mathInput } from './mathInput';
 export { home } from './home';
 export { onboarding } from './onboarding';
 export { profile } from './profile';
+export { subjects } from './subjects';
