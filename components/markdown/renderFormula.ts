@@ -1,4 +1,5 @@
 import { convertTexToSvg } from '../../generated/vendor/mathjax';
+import { flattenFormulaSvg } from './flattenFormulaSvg';
 
 /** Sizes are in em. `height` is the total height, of which `depth` lies below the baseline. */
 export type RenderedFormula = {
@@ -26,8 +27,6 @@ const FORBIDDEN_COMMAND =
 const EXCESSIVE_COLUMN_COUNT = /\*\s*\{\s*\d{3,}\s*\}|at\*?\s*\}\s*(?:\[[^\]]*\]\s*)?\{\s*\d{3,}/;
 
 const ROOT_SVG = /^<svg [^>]*viewBox="([^"]+)"[^>]*>(.*)<\/svg>$/s;
-const NESTED_SVG = /<svg ([^>]*)>(.*?)<\/svg>/gs;
-const UNUSED_ATTRIBUTE = / (?:data-[\w-]+|class|style)="[^"]*"/g;
 
 const resultsByKey = new Map<string, FormulaResult>();
 
@@ -58,32 +57,9 @@ function escapePercentSigns(tex: string): string {
   return tex.replace(/\\.|%/g, (token) => (token === '%' ? '\\%' : token));
 }
 
-function getNumericAttribute(attributes: string, name: string): number[] {
-  const value = new RegExp(`\\b${name}="([^"]*)"`).exec(attributes)?.[1];
-  return value?.split(' ').map(Number) ?? [];
-}
-
-/**
- * MathJax crops the extender of a stretched bracket or arrow with a nested `<svg>`. On iOS and
- * Android that element is a view of its own, so it becomes an equivalent clipped group.
- */
-function replaceNestedSvgs(markup: string): string {
-  return markup.replace(NESTED_SVG, (_match, attributes: string, content: string, offset) => {
-    const [x = 0] = getNumericAttribute(attributes, 'x');
-    const [y = 0] = getNumericAttribute(attributes, 'y');
-    const [minX = 0, minY = 0, width, height] = getNumericAttribute(attributes, 'viewBox');
-    const clipRect = `<rect x="${minX}" y="${minY}" width="${width}" height="${height}"/>`;
-    return (
-      `<g transform="translate(${x - minX},${y - minY})">` +
-      `<defs><clipPath id="clip${offset}">${clipRect}</clipPath></defs>` +
-      `<g clip-path="url(#clip${offset})">${content}</g></g>`
-    );
-  });
-}
-
 function typesetFormula(tex: string, isDisplay: boolean): RenderedFormula {
   validateTex(tex);
-  const markup = convertTexToSvg(escapePercentSigns(tex), isDisplay).replace(UNUSED_ATTRIBUTE, '');
+  const markup = convertTexToSvg(escapePercentSigns(tex), isDisplay);
   const [, viewBox, content] = ROOT_SVG.exec(markup) ?? [];
   if (!viewBox || !content) throw new SyntaxError('tex must produce an SVG of a fixed width');
 
@@ -95,7 +71,7 @@ function typesetFormula(tex: string, isDisplay: boolean): RenderedFormula {
       `size must be at most ${MAX_WIDTH_EM} x ${MAX_HEIGHT_EM} em, received ${width} x ${height}`,
     );
   }
-  const svg = `<svg viewBox="${viewBox}">${replaceNestedSvgs(content)}</svg>`;
+  const svg = `<svg viewBox="${viewBox}">${flattenFormulaSvg(content)}</svg>`;
   return { status: 'rendered', svg, width, height, depth: top + height };
 }
 

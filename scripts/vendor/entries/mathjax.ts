@@ -17,9 +17,6 @@ import '@mathjax/src/js/input/tex/textmacros/TextMacrosConfiguration.js';
 import { mathjax } from '@mathjax/src/js/mathjax.js';
 import { SVG } from '@mathjax/src/js/output/svg.js';
 
-/** In thousandths of an em. MathJax sets it in a style sheet, which the app does not load. */
-const TABLE_RULE_WIDTH = 70;
-
 // The font ranges are imported above. A character from any other range makes `convert` throw.
 mathjax.asyncLoad = () => undefined;
 mathjax.asyncIsSynchronous = true;
@@ -44,11 +41,5 @@ const mathDocument = mathjax.document('', {
 /** Returns the `<svg>` element for `tex`, in thousandths of an em. Throws on invalid TeX. */
 export function convertTexToSvg(tex: string, isDisplay: boolean): string {
   const container = mathDocument.convert(tex, { display: isDisplay }) as LiteElement;
-  for (const shape of [...adaptor.tags(container, 'line'), ...adaptor.tags(container, 'rect')]) {
-    if (adaptor.hasAttribute(shape, 'data-line') || adaptor.hasAttribute(shape, 'data-frame')) {
-      adaptor.setAttribute(shape, 'stroke-width', TABLE_RULE_WIDTH);
-      adaptor.setAttribute(shape, 'fill', 'none');
-    }
-  }
   return adaptor.innerHTML(container);
 }

@@ -1,0 +1,72 @@
+import { render, screen } from '@testing-library/react-native';
+import { Dimensions, StyleSheet } from 'react-native';
+
+import { FONT_FAMILIES } from '@/constants/theme';
+import { parseMarkdown } from '@/domain/markdown/parseMarkdown';
+import { walkMarkdown } from '@/domain/markdown/walkMarkdown';
+import { SUBJECT_OUTLINES } from '@/generated/content';
+import '@/locales/i18n';
+import { getExerciseTexts } from '@/scripts/content/rules/exerciseTexts';
+
+import { Markdown } from './Markdown';
+import { preloadFormulaRenderer } from './useFormulaRenderer';
+
+const LEFTOVER_MARKUP = /\$|\*\*|`|\{\{|\[!|!\[|\\[a-zA-Z]{2}|^#+ |\| ?:?---/m;
+
+const SUBJECT_IDS_WITH_CONTENT = SUBJECT_OUTLINES.filter(({ chapters }) => chapters.length > 0).map(
+  ({ id }) => id,
+);
+
+function listSources({ lessonsById, summariesByChapterId, exercisesById, cardsById }) {
+  return [
+    ...Object.values(lessonsById).map((lesson) => lesson.body),
+    ...Object.values(summariesByChapterId),
+    ...Object.values(exercisesById).flatMap(getExerciseTexts),
+    ...Object.values(cardsById).flatMap((card) => [card.front, card.back]),
+  ];
+}
+
+function countImages(element) {
+  if (typeof element === 'string') return 0;
+  if (element.props.role === 'img') return 1;
+  return (element.children ?? []).reduce((sum, child) => sum + countImages(child), 0);
+}
+
+function listTextsOutsideCode(element) {
+  if (typeof element === 'string') return [element];
+  const isCode = StyleSheet.flatten(element.props.style)?.fontFamily === FONT_FAMILIES.monospace;
+  if (isCode || element.props.role === 'img') return [];
+  return (element.children ?? []).flatMap(listTextsOutsideCode);
+}
+
+function inspectRendering(source, figuresByPath) {
+  screen.rerender(<Markdown source={source} figuresByPath={figuresByPath} />);
+  const tree = screen.toJSON();
+  const imageNodes = walkMarkdown(parseMarkdown(source)).filter(
+    (node) => 'tex' in node || node.type === 'figure',
+  );
+  return {
+    source,
+    missingImageCount: imageNodes.length - countImages(tree),
+    leftoverTexts: listTextsOutsideCode(tree).filter((text) => LEFTOVER_MARKUP.test(text)),
+  };
+}
+
+beforeAll(async () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+  await preloadFormulaRenderer();
+});
+
+it.each(SUBJECT_IDS_WITH_CONTENT)(
+  'renders every text of %s without a failed formula or leftover markup',
+  (subjectId) => {
+    const content = jest.requireActual(`@/generated/content/${subjectId}.json`);
+    render(<Markdown source="" />);
+
+    const defects = [...new Set(listSources(content))]
+      .map((source) => inspectRendering(source, content.figuresByPath))
+      .filter((result) => result.missingImageCount > 0 || result.leftoverTexts.length > 0);
+
+    expect(defects).toEqual([]);
+  },
+);
