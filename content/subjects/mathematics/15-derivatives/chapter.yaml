@@ -1,0 +1,4 @@
+id: math-chapter-derivatives
+title: Derivabilitate
+schoolYear: 11
+syllabusVariants: []
