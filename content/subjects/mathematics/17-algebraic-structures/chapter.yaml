@@ -1,0 +1,4 @@
+id: math-chapter-algebraic-structures
+title: Structuri algebrice
+schoolYear: 12
+syllabusVariants: []
