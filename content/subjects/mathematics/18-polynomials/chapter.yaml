@@ -1,0 +1,4 @@
+id: math-chapter-polynomials
+title: Polinoame
+schoolYear: 12
+syllabusVariants: []
