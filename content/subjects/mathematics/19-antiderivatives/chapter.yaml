@@ -1,0 +1,4 @@
+id: math-chapter-antiderivatives
+title: Primitive
+schoolYear: 12
+syllabusVariants: []
