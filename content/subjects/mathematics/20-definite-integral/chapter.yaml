@@ -1,0 +1,4 @@
+id: math-chapter-definite-integral
+title: Integrala definită
+schoolYear: 12
+syllabusVariants: []
