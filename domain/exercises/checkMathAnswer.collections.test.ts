@@ -2,6 +2,7 @@ import { describeMathAnswer } from '@/test/describeMathAnswer';
 
 describe('solution sets', () => {
   const kind = 'solutionSet';
+  describeMathAnswer({ kind, value: '10; 100' }, { wrongShape: ['10 100'] });
   describeMathAnswer(
     { kind, value: '-1; 5' },
     {
@@ -47,6 +48,7 @@ describe('solution sets', () => {
 
 describe('tuples', () => {
   const kind = 'tuple';
+  describeMathAnswer({ kind, value: '5; 2' }, { ambiguousOrder: ['k = 2, n = 5', 'm = 2, M = 5'] });
   describeMathAnswer(
     { kind, value: '2; 7' },
     {

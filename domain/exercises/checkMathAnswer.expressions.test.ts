@@ -3,6 +3,10 @@ import { describeMathAnswer } from '@/test/describeMathAnswer';
 describe('expressions', () => {
   const kind = 'expression';
   describeMathAnswer(
+    { kind, value: 'sqrt(x+1)' },
+    { correct: ['radical din (x+1)'], ambiguousGrouping: ['radical din x+1'] },
+  );
+  describeMathAnswer(
     { kind, value: 'e^x*(x+1)' },
     {
       correct: ['xe^x+e^x', '(x+1)eˣ', "f'(x) = e^x + xe^x = e^x(x+1)", 'f’(x) = (1+X)exp(x)'],

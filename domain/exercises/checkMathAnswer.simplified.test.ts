@@ -55,7 +55,10 @@ describe('simplified form', () => {
   );
   describeMathAnswer(
     { kind, form, value: '1/2' },
-    { correct: ['0,5', '50%', '½', '3/6 = 1/2'], notSimplified: ['3/6', '2^-1', '1/4+1/4'] },
+    {
+      correct: ['0,5', '50%', '½', '3/6 = 1/2'],
+      notSimplified: ['3/6', '(-1)/(-2)', '2^-1', '1/4+1/4'],
+    },
   );
   describeMathAnswer(
     { kind, form, value: 'pi/6' },

@@ -176,7 +176,8 @@ describe('hostile input', () => {
       wrongShape: ['f(x) = f(x); f(1)'],
       incorrect: ['1:999999999', 'pi = 1'],
       tooLong: ['1'.repeat(201)],
-      correct: [`${'('.repeat(99)}1${')'.repeat(99)}`, `${'√'.repeat(199)}1`],
+      correct: [`${'-'.repeat(198)}1`, `${'1^'.repeat(99)}1`],
+      tooDeeplyNested: [`${'('.repeat(99)}1${')'.repeat(99)}`, `${'√'.repeat(199)}1`],
     },
   );
 });

@@ -5,6 +5,7 @@ import { listAlternativeReadings } from '../math/listAlternativeReadings';
 import type { MathInputReason, MathValue } from '../math/mathTypes';
 import { listChains, listLinks, listResults } from '../math/mathValue';
 import { normalizeNotation } from '../math/normalizeNotation';
+import { hasUnorderedNames } from '../math/parseCollections';
 import { parseMathInput } from '../math/parseMathInput';
 import { hasEulerProduct } from '../math/parseQuantity';
 import { isUnitAccepted } from '../math/units';
@@ -34,12 +35,24 @@ function hasUnknownVariable(actual: MathValue, expected: MathValue): boolean {
   return listVariables(...listResults(actual)).some((name) => !knownVariables.includes(name));
 }
 
-/** Returns the ambiguity under whose other reading `input` is correct, if there is one. */
+/** Detects `k = 2, n = 5` for the key `5; 2`, whose names the checker does not know. */
+function isNamedPermutation(actual: MathValue, expected: MathValue, answer: MathAnswer): boolean {
+  if (actual.kind !== 'tuple' || expected.kind !== 'tuple') return false;
+  return (
+    hasUnorderedNames(actual.elements) &&
+    areValuesEqual({ ...actual, kind: 'solutionSet' }, { ...expected, kind: 'solutionSet' }, answer)
+  );
+}
+
+/** Returns why an `input` that differs from `expected` may still be meant correctly, if it may. */
 function findAmbiguity(
   input: string,
+  actual: MathValue,
   expected: MathValue,
   answer: MathAnswer,
 ): MathInputReason | undefined {
+  if (hasUnknownVariable(actual, expected)) return 'unknownVariable';
+  if (isNamedPermutation(actual, expected, answer)) return 'ambiguousOrder';
   return listAlternativeReadings(input).find(({ text }) => {
     const result = parseMathInput(text, answer.kind, answer.unit);
     return result.status === 'parsed' && areValuesEqual(result.value, expected, answer);
@@ -61,9 +74,7 @@ export function checkMathAnswer(input: string, answer: MathAnswer): MathCheckRes
   }
 
   if (!areValuesEqual(actual, expected, answer)) {
-    const reason = hasUnknownVariable(actual, expected)
-      ? 'unknownVariable'
-      : findAmbiguity(input, expected, answer);
+    const reason = findAmbiguity(input, actual, expected, answer);
     return reason ? { status: 'unparseable', reason } : { status: 'incorrect' };
   }
   if (answer.form === 'simplified' && !isSimplified(actual, expected, answer.tolerance)) {

@@ -40,4 +40,5 @@ describe('units', () => {
     { correct: ['27°C', '27 ℃', '27 grade', '27 de grade Celsius'], differentUnit: ['300 K'] },
   );
   describeMathAnswer({ kind, value: '30' }, { correct: ['30°', '30%', '30 cm'] });
+  describeMathAnswer({ kind, value: '-3', unit: '‰' }, { correct: ['-3', '−3‰'] });
 });

@@ -2,15 +2,20 @@ const OPENING_BRACKETS = '([{';
 const CLOSING_BRACKETS = ')]}';
 const MASK_CHARACTER = '#';
 
-/** Any closing bracket closes any opening one, because `(0, 1]` is an interval. */
-export function hasBalancedBrackets(text: string): boolean {
+/** Returns the number of open brackets after each character of `text`. */
+export function listBracketDepths(text: string): number[] {
   let depth = 0;
-  for (const character of text) {
+  return text.split('').map((character) => {
     if (OPENING_BRACKETS.includes(character)) depth += 1;
     if (CLOSING_BRACKETS.includes(character)) depth -= 1;
-    if (depth < 0) return false;
-  }
-  return depth === 0;
+    return depth;
+  });
+}
+
+/** Any closing bracket closes any opening one, because `(0, 1]` is an interval. */
+export function hasBalancedBrackets(text: string): boolean {
+  const depths = listBracketDepths(text);
+  return depths.every((depth) => depth >= 0) && (depths.at(-1) ?? 0) === 0;
 }
 
 /** Replaces each character inside the outermost brackets with `#`: `f(1;2);3` gives `f(###);3`. */

@@ -14,6 +14,8 @@ const SET_OPERATOR_TEX: Record<SetOperator, string> = {
 const UNIT_SYMBOL_TEX: Record<string, string> = {
   '°': '{}^{\\circ}',
   '%': '\\%',
+  '‰': '{}^{0}\\!/_{00}',
+  $: '\\$',
   '*': '\\cdot ',
   ' ': '\\,',
   Ω: '\\Omega ',
@@ -25,7 +27,7 @@ export function formatUnit(unit: string): string {
   const tex = unit
     .replace(/\^(?:\((-?\d+)\)|(-?\d+))/g, '^{$1$2}')
     .replace(/[a-zăâîșț]+/gi, '\\text{$&}')
-    .replace(/[°%* Ωμ]/g, (symbol) => UNIT_SYMBOL_TEX[symbol] ?? symbol);
+    .replace(/[°%‰$* Ωμ]/g, (symbol) => UNIT_SYMBOL_TEX[symbol] ?? symbol);
   return unit === '°' || unit === '%' ? tex : `\\;${tex}`;
 }
 

@@ -189,7 +189,7 @@ export function isReducible(expression: Expression): boolean {
       return isSumReducible(expression);
     case 'multiply':
     case 'divide':
-      return isProductReducible(expression);
+      return hasOperator(expression.right, 'unaryMinus') || isProductReducible(expression);
     case 'pow':
       return isPowerReducible(expression);
     case 'log':

@@ -26,6 +26,8 @@ const AMBIGUITIES: Ambiguity[] = [
   },
   // {0,5}
   { reason: 'ambiguousComma', pattern: /,(\d)/g, replacements: ['.$1', ', $1'] },
+  // 10 100
+  { reason: 'wrongShape', pattern: / (\d{3})/g, replacements: ['$&', '; $1'] },
   // 5e-3
   {
     reason: 'ambiguousExponent',
@@ -35,7 +37,7 @@ const AMBIGUITIES: Ambiguity[] = [
   // 1/2x, e^2x, √2x
   {
     reason: 'ambiguousGrouping',
-    pattern: /([/^√]) ?((?:[\w√π]|\([^()]*\)){2,})/g,
+    pattern: /([/^√]|sqrt) ?((?:[\w√π]|\([^()]*\)){2,})/g,
     replacements: ['$&', '$1($2)'],
   },
   // 1/2x^2
@@ -43,6 +45,12 @@ const AMBIGUITIES: Ambiguity[] = [
     reason: 'ambiguousGrouping',
     pattern: /\/ ?(\w+\^(?:\w|\([^()]*\)))/g,
     replacements: ['$&', '/($1)'],
+  },
+  // radical din x+1
+  {
+    reason: 'ambiguousGrouping',
+    pattern: /√ ?([\w^]+ ?[-+/] ?[\w^]+)/g,
+    replacements: ['$&', '√($1)'],
   },
   // ln 3/2
   {

@@ -8,6 +8,7 @@ export const MAX_MATH_INPUT_LENGTH = 200;
 export type MathInputReason =
   | 'empty'
   | 'tooLong'
+  | 'tooDeeplyNested'
   | 'unbalancedBrackets'
   | 'unknownSymbol'
   | 'unknownVariable'

@@ -13,7 +13,7 @@ const DOUBLE_INDEX_PATTERN = /([a-z])_?[({]?\d\)?, ?_?\(?\d[)}]? ?=/gi;
 /** `A` in `A(2, 7)`, or the left side of `(x, y) = (2, 7)`. */
 const TUPLE_LABEL_PATTERN = /^(?:[a-z]\w?'* ?=?|\([a-z][\w,; ]*\) ?=) ?(?=[([])/i;
 /** Names whose alphabetical order is their order in a tuple. */
-const ORDERED_NAMES_PATTERN = /^(?:[xyz]+|[abcd]+|[mnp]+|([a-z])\d(?:\1\d)+)$/;
+const ORDERED_NAMES_PATTERN = /^(?:x?y?z?|a?b?c?d?|m?n?p?|([a-z])\d(?:\1\d)+)$/;
 
 function splitExplicitList(text: string): string[] {
   const separatedText = text
@@ -60,13 +60,19 @@ function getName({ label = '' }: Chain): string {
   return label.toLowerCase().replace(/[_()]/g, '');
 }
 
+/** Returns whether all `elements` have names, such as `n` and `k`, that do not fix their order. */
+export function hasUnorderedNames(elements: Chain[]): boolean {
+  const names = elements.map(getName).sort();
+  return !names.includes('') && !ORDERED_NAMES_PATTERN.test(names.join(''));
+}
+
 /** Reorders `y = 1, x = 3`. The key has no names, so other names must be in alphabetical order. */
 function sortByName(elements: Chain[]): Chain[] {
   if (!elements.every(({ label }) => label)) return elements;
   const names = elements.map(getName);
   const sortedNames = [...names].sort();
   if (names.join() === sortedNames.join()) return elements;
-  if (!ORDERED_NAMES_PATTERN.test(sortedNames.join(''))) throw new MathInputError('ambiguousOrder');
+  if (hasUnorderedNames(elements)) throw new MathInputError('ambiguousOrder');
   return [...elements].sort(
     (left, right) => sortedNames.indexOf(getName(left)) - sortedNames.indexOf(getName(right)),
   );

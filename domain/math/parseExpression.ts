@@ -8,12 +8,15 @@ import type {
 } from 'mathjs';
 
 import { parseSource } from '../../generated/vendor/mathParser';
+import { listBracketDepths } from './brackets';
 import { isOneOf } from './expressionTree';
 import { MathInputError } from './MathInputError';
 import { BINARY_OPERATORS, CONSTANT_NAMES, UNARY_OPERATORS, type Expression } from './mathTypes';
 import { tokenizeExpression } from './tokenizeExpression';
 import { translateTokens } from './translateTokens';
 
+/** mathjs uses about 30 stack frames for each level of brackets. */
+const MAX_BRACKET_DEPTH = 24;
 const REPEATING_DECIMAL_PATTERN = /^(\d+)\.(\d*)\((\d+)\)$/;
 
 function getLiteralValue(literal: string): number {
@@ -65,6 +68,9 @@ function convertNode(node: MathNode): Expression {
 /** Parses one expression in normalized notation. Throws a MathInputError. */
 export function parseExpression(text: string): Expression {
   const source = translateTokens(tokenizeExpression(text));
+  if (listBracketDepths(source).some((depth) => depth > MAX_BRACKET_DEPTH)) {
+    throw new MathInputError('tooDeeplyNested');
+  }
   try {
     return convertNode(parseSource(source));
   } catch (error) {

@@ -4,7 +4,7 @@ const UNIT_SYMBOL_PATTERN =
   /^(?:[kcdmμn]?(?:m|g|s|l|n|j|w|v|a|c|ω|pa|hz|wh|mol|cal|ev)|[hktu]|°c|min|atm|rad|lei|euro|ani|zile)$/;
 const UNIT_NAME_PATTERN = /[a-zμω°%]+/g;
 /** The last character of a value, when the first character of a unit follows it. */
-const VALUE_END_PATTERN = /[\d)π ](?=[a-zăâîșțμω°%])/gi;
+const VALUE_END_PATTERN = /[\d)π ](?=[a-zăâîșțμω°%‰€$])/gi;
 const PLAIN_NUMBER_PATTERN = /^[-+]?[\d.,/() ]+$/;
 const MILLI_OR_MEGA_PATTERN = /^[mM][A-ZΩ]/;
 

@@ -13,6 +13,7 @@ export const mathInput = {
   hints: {
     empty: 'Type an answer first.',
     tooLong: 'An answer can have at most {{maxLength}} characters. Type only the result.',
+    tooDeeplyNested: 'Too many brackets or functions are inside one another. Type only the result.',
     unbalancedBrackets: 'A bracket or a modulus bar has no match.',
     unknownSymbol:
       'A letter or a sign is not recognised. Type only the result, with no explanation.',

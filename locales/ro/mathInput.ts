@@ -13,6 +13,7 @@ export const mathInput = {
   hints: {
     empty: 'Scrie mai întâi un răspuns.',
     tooLong: 'Răspunsul poate avea cel mult {{maxLength}} de caractere. Scrie doar rezultatul.',
+    tooDeeplyNested: 'Sunt prea multe paranteze sau funcții una în alta. Scrie doar rezultatul.',
     unbalancedBrackets: 'O paranteză sau o bară de modul nu are pereche.',
     unknownSymbol: 'Nu recunosc o literă sau un semn. Scrie doar rezultatul, fără explicații.',
     unknownVariable: 'Folosește doar variabilele din enunț, fără alte litere.',
