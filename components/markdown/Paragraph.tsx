@@ -11,6 +11,9 @@ import { TextFlow } from './TextFlow';
 import { getFormulaSize, getLineOverflow, type TextMetrics, useTextMetrics } from './textMetrics';
 import { WordFlow } from './WordFlow';
 
+/** About the empty padding around a formula, which may extend into the next line. */
+const MAX_LINE_OVERFLOW = 0.6;
+
 type Props = Partial<Pick<ParagraphLayoutProps, 'variant' | 'color' | 'align'>> & {
   nodes: readonly InlineNode[];
   isHeading?: boolean;
@@ -22,7 +25,7 @@ function canNestInText({ formula }: FormulaSpan, metrics: TextMetrics): boolean 
 
   const size = getFormulaSize(formula, metrics);
   const { top, bottom } = getLineOverflow(size, metrics);
-  return top <= 0 && bottom <= 0 && size.width <= MAX_UNSCROLLED_FORMULA_WIDTH;
+  return Math.max(top, bottom) <= MAX_LINE_OVERFLOW && size.width <= MAX_UNSCROLLED_FORMULA_WIDTH;
 }
 
 /** Inline nodes in the text style of the enclosing `Markdown`, unless the props override it. */

@@ -13,6 +13,8 @@ export type RenderedFormula = {
 export type FormulaResult = RenderedFormula | { status: 'failed'; message: string };
 
 const UNITS_PER_EM = 1000;
+/** Keeps the edge of a glyph from being clipped when the view is snapped to pixels. */
+const PADDING_UNITS = 40;
 const MAX_CACHE_SIZE = 1000;
 const MAX_TEX_LENGTH = 2000;
 const MAX_BRACE_DEPTH = 10;
@@ -57,21 +59,30 @@ function escapePercentSigns(tex: string): string {
   return tex.replace(/\\.|%/g, (token) => (token === '%' ? '\\%' : token));
 }
 
+function padViewBox(viewBox: string): number[] {
+  const [minX = 0, minY = 0, width = 0, height = 0] = viewBox.split(' ').map(Number);
+  return [
+    minX - PADDING_UNITS,
+    minY - PADDING_UNITS,
+    width + 2 * PADDING_UNITS,
+    height + 2 * PADDING_UNITS,
+  ];
+}
+
 function typesetFormula(tex: string, isDisplay: boolean): RenderedFormula {
   validateTex(tex);
   const markup = convertTexToSvg(escapePercentSigns(tex), isDisplay);
   const [, viewBox, content] = ROOT_SVG.exec(markup) ?? [];
   if (!viewBox || !content) throw new SyntaxError('tex must produce an SVG of a fixed width');
 
-  const [, top = 0, width = 0, height = 0] = viewBox
-    .split(' ')
-    .map((value) => Number(value) / UNITS_PER_EM);
+  const paddedViewBox = padViewBox(viewBox);
+  const [, top = 0, width = 0, height = 0] = paddedViewBox.map((value) => value / UNITS_PER_EM);
   if (width > MAX_WIDTH_EM || height > MAX_HEIGHT_EM) {
     throw new RangeError(
       `size must be at most ${MAX_WIDTH_EM} x ${MAX_HEIGHT_EM} em, received ${width} x ${height}`,
     );
   }
-  const svg = `<svg viewBox="${viewBox}">${flattenFormulaSvg(content)}</svg>`;
+  const svg = `<svg viewBox="${paddedViewBox.join(' ')}">${flattenFormulaSvg(content)}</svg>`;
   return { status: 'rendered', svg, width, height, depth: top + height };
 }
 

@@ -20,6 +20,7 @@ type Props = { subjectId: SubjectId; title: string; badgeLabels: string[]; cover
 export function CoverageCard({ subjectId, title, badgeLabels, coverage }: Props): ReactElement {
   const { t } = useTranslation('subjects');
   const { colors } = useTheme();
+  const coveredRatio = coverage.coveredLessonCount / coverage.lessonCount;
 
   return (
     <SummaryCard gradient={SUBJECT_THEMES[subjectId].cardGradient} style={styles.card}>
@@ -40,14 +41,14 @@ export function CoverageCard({ subjectId, title, badgeLabels, coverage }: Props)
         </AppText>
       </View>
       <ProgressRing
-        progress={coverage.ratio}
+        progress={coveredRatio}
         size={76}
         strokeWidth={8}
         color={colors.onPrimary}
         trackColor={colors.onPrimaryOverlay}
       >
         <AppText variant="subheading" color="onPrimary" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
-          {Math.round(coverage.ratio * 100)}%
+          {Math.round(coveredRatio * 100)}%
         </AppText>
       </ProgressRing>
     </SummaryCard>

@@ -1,0 +1,100 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { SUBJECT_LOADERS } from '@/generated/content';
+import { findLesson } from '@/services/content/contentIndex';
+import { selectStudyPosition } from '@/store/subjects/studyPosition';
+import { flushPromises, pressButton, pressControl, renderApp, restartApp } from '@/test/renderApp';
+import { startTestStore } from '@/test/startTestStore';
+
+const subjects = [{ id: 'biology', syllabusVariants: [] }];
+const path = 'lesson/bio-cell';
+const LESSON_TEXT = /mitocondri/i;
+
+const findCoveredToggle = () => screen.findByRole('checkbox', { name: 'Am parcurs' });
+
+it('acceptance 1: a fresh offline install shows a Biology lesson', async () => {
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('offline'));
+  const services = await renderApp();
+
+  await pressControl('checkbox', /Biologie/);
+  await pressButton('Continuă');
+  await pressButton('Începe să înveți');
+  await pressControl('tab', 'Materii');
+  await pressButton(/Celula și diviziunea celulară/);
+  await pressButton('Începe prima lecție');
+
+  expect(await screen.findAllByText(LESSON_TEXT)).not.toHaveLength(0);
+  expect(fetchSpy).not.toHaveBeenCalled();
+  expect(services.crashReporter.reports).toEqual([]);
+});
+
+it('keeps a lesson covered after a restart', async () => {
+  const services = await renderApp({ subjects, path });
+
+  await pressControl('checkbox', 'Am parcurs');
+  await restartApp(services, path);
+
+  expect(await findCoveredToggle()).toBeChecked();
+});
+
+it('clears the covered mark on a second press', async () => {
+  await renderApp({ subjects, path });
+
+  await pressControl('checkbox', 'Am parcurs');
+  await pressControl('checkbox', 'Am parcurs');
+
+  expect(await findCoveredToggle()).not.toBeChecked();
+});
+
+it('saves the opened lesson as the study position', async () => {
+  const services = await renderApp({ subjects, path });
+  await findCoveredToggle();
+  await flushPromises();
+
+  const store = await startTestStore(services);
+
+  expect(selectStudyPosition(store.getState())).toMatchObject({
+    activity: 'lesson',
+    lessonId: 'bio-cell',
+  });
+});
+
+it('shows the scrolled share as reading progress', async () => {
+  await renderApp({ subjects, path });
+
+  fireEvent.scroll(await screen.findByText('Lecția următoare'), {
+    nativeEvent: {
+      contentOffset: { y: 1000 },
+      contentSize: { height: 2600 },
+      layoutMeasurement: { height: 600 },
+    },
+  });
+
+  expect(screen.getByLabelText('Cât ai citit din lecție')).toHaveAccessibilityValue({ now: 50 });
+});
+
+it('opens the next lesson', async () => {
+  await renderApp({ subjects, path });
+
+  await pressButton(/Lecția următoare/);
+
+  const name = findLesson('bio-cell-division').lesson.title;
+  expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+});
+
+it('shows a skeleton while the subject loads', async () => {
+  jest.spyOn(SUBJECT_LOADERS, 'biology').mockReturnValueOnce(new Promise(() => {}));
+
+  await renderApp({ subjects, path });
+
+  expect(await screen.findByRole('progressbar', { name: 'Se încarcă' })).toBeOnTheScreen();
+});
+
+it('loads the lesson on a retry after a failure', async () => {
+  jest.spyOn(SUBJECT_LOADERS, 'biology').mockRejectedValueOnce(new Error('load failed'));
+  await renderApp({ subjects, path });
+
+  await pressButton('Încearcă din nou');
+
+  expect(await screen.findAllByText(LESSON_TEXT)).not.toHaveLength(0);
+});
