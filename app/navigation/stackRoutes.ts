@@ -27,4 +27,9 @@ export const STACK_ROUTES: StackRoute[] = [
   defineRoute('Chapter', 'chapter/:chapterId', () => import('../subjects/ChapterScreen')),
   defineRoute('Lesson', 'lesson/:lessonId', () => import('../subjects/LessonScreen')),
   defineRoute('Summary', 'summary/:chapterId', () => import('../subjects/SummaryScreen')),
+  defineRoute(
+    'ExercisePlayer',
+    'exercises/:scope/:scopeId?',
+    () => import('../exercises/ExercisePlayerScreen'),
+  ),
 ];

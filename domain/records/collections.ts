@@ -5,7 +5,9 @@ import type { BaseRecord, WithoutMetadata } from './baseRecordSchema';
 import { cardScheduleSchema } from './cardScheduleSchema';
 import { chosenSubjectSchema } from './chosenSubjectSchema';
 import { draftSchema } from './draftSchema';
+import { draftStateSchema } from './draftStateSchema';
 import { exerciseProgressSchema } from './exerciseProgressSchema';
+import { exerciseSessionSchema } from './exerciseSessionSchema';
 import { lessonProgressSchema } from './lessonProgressSchema';
 import { profileSchema } from './profileSchema';
 import { studyPositionSchema } from './studyPositionSchema';
@@ -29,6 +31,8 @@ const DEFINITIONS = {
   attempts: { schema: attemptSchema, isLazy: true },
   cardSchedules: { schema: cardScheduleSchema, partitionField: 'packId' },
   exerciseProgress: { schema: exerciseProgressSchema, isDeviceOnly: true },
+  exerciseSessions: { schema: exerciseSessionSchema, isDeviceOnly: true },
+  draftStates: { schema: draftStateSchema, isDeviceOnly: true },
 } satisfies Record<string, CollectionDefinition>;
 
 export type CollectionName = keyof typeof DEFINITIONS;

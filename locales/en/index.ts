@@ -5,3 +5,4 @@ export { home } from './home';
 export { onboarding } from './onboarding';
 export { profile } from './profile';
 export { subjects } from './subjects';
+export { exercises } from './exercises';

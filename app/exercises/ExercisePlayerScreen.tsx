@@ -1,0 +1,77 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StackScreenProps } from '@/app/navigation/routeTypes';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { NotFoundState } from '@/components/ui/NotFoundState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { StateView } from '@/components/ui/StateView';
+import { GRADIENTS } from '@/constants/theme';
+import { useExerciseItems } from '@/hooks/exercises/useExerciseItems';
+import { useExerciseSession } from '@/hooks/exercises/useExerciseSession';
+import { useStudyPositionUpdate } from '@/hooks/exercises/useStudyPositionUpdate';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectSetLessons } from '@/store/exercises/sessions';
+
+import { ExerciseRunner } from './ExerciseRunner';
+import { SessionSummary } from './SessionSummary';
+
+type Props = StackScreenProps<'ExercisePlayer'>;
+
+function SessionPlayer({ navigation, route }: Props): ReactElement {
+  const { t } = useTranslation('exercises');
+  const { exerciseIds, outcomesById, saveOutcomes } = useExerciseSession(route.params);
+  const content = useExerciseItems(exerciseIds);
+  useStudyPositionUpdate(route.params);
+
+  if (content.status === 'loaded' && content.items.length > 0) {
+    return (
+      <ExerciseRunner
+        items={content.items}
+        savedOutcomesById={outcomesById}
+        onOutcomesChange={saveOutcomes}
+        onOpenLesson={(lessonId) => navigation.navigate('Lesson', { lessonId })}
+        onClose={navigation.goBack}
+        renderSummary={(outcomes) => (
+          <SessionSummary navigation={navigation} exerciseIds={exerciseIds} outcomes={outcomes} />
+        )}
+      />
+    );
+  }
+
+  const emptyKind = route.params.scope === 'missed' ? 'missed' : 'set';
+  return (
+    <Screen header={<ScreenHeader title={t('title')} onBack={navigation.goBack} />}>
+      {content.status === 'loading' && <Skeleton layout="question" />}
+      {content.status === 'failed' && <ErrorState onRetry={content.retry} />}
+      {content.status === 'loaded' && (
+        <StateView
+          icon={CheckCheck}
+          gradient={GRADIENTS.green}
+          title={t(`empty.${emptyKind}.title`)}
+          message={t(`empty.${emptyKind}.message`)}
+          action={{ label: t('empty.action'), onPress: navigation.goBack }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ExercisePlayerScreen({ navigation, route }: Props): ReactElement {
+  const isKnownSet = useAppSelector(
+    (state) => route.params.scope === 'missed' || selectSetLessons(state, route.params).length > 0,
+  );
+
+  if (!isKnownSet) {
+    return (
+      <Screen>
+        <NotFoundState onBack={navigation.goBack} />
+      </Screen>
+    );
+  }
+  // A link can change the parameters of the open screen, which must then open another session.
+  return <SessionPlayer key={JSON.stringify(route.params)} navigation={navigation} route={route} />;
+}

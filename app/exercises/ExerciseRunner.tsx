@@ -1,0 +1,86 @@
+import { type ComponentProps, type ReactElement, useState } from 'react';
+
+import { ExerciseView } from '@/components/exercises/ExerciseView';
+import { ProgressHeader } from '@/components/ui/ProgressHeader';
+import type { ExerciseOutcome, OutcomesById } from '@/domain/records/exerciseSessionSchema';
+import { useExerciseAttempt } from '@/hooks/exercises/useExerciseAttempt';
+import type { ExerciseItem } from '@/hooks/exercises/useExerciseItems';
+import { playSelectionHaptic } from '@/hooks/haptics';
+
+type Props = {
+  items: readonly ExerciseItem[];
+  /** The outcomes of a resumed run. Their exercises are not shown again. */
+  savedOutcomesById?: OutcomesById;
+  onOutcomesChange?: (outcomesById: OutcomesById) => void;
+  onOpenLesson?: (lessonId: string) => void;
+  onClose: () => void;
+  /** Renders the screen that follows the last exercise, usually an `ExerciseSummary`. */
+  renderSummary: (outcomes: ExerciseOutcome[]) => ReactElement;
+};
+
+function RecordedExercise(props: ComponentProps<typeof ExerciseView>): ReactElement {
+  const attempt = useExerciseAttempt(props.exercise.id);
+  return (
+    <ExerciseView
+      {...props}
+      {...attempt}
+      onSelectionChange={playSelectionHaptic}
+      onResult={(result) => {
+        attempt.onResult(result);
+        props.onResult(result);
+      }}
+    />
+  );
+}
+
+/** A whole screen that plays `items` in order and records each attempt. */
+export function ExerciseRunner({
+  items,
+  savedOutcomesById,
+  onOutcomesChange,
+  onOpenLesson,
+  onClose,
+  renderSummary,
+}: Props): ReactElement {
+  const [ownOutcomesById, setOwnOutcomesById] = useState<OutcomesById>({});
+  const outcomesById = { ...savedOutcomesById, ...ownOutcomesById };
+  const exerciseIds = items.map(({ exercise }) => exercise.id);
+  const pendingIds = exerciseIds.filter((id) => !(id in outcomesById));
+  const [currentId, setCurrentId] = useState(pendingIds[0]);
+
+  const item = items.find(({ exercise }) => exercise.id === currentId);
+  if (!item) return renderSummary(exerciseIds.flatMap((id) => outcomesById[id] ?? []));
+  const { exercise, figuresByPath } = item;
+
+  function saveOutcome(outcome: ExerciseOutcome): void {
+    const nextOutcomesById = { ...outcomesById, [exercise.id]: outcome };
+    setOwnOutcomesById(nextOutcomesById);
+    onOutcomesChange?.(nextOutcomesById);
+  }
+
+  function showNextExercise(): void {
+    setCurrentId(pendingIds.find((id) => id !== exercise.id));
+  }
+
+  return (
+    <RecordedExercise
+      key={exercise.id}
+      exercise={exercise}
+      figuresByPath={figuresByPath}
+      header={
+        <ProgressHeader
+          itemNumber={items.indexOf(item) + 1}
+          itemCount={items.length}
+          onClose={onClose}
+        />
+      }
+      onResult={({ isCorrect }) => saveOutcome(isCorrect ? 'correct' : 'incorrect')}
+      onContinue={showNextExercise}
+      onSkip={() => {
+        saveOutcome('skipped');
+        showNextExercise();
+      }}
+      onOpenLesson={onOpenLesson && (() => onOpenLesson(exercise.lessonId))}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import type { FillInBlankExercise } from '@/domain/exercises/exerciseSchema';
+import { gradeBlanks, gradeUnanswered, type InputCheck } from '@/domain/exercises/gradeExercise';
+
+import { QuestionActions } from './QuestionActions';
+import { QuestionFrame } from './QuestionFrame';
+import type { QuestionProps } from './questionProps';
+import { TypedAnswerField } from './TypedAnswerField';
+
+export function BlanksQuestion(props: QuestionProps<FillInBlankExercise>): ReactElement {
+  const { exercise, result, onResult } = props;
+  const { blanks } = exercise;
+  const { t } = useTranslation('exercises');
+  const [inputs, setInputs] = useState(() => blanks.map(() => ''));
+  const [checks, setChecks] = useState<(InputCheck | undefined)[]>([]);
+  const hasHint = checks.some((check) => check?.status === 'unparseable');
+
+  function changeInput(blankIndex: number, text: string): void {
+    setInputs(inputs.map((input, index) => (index === blankIndex ? text : input)));
+    setChecks(checks.map((check, index) => (index === blankIndex ? undefined : check)));
+  }
+
+  function submitInputs(): void {
+    const grading = gradeBlanks(exercise, inputs);
+    setChecks(grading.checks);
+    if (grading.result) onResult(grading.result);
+  }
+
+  function revealAnswer(): void {
+    setChecks(gradeBlanks(exercise, inputs).checks);
+    onResult(gradeUnanswered(exercise));
+  }
+
+  return (
+    <QuestionFrame
+      {...props}
+      actions={
+        <QuestionActions hint={hasHint ? t('checkFields') : undefined}>
+          <Button variant="secondary" label={t('blanks.reveal')} onPress={revealAnswer} />
+          <Button label={t('check')} onPress={submitInputs} />
+        </QuestionActions>
+      }
+    >
+      {blanks.map((blank, index) => (
+        <TypedAnswerField
+          key={index}
+          label={blanks.length === 1 ? t('yourAnswer') : t('blanks.label', { number: index + 1 })}
+          answer={blank}
+          value={inputs[index] ?? ''}
+          check={checks[index]}
+          isGraded={result !== undefined}
+          onChangeText={(text) => changeInput(index, text)}
+          onSubmit={index === blanks.length - 1 ? submitInputs : undefined}
+        />
+      ))}
+    </QuestionFrame>
+  );
+}

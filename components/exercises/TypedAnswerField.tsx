@@ -1,0 +1,105 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Markdown } from '@/components/markdown/Markdown';
+import { Badge } from '@/components/ui/Badge';
+import { Notice } from '@/components/ui/Notice';
+import { TextField } from '@/components/ui/TextField';
+import { useTheme } from '@/components/ui/theme';
+import { SPACING, TONES } from '@/constants/theme';
+import type { MathAnswer, TextAnswer } from '@/domain/exercises/answerKeySchemas';
+import type { InputCheck } from '@/domain/exercises/gradeExercise';
+import { formatMathAnswer } from '@/domain/math/formatMathAnswer';
+import { getMatrixSize } from '@/domain/math/matrixText';
+
+import { MathAnswerField } from './math/MathAnswerField';
+
+const VERDICT_BADGES = {
+  correct: { tone: 'success', icon: Check },
+  incorrect: { tone: 'error', icon: X },
+} as const;
+
+type Props = {
+  label: string;
+  answer: TextAnswer | MathAnswer;
+  value: string;
+  /** The latest check of `value`. Until `isGraded`, only its hint is shown. */
+  check: InputCheck | undefined;
+  isGraded: boolean;
+  onChangeText?: (value: string) => void;
+  onSubmit?: () => void;
+};
+
+/** A text or mathematical field with its hint, its verdict and, after a miss, its key. */
+export function TypedAnswerField({
+  label,
+  answer,
+  value,
+  check,
+  isGraded,
+  onChangeText,
+  onSubmit,
+}: Props): ReactElement {
+  const { t } = useTranslation('exercises');
+  const { colors } = useTheme();
+  const verdict = check?.status === 'correct' ? 'correct' : 'incorrect';
+  const badge = VERDICT_BADGES[verdict];
+  const hasHint = !isGraded && check?.status === 'unparseable';
+
+  return (
+    <View style={styles.field}>
+      {answer.kind === 'text' ? (
+        <>
+          <TextField
+            label={label}
+            value={value}
+            editable={!isGraded}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            spellCheck={false}
+            returnKeyType="done"
+            outlineColor={isGraded ? colors[TONES[badge.tone].text] : undefined}
+            helperText={answer.isSpellingTested ? t('blanks.spellingTested') : undefined}
+            errorText={hasHint ? t('blanks.empty') : undefined}
+            onChangeText={onChangeText}
+            onSubmitEditing={onSubmit}
+          />
+          {isGraded && <Badge {...badge} label={t(`optionStatus.${verdict}`)} />}
+        </>
+      ) : (
+        <MathAnswerField
+          label={label}
+          kind={answer.kind}
+          unit={answer.unit}
+          matrixSize={getMatrixSize(answer)}
+          value={value}
+          isEditable={!isGraded}
+          status={isGraded ? verdict : undefined}
+          errorReason={hasHint ? check.reason : undefined}
+          onChangeText={(text) => onChangeText?.(text)}
+          onSubmit={onSubmit}
+        />
+      )}
+      {isGraded && verdict === 'incorrect' && (
+        <Notice tone="success" icon={Check} title={t('correctAnswer')}>
+          <Markdown
+            textFormat="plain"
+            source={
+              answer.kind === 'text'
+                ? answer.value
+                : `\\(\\displaystyle ${formatMathAnswer(answer)}\\)`
+            }
+          />
+        </Notice>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.sm },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import type { Exercise, StructuredExercise } from '@/domain/exercises/exerciseSchema';
+import type { ExerciseResult } from '@/domain/exercises/gradeExercise';
+import type { StructuredDraft } from '@/domain/exercises/structuredDraft';
+
+export type ExerciseViewProps<Type extends Exercise = Exercise> = {
+  exercise: Type;
+  figuresByPath?: Record<string, string>;
+  header?: ReactNode;
+  /** The number of earlier attempts, which selects the order of the options. Keep it constant. */
+  attemptCount?: number;
+  initialDraft?: StructuredDraft;
+  onDraftChange?: (changes: Partial<StructuredDraft>) => void;
+  /** Shown under the explanation. */
+  feedbackNote?: string;
+  /** Called when the student picks a match or a score. */
+  onSelectionChange?: () => void;
+  /** Called once, when the answer is graded. */
+  onResult: (result: ExerciseResult) => void;
+  onContinue: () => void;
+  /** Lets the student leave a structured exercise for later. */
+  onSkip?: () => void;
+  onOpenLesson?: () => void;
+};
+
+/** The props of the component for one exercise type. `result` is set once the answer is graded. */
+export type QuestionProps<Type extends Exercise> = ExerciseViewProps<Type> & {
+  result: ExerciseResult | undefined;
+};
+
+export type StructuredStepProps = QuestionProps<StructuredExercise> & {
+  draft: StructuredDraft;
+  onDraftChange: (changes: Partial<StructuredDraft>) => void;
+};

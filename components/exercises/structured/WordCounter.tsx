@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { SPACING } from '@/constants/theme';
+import type { Rubric } from '@/domain/exercises/rubricSchema';
+import { listWordThresholds } from '@/domain/exercises/selfAssessment';
+
+import { WordThresholdBadge } from './WordThresholdBadge';
+
+type Props = { rubric: Rubric; wordCount: number };
+
+/** The length of an answer, against each word threshold of `rubric`. */
+export function WordCounter({ rubric, wordCount }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <Badge tone="neutral" label={t('wordCount', { count: wordCount })} />
+      {listWordThresholds(rubric).map((threshold, index) => (
+        <WordThresholdBadge key={index} threshold={threshold} wordCount={wordCount} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

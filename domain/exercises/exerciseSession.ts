@@ -1,0 +1,30 @@
+import type { WithoutMetadata } from '../records/baseRecordSchema';
+import type { ExerciseSession } from '../records/exerciseSessionSchema';
+
+export type SessionState = Omit<WithoutMetadata<ExerciseSession>, 'id'>;
+
+/** An exercise of the set. `lastAnsweredAt` is undefined until its first attempt. */
+type Candidate = { id: string; lastAnsweredAt?: number };
+
+/** Starts with the unattempted exercises, or with all of them when none is left. */
+export function startSession(candidates: readonly Candidate[], startedAt: number): SessionState {
+  const unattempted = candidates.filter(({ lastAnsweredAt }) => lastAnsweredAt === undefined);
+  const exercises = unattempted.length > 0 ? unattempted : candidates;
+  return { startedAt, exerciseIds: exercises.map(({ id }) => id), outcomesById: {} };
+}
+
+/**
+ * Drops the pending exercises that left the set or were answered elsewhere since `session` started.
+ * Returns undefined when no exercise is pending.
+ */
+export function resumeSession(
+  { startedAt, exerciseIds, outcomesById }: SessionState,
+  candidates: readonly Candidate[],
+): SessionState | undefined {
+  const openIds = new Set(
+    candidates.filter(({ lastAnsweredAt = 0 }) => lastAnsweredAt <= startedAt).map(({ id }) => id),
+  );
+  const keptIds = exerciseIds.filter((id) => id in outcomesById || openIds.has(id));
+  if (keptIds.every((id) => id in outcomesById)) return undefined;
+  return { startedAt, exerciseIds: keptIds, outcomesById };
+}
