@@ -16,6 +16,7 @@ import { selectScoreParts } from '@/store/progress/scoreParts';
 import { selectChosenSubjects } from '@/store/subjects/chosenSubjects';
 
 import { ContinueSection } from './ContinueSection';
+import { DueCardsRow } from './DueCardsRow';
 import { MissedExercisesRow } from './MissedExercisesRow';
 
 export function HomeScreen(): ReactElement {
@@ -39,6 +40,7 @@ export function HomeScreen(): ReactElement {
       <ScoreCard parts={scoreParts} />
       <SectionHeader title={t('today.title')} />
       <Card>
+        <DueCardsRow todayStartMs={todayStartMs} />
         <MissedExercisesRow todayStartMs={todayStartMs} />
       </Card>
       <ContinueSection />

@@ -23,7 +23,7 @@ export type StackParamList = {
   Summary: { chapterId: string };
   ExercisePlayer: { scope: 'chapter' | 'lesson'; scopeId: string } | { scope: 'missed' };
   /** A bundled pack's id is its chapter's id. Without `packId`, reviews today's cards. */
-  Review: { packId?: string } | undefined;
+  Review: { packId?: string; mode?: 'extra' } | undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

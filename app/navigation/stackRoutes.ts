@@ -32,4 +32,5 @@ export const STACK_ROUTES: StackRoute[] = [
     'exercises/:scope/:scopeId?',
     () => import('../exercises/ExercisePlayerScreen'),
   ),
+  defineRoute('Review', 'review/:packId?', () => import('../flashcards/ReviewScreen')),
 ];

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
+import Layers from 'lucide-react-native/icons/layers';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentType } from 'react';
@@ -31,6 +32,12 @@ export const TAB_ROUTES: TabRoute[] = [
     'subjects',
     LibraryBig,
     createLazyScreen(async () => (await import('../subjects/SubjectsScreen')).SubjectsScreen),
+  ),
+  defineTab(
+    'Flashcards',
+    'flashcards',
+    Layers,
+    createLazyScreen(async () => (await import('../flashcards/FlashcardsScreen')).FlashcardsScreen),
   ),
   defineTab(
     'Profile',

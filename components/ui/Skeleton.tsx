@@ -10,6 +10,7 @@ const BLOCK_HEIGHTS = {
   list: [120, 76, 76, 76, 76],
   text: [28, 16, 16, 16, 96, 16, 16, 16],
   question: [72, 56, 56, 56, 56],
+  card: [420, 60],
 };
 
 /** The loading state, in the shape of the content that follows. */

@@ -9,6 +9,7 @@ import { draftStateSchema } from './draftStateSchema';
 import { exerciseProgressSchema } from './exerciseProgressSchema';
 import { exerciseSessionSchema } from './exerciseSessionSchema';
 import { lessonProgressSchema } from './lessonProgressSchema';
+import { openedPackSchema } from './openedPackSchema';
 import { profileSchema } from './profileSchema';
 import { studyPositionSchema } from './studyPositionSchema';
 
@@ -30,6 +31,7 @@ const DEFINITIONS = {
   drafts: { schema: draftSchema },
   attempts: { schema: attemptSchema, isLazy: true },
   cardSchedules: { schema: cardScheduleSchema, partitionField: 'packId' },
+  openedPacks: { schema: openedPackSchema },
   exerciseProgress: { schema: exerciseProgressSchema, isDeviceOnly: true },
   exerciseSessions: { schema: exerciseSessionSchema, isDeviceOnly: true },
   draftStates: { schema: draftStateSchema, isDeviceOnly: true },

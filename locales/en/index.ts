@@ -1,6 +1,7 @@
 export { common } from './common';
 export { markdown } from './markdown';
 export { mathInput } from './mathInput';
+export { flashcards } from './flashcards';
 export { home } from './home';
 export { onboarding } from './onboarding';
 export { profile } from './profile';

@@ -1,0 +1,102 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FlipCard } from '@/components/flashcards/FlipCard';
+import { ReviewActions } from '@/components/flashcards/ReviewActions';
+import { ReviewSummary } from '@/components/flashcards/ReviewSummary';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressHeader } from '@/components/ui/ProgressHeader';
+import { Screen } from '@/components/ui/Screen';
+import { SlideInView } from '@/components/ui/SlideInView';
+import { SPACING } from '@/constants/theme';
+import { countSteps } from '@/domain/flashcards/reviewSession';
+import { useDoubleTapGuard } from '@/hooks/flashcards/useDoubleTapGuard';
+import { useReviewSession } from '@/hooks/flashcards/useReviewSession';
+import { useAppSelector } from '@/hooks/useStore';
+import type { ReviewQueue } from '@/store/flashcards/reviewQueue';
+import { selectRecord } from '@/store/records/recordSelectors';
+
+type Props = { queue: ReviewQueue; onRequestMore: () => void; onClose: () => void };
+
+/** Shows the cards of a loaded queue one at a time, then the closing summary. */
+export function ReviewPlayer({ queue, onRequestMore, onClose }: Props): ReactElement {
+  const { t } = useTranslation('flashcards');
+  const { session, step, isRevealed, canUndo, revealAnswer, rateStep, undoRating } =
+    useReviewSession(queue.cards);
+  const { isLocked, runGuarded } = useDoubleTapGuard();
+  const schedule = useAppSelector((state) =>
+    step ? selectRecord(state, 'cardSchedules', step.card.id) : undefined,
+  );
+  const stepCount = countSteps(session);
+  const stepNumber = Math.min(session.stepIndex + 1, stepCount);
+
+  const header = (
+    <ProgressHeader
+      itemNumber={stepNumber}
+      itemCount={stepCount}
+      onClose={onClose}
+      trailing={
+        <IconButton
+          icon={Undo2}
+          accessibilityLabel={t('review.undo')}
+          isDisabled={!canUndo}
+          onPress={() => runGuarded(undoRating)}
+        />
+      }
+    />
+  );
+
+  const summaryActions = (
+    <>
+      {queue.extraNewCount > 0 && (
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('moreNewCards', { count: queue.extraNewCount })}
+          onPress={onRequestMore}
+        />
+      )}
+      <Button label={t('summary.close')} onPress={onClose} />
+    </>
+  );
+
+  return (
+    <View style={[styles.fill, isLocked && styles.locked]}>
+      {step ? (
+        <Screen header={header} isScrollable={false}>
+          <View style={styles.content}>
+            <SlideInView key={session.stepIndex} style={styles.fill}>
+              <FlipCard
+                step={step}
+                isRevealed={isRevealed}
+                hasNextCard={stepNumber < stepCount}
+                onReveal={() => runGuarded(revealAnswer)}
+              />
+            </SlideInView>
+            <ReviewActions
+              schedule={schedule}
+              isRepeat={step.isRepeat}
+              isRevealed={isRevealed}
+              onReveal={() => runGuarded(revealAnswer)}
+              onRate={(rating) => runGuarded(() => rateStep(rating))}
+            />
+          </View>
+        </Screen>
+      ) : (
+        <Screen header={header} footer={summaryActions}>
+          <ReviewSummary cardCount={session.cards.length} ratingCounts={session.ratingCounts} />
+        </Screen>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  locked: { pointerEvents: 'none' },
+  content: { flex: 1, gap: SPACING.xl, padding: SPACING.lg, paddingTop: SPACING.md },
+});

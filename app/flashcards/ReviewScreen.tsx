@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StackScreenProps } from '@/app/navigation/routeTypes';
+import { NothingDueState } from '@/components/flashcards/NothingDueState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { NotFoundState } from '@/components/ui/NotFoundState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useReviewQueue } from '@/hooks/flashcards/useReviewQueue';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectPack } from '@/store/flashcards/packs';
+
+import { ReviewPlayer } from './ReviewPlayer';
+
+export function ReviewScreen({ navigation, route }: StackScreenProps<'Review'>): ReactElement {
+  const { t } = useTranslation('flashcards');
+  const { packId, mode } = route.params ?? {};
+  const { data: queue, isError, refetch } = useReviewQueue({ packId, mode });
+  const packTitle = useAppSelector((state) => packId && selectPack(state, packId)?.title);
+  const requestMore = (): void => navigation.replace('Review', { ...route.params, mode: 'extra' });
+
+  if (queue && queue.cards.length > 0) {
+    return <ReviewPlayer queue={queue} onRequestMore={requestMore} onClose={navigation.goBack} />;
+  }
+
+  function renderState(): ReactElement {
+    if (isError) return <ErrorState onRetry={() => void refetch()} />;
+    if (queue === undefined) return <Skeleton layout="card" />;
+    if (queue === null) return <NotFoundState onBack={navigation.goBack} />;
+    return (
+      <NothingDueState
+        extraNewCount={queue.extraNewCount}
+        daysUntilFirstDue={queue.daysUntilFirstDue}
+        onRequestMore={requestMore}
+        onShowPacks={() => navigation.popTo('Tabs', { screen: 'Flashcards' })}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={packTitle ?? t('review.title')} onBack={navigation.goBack} />}
+    >
+      {renderState()}
+    </Screen>
+  );
+}

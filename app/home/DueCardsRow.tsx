@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Layers from 'lucide-react-native/icons/layers';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { GRADIENTS } from '@/constants/theme';
+import { listSubjectIds } from '@/domain/flashcards/packProgress';
+import { useFocusedSelector } from '@/hooks/useFocusedSelector';
+import { selectDailyReviewPlan } from '@/store/flashcards/reviewPlan';
+
+export function DueCardsRow({ todayStartMs }: { todayStartMs: number }): ReactElement {
+  const { t } = useTranslation(['flashcards', 'common']);
+  const navigation = useNavigation();
+  const { status, packs, dueCount, newCount } = useFocusedSelector((state) =>
+    selectDailyReviewPlan(state, todayStartMs),
+  );
+  const icon =
+    status === 'done' ? (
+      <IconTile icon={CheckCheck} gradient={GRADIENTS.green} />
+    ) : (
+      <IconTile icon={Layers} />
+    );
+
+  if (status === 'done' || status === 'notStarted') {
+    return (
+      <ListRow
+        title={t(`home.${status}.title`)}
+        subtitle={t(`home.${status}.subtitle`)}
+        leading={icon}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Flashcards' })}
+      />
+    );
+  }
+
+  const newCardsText = t('newCards', { count: newCount });
+  const subjectNames = listSubjectIds(packs)
+    .map((id) => t(`common:subjects.${id}`))
+    .join(', ');
+  const details = [subjectNames, status === 'due' && newCount > 0 && newCardsText];
+  return (
+    <ListRow
+      title={status === 'due' ? t('dueCards', { count: dueCount }) : newCardsText}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={icon}
+      onPress={() => navigation.navigate('Review')}
+    />
+  );
+}

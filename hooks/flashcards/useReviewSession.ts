@@ -1,0 +1,64 @@
+import { useState } from 'react';
+
+import type { ReviewCard } from '@/domain/flashcards/flashcardTypes';
+import {
+  advanceSession,
+  createSession,
+  getCurrentStep,
+  type ReviewSession,
+  type ReviewStep,
+} from '@/domain/flashcards/reviewSession';
+import type { Rating } from '@/domain/flashcards/scheduleReview';
+import { playAnswerHaptic, playSelectionHaptic } from '@/hooks/haptics';
+import { useAppDispatch } from '@/hooks/useStore';
+import { rateCard, revertRating, type ScheduleChange } from '@/store/flashcards/ratings';
+
+/** A node of the undo history, which is a linked list so that a rating copies nothing. */
+type HistoryNode = {
+  session: ReviewSession;
+  previous?: HistoryNode;
+  /** What the rating that led to this node saved. Absent after a repeat. */
+  scheduleChange?: ScheduleChange;
+};
+
+type ReviewControls = {
+  session: ReviewSession;
+  step: ReviewStep | null;
+  isRevealed: boolean;
+  canUndo: boolean;
+  revealAnswer: () => void;
+  rateStep: (rating: Rating) => void;
+  undoRating: () => void;
+};
+
+export function useReviewSession(cards: readonly ReviewCard[]): ReviewControls {
+  const dispatch = useAppDispatch();
+  const [history, setHistory] = useState<HistoryNode>({ session: createSession(cards) });
+  const [isRevealed, setIsRevealed] = useState(false);
+  const { session, previous } = history;
+  const step = getCurrentStep(session);
+
+  function revealAnswer(): void {
+    setIsRevealed(true);
+    playSelectionHaptic();
+  }
+
+  function rateStep(rating: Rating): void {
+    if (!step || !isRevealed) return;
+    const scheduleChange = step.isRepeat ? undefined : dispatch(rateCard(step.card, rating));
+    setHistory({ session: advanceSession(session, rating), previous: history, scheduleChange });
+    setIsRevealed(false);
+    playAnswerHaptic(rating !== 'again');
+  }
+
+  function undoRating(): void {
+    if (!previous) return;
+    if (history.scheduleChange) dispatch(revertRating(history.scheduleChange));
+    setHistory(previous);
+    setIsRevealed(false);
+    playSelectionHaptic();
+  }
+
+  const canUndo = previous !== undefined;
+  return { session, step, isRevealed, canUndo, revealAnswer, rateStep, undoRating };
+}

@@ -1,0 +1,73 @@
+export const flashcards = {
+  dueCards_one: '{{count}} card de repetat',
+  dueCards_few: '{{count, number}} carduri de repetat',
+  dueCards_other: '{{count, number}} de carduri de repetat',
+  newCards_one: '{{count}} card nou',
+  newCards_few: '{{count}} carduri noi',
+  newCards_other: '{{count}} de carduri noi',
+  moreNewCards_one: 'Încă un card nou',
+  moreNewCards_few: 'Încă {{count}} carduri noi',
+  moreNewCards_other: 'Încă {{count}} de carduri noi',
+  packCount_one: '{{count}} pachet',
+  packCount_few: '{{count}} pachete',
+  packCount_other: '{{count}} de pachete',
+  today: {
+    due: {
+      title: 'Cardurile de azi',
+      message: 'Repetă-le acum, înainte să le uiți.',
+      action: 'Începe repetarea',
+    },
+    onlyNew: {
+      title: 'Cardurile de azi',
+      message: 'Nimic de repetat. E loc pentru ceva nou.',
+      action: 'Învață cardurile noi',
+    },
+    done: {
+      title: 'Gata pe azi!',
+      message: 'Cardurile revin când e timpul să le repeți.',
+      action: 'Deschide alt pachet',
+    },
+    notStarted: {
+      title: 'Ține minte cu carduri',
+      message: 'Parcurge o lecție sau deschide un pachet. Îți aducem fiecare card înapoi la timp.',
+      action: 'Deschide primul pachet',
+    },
+  },
+  stats: { due: 'De repetat', new: 'Noi', started: 'Începute' },
+  home: {
+    done: { title: 'Cardurile sunt la zi', subtitle: 'Nimic de repetat azi' },
+    notStarted: { title: 'Începe cu cardurile', subtitle: 'Alege primul tău pachet' },
+  },
+  filter: { label: 'Pachetele afișate', all: 'Toate' },
+  pack: {
+    started: 'Ai început {{startedCount, number}} din {{total}}',
+    due: '{{dueCount, number}} de repetat',
+    upToDate: 'La zi',
+  },
+  empty: {
+    title: 'Niciun pachet încă',
+    message: 'Materiile tale nu au carduri pe acest dispozitiv.',
+    action: 'Alege materiile',
+  },
+  ratings: { again: 'Din nou', hard: 'Greu', good: 'Bine', easy: 'Ușor' },
+  review: {
+    title: 'Repetare',
+    reveal: 'Arată răspunsul',
+    undo: 'Anulează ultimul răspuns',
+    repeat: 'Încă o dată, pentru fixare',
+    notRecalled: 'Încă nu știu',
+    recalled: 'Acum știu',
+  },
+  summary: {
+    title: 'Bravo, ai terminat!',
+    message: 'Ai parcurs {{cards}}. Iată cum a mers:',
+    close: 'Gata',
+  },
+  nothingDue: {
+    title: 'Nimic de repetat azi',
+    limitReached: 'Ai atins numărul de carduri noi pe azi. Dacă ai spor, poți continua.',
+    nextTomorrow: 'Următoarea repetare este mâine.',
+    nextLater: 'Următoarea repetare este peste {{days}}.',
+    showPacks: 'Vezi pachetele',
+  },
+};

@@ -1,0 +1,58 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { PackOutline, ReviewCard } from '@/domain/flashcards/flashcardTypes';
+import { loadSubjectContent } from '@/services/content/loadSubjectContent';
+import type { AppThunk, RootState } from '@/store/createAppStore';
+import { selectStudiedIds } from '@/store/progress/coverage';
+import { selectRecord } from '@/store/records/recordSelectors';
+import { saveRecord } from '@/store/records/recordThunks';
+import { selectSyllabusChapter, selectSyllabusChapters } from '@/store/subjects/syllabus';
+
+/** Returns one pack per syllabus chapter that has cards, in study order. */
+export const selectPacks = createSelector(
+  [selectSyllabusChapters, selectStudiedIds],
+  (chapters, { coveredLessonIds }): PackOutline[] =>
+    chapters
+      .map(({ subject, chapter }) => ({
+        id: chapter.id,
+        title: chapter.title,
+        subjectId: subject.id,
+        cardCount: chapter.lessons.flatMap(({ cardIds }) => cardIds).length,
+        coveredCardIds: chapter.lessons
+          .filter(({ id }) => coveredLessonIds.has(id))
+          .flatMap(({ cardIds }) => cardIds),
+      }))
+      .filter(({ cardCount }) => cardCount > 0),
+);
+
+export function selectPack(state: RootState, packId: string): PackOutline | undefined {
+  return selectPacks(state).find(({ id }) => id === packId);
+}
+
+/** Resolves to the cards of a pack from `selectPacks`, in study order. */
+export function loadPackCards(pack: PackOutline): AppThunk<Promise<ReviewCard[]>> {
+  return async (_dispatch, getState) => {
+    const location = selectSyllabusChapter(getState(), pack.id);
+    if (!location) throw new RangeError(`pack.id ${pack.id} is not a syllabus chapter`);
+
+    const { cardsById, figuresByPath } = await loadSubjectContent(location.subject.id);
+    return location.chapter.lessons
+      .flatMap(({ cardIds }) => cardIds)
+      .flatMap((id) => cardsById[id] ?? [])
+      .map(({ id, front, back }) => ({
+        id,
+        pack,
+        front,
+        back,
+        textFormat: 'markdown',
+        figuresByPath,
+      }));
+  };
+}
+
+export function markPackOpened(packId: string): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    if (selectRecord(getState(), 'openedPacks', packId)) return;
+    dispatch(saveRecord('openedPacks', { id: packId, openedAt: clock.getNowMs() }));
+  };
+}
