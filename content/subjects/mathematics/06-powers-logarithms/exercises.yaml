@@ -65,7 +65,7 @@
     - { text: '$2(\sqrt7-\sqrt5)$', feedback: 'Și numărătorul se înmulțește cu conjugata, care are semnul plus.' }
     - { text: '$4(\sqrt7+\sqrt5)$', feedback: 'Nu ai mai împărțit la noul numitor, $2$.' }
     - { text: '$2\sqrt2$', feedback: 'Ai înlocuit diferența radicalilor cu $\sqrt{7-5}$.' }
-  explanation: Amplifici cu $\sqrt7+\sqrt5$. Numitorul devine $7-5=2$ și se simplifică cu $4$.
+  explanation: Amplifici cu $\sqrt7+\sqrt5$. Numitorul devine $7-5=2$, apoi simplifici fracția prin $2$.
 - id: math-powers-logarithms-07
   lessonId: math-powers-logarithms
   type: multipleChoice
