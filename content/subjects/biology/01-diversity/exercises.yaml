@@ -267,13 +267,13 @@
   type: multipleChoice
   difficulty: 3
   points: 2
-  prompt: Ce se dezvoltă direct dintr-un spor de ferigă căzut pe sol umed?
-  answer: protalul
+  prompt: O plantă are vase conducătoare și semințe, dar nu formează niciodată fructe. Care poate fi aceasta?
+  answer: pinul
   distractors:
-    - { text: zigotul, feedback: Zigotul apare prin unirea gameților. }
-    - { text: rizomul, feedback: Rizomul aparține plantei formate după fecundație. }
-    - { text: sporangele, feedback: Sporangele produce sporii pe frunza ferigii mature. }
-  explanation: Din spor crește protalul, care produce gameți. Abia după fecundație se dezvoltă o nouă ferigă.
+    - { text: grâul, feedback: 'Grâul este o angiospermă, iar bobul lui este un fruct.' }
+    - { text: feriguța, feedback: 'Ferigile au vase conducătoare, dar nu au semințe.' }
+    - { text: stejarul, feedback: 'Stejarul este o angiospermă, iar ghinda este fructul lui.' }
+  explanation: Semințele neînchise în fruct caracterizează gimnospermele, din care fac parte coniferele.
 - id: bio-animals-01
   lessonId: bio-animals
   type: multipleChoice

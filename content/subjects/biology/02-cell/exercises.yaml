@@ -135,7 +135,7 @@
     - { text: unei bacterii, feedback: Bacteriile nu au nucleu și mitocondrii. }
     - { text: unui mamifer, feedback: Celulele animale nu au perete. }
     - { text: unei alge verzi, feedback: Algele verzi au plastide. }
-  explanation: Nucleul arată că este o eucariotă. Peretele, împreună cu lipsa plastidelor, indică o ciupercă.
+  explanation: Nucleul arată că este o celulă eucariotă. Peretele, împreună cu lipsa plastidelor, indică o ciupercă.
 - id: bio-cell-division-01
   lessonId: bio-cell-division
   type: multipleChoice

@@ -42,7 +42,7 @@
   distractors:
     - { text: Aa și BB, feedback: Un gamet nu primește ambele alele ale aceleiași gene. }
     - { text: AB și ab, feedback: Organismul nu are alela b. }
-    - { text: numai AB, feedback: Și alela recesivă a ajunge în jumătate dintre gameți. }
+    - { text: numai AB, feedback: Și alela recesivă (a) ajunge în jumătate dintre gameți. }
   explanation: Din prima pereche gametul primește A sau a, iar din a doua primește întotdeauna B.
 - id: bio-mendel-05
   lessonId: bio-mendel
@@ -95,7 +95,7 @@
   points: 4
   prompt: La mazăre, bobul neted (A) și culoarea galbenă (B) domină bobul zbârcit (a) și culoarea verde (b). Din AaBb × AaBb rezultă 640 de boabe. Câte sunt, teoretic, zbârcite și galbene?
   blanks:
-    - { kind: number, value: '120' }
+    - { kind: number, value: '120', unit: boabe }
   explanation: Un sfert dintre boabe sunt zbârcite și trei sferturi sunt galbene. Obții $640\cdot\frac14\cdot\frac34=120$.
 - id: bio-mendel-10
   lessonId: bio-mendel

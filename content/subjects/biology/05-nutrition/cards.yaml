@@ -2,7 +2,7 @@
 - { id: bio-nutrition-card-02, lessonId: bio-nutrition, front: 'Care sunt produșii fotosintezei?', back: 'Substanțele organice și oxigenul.' }
 - { id: bio-nutrition-card-03, lessonId: bio-nutrition, front: 'Ce se întâmplă în faza de lumină a fotosintezei?', back: 'Are loc fotoliza apei, se eliberează oxigen și se formează ATP.' }
 - { id: bio-nutrition-card-04, lessonId: bio-nutrition, front: 'Unde are loc faza de întuneric a fotosintezei?', back: 'În stroma cloroplastului.' }
-- { id: bio-nutrition-card-05, lessonId: bio-nutrition, front: 'Ce rol are clorofila b?', back: 'Captează lumina și îi transferă energia clorofilei a.' }
+- { id: bio-nutrition-card-05, lessonId: bio-nutrition, front: 'Ce rol are clorofila b?', back: 'Captează lumina și transferă energia către clorofila a.' }
 - { id: bio-nutrition-card-06, lessonId: bio-nutrition, front: 'De unde își iau hrana organismele saprofite?', back: 'Din resturi organice și din organisme moarte.' }
 - { id: bio-nutrition-card-07, lessonId: bio-nutrition, front: 'Numește două plante parazite.', back: 'Torțelul (cuscuta) și lupoaia.' }
 - { id: bio-nutrition-card-08, lessonId: bio-nutrition, front: 'Din ce parteneri este format un lichen?', back: 'Dintr-o ciupercă și o algă verde sau o cianobacterie.' }

@@ -153,7 +153,7 @@
   type: fillInBlank
   difficulty: 1
   points: 4
-  prompt: La mamifere, digestia completă a proteinelor dă molecule numite {{1}}, iar cea a amidonului dă monozaharidul numit {{2}}.
+  prompt: La mamifere, digestia completă a proteinelor dă molecule numite {{1}}, iar cea a amidonului dă monozaharida numită {{2}}.
   blanks:
     - { kind: text, value: aminoacizi, alternatives: [aminoacizii, aminoacid] }
     - { kind: text, value: glucoză }
@@ -204,7 +204,7 @@
     - { left: gastrită, right: inflamația mucoasei stomacului }
     - { left: ulcer, right: rană adâncă în peretele duodenului }
     - { left: hepatită virală, right: inflamația ficatului }
-    - { left: toxiinfecție alimentară, right: diaree și febră după ouă contaminate }
+    - { left: toxiinfecție alimentară, right: diaree și febră după consumul de ouă contaminate }
   explanation: Gastrita și hepatita sunt inflamații ale unor organe diferite. Ulcerul este o rană, iar toxiinfecția apare după consumul unui aliment contaminat.
 - id: bio-digestion-07
   lessonId: bio-digestion

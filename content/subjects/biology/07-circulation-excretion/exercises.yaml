@@ -93,7 +93,7 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Un om hipertensiv nu își mai poate mișca brusc o jumătate a corpului și vorbește greu. Ce boală sugerează aceste semne?
+  prompt: Dintr-odată, un om hipertensiv nu își mai poate mișca o jumătate a corpului și vorbește greu. Ce boală sugerează aceste semne?
   answer: accidentul vascular cerebral
   distractors:
     - { text: infarctul miocardic acut, feedback: Infarctul se manifestă tipic prin durere în piept. }

@@ -13,6 +13,6 @@
 - { id: bio-coordination-card-04, lessonId: bio-coordination, front: 'Din ce este format trunchiul cerebral al mamiferelor?', back: 'Din bulb rahidian, punte și mezencefal.' }
 - { id: bio-coordination-card-05, lessonId: bio-coordination, front: 'Ce rol are cerebelul mamiferelor?', back: 'Menține echilibrul și tonusul muscular și asigură precizia mișcărilor.' }
 - { id: bio-coordination-card-06, lessonId: bio-coordination, front: 'Cum se manifestă boala Parkinson?', back: 'Prin tremur în repaus, rigiditate musculară și mers cu pași mici.' }
-- { id: bio-coordination-card-07, lessonId: bio-coordination, front: 'Consumul căror substanțe este un factor de risc pentru sistemul nervos?', back: 'Drogurile, alcoolul, tutunul și cafeaua în exces.' }
+- { id: bio-coordination-card-07, lessonId: bio-coordination, front: 'Ce substanțe sunt factori de risc pentru sistemul nervos?', back: 'Drogurile, alcoolul, tutunul și cafeaua în exces.' }
 - { id: bio-coordination-card-08, lessonId: bio-coordination, front: 'Care sunt oasele membrului anterior al unui mamifer?', back: 'Humerus, radius, ulnă, carpiene, metacarpiene și falange.' }
 - { id: bio-coordination-card-09, lessonId: bio-coordination, front: 'Cum calcă un mamifer unguligrad?', back: 'Pe vârful degetelor, protejat de copite, ca la cal sau la cerb.' }

@@ -197,7 +197,7 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Un câine își retrage laba dintr-un spin. Între ce componente conduce impulsul calea eferentă a reflexului?
+  prompt: Un câine se înțeapă într-un spin și își retrage laba. În ce sens circulă impulsul pe calea eferentă a reflexului?
   answer: de la centrul nervos la mușchi
   distractors:
     - { text: de la piele la centrul nervos, feedback: Aceasta este calea aferentă. }
