@@ -2,6 +2,7 @@ import { normalizeTypography } from '../text/normalizeText';
 
 type Replacement = readonly [pattern: RegExp, replacement: string];
 
+const WORD_PATTERN = /[a-zăâîșț]{2}/i;
 const SUPERSCRIPT_PATTERN = /[⁰¹²³⁴-⁹⁺⁻ⁿˣ]+/g;
 const SUBSCRIPT_PATTERN = /[₀-₉ₙ]+/g;
 const VULGAR_FRACTION_PATTERN = /(?:(\d+) ?)?([¼-¾⅐-⅞])/g;
@@ -11,8 +12,8 @@ function createWordReplacement(words: string, symbol: string): Replacement {
   return [new RegExp(`(^|[^a-zăâîșț])(?:${words})(?![a-zăâîșț])`, 'gi'), `$1${symbol}`];
 }
 
-/** Applied in order. */
-const REPLACEMENTS: readonly Replacement[] = [
+/** Applied in order, before SYMBOL_REPLACEMENTS. */
+const WORD_REPLACEMENTS: readonly Replacement[] = [
   [/^(?:nu (?:are|exist[aă]|sunt)|f[aă]r[aă]|nici ?o) solu[tț]i[ei](?: real[aăe])?/i, '∅'],
   [/radical de ordin(?:ul)? (\d+) din/gi, 'root_$1 '],
   [/log(?:aritm)? [iî]n baza (\S+) din/gi, 'log_($1) '],
@@ -30,6 +31,9 @@ const REPLACEMENTS: readonly Replacement[] = [
   createWordReplacement('(?:de )?grade celsius', '°C'),
   createWordReplacement('(?:de )?grade', '°'),
   createWordReplacement('la sut[aă]', '%'),
+];
+
+const SYMBOL_REPLACEMENTS: readonly Replacement[] = [
   [/∛|cbrt/gi, 'root_(3)'],
   [/∜/g, 'root_(4)'],
   [/\*\*/g, '^'],
@@ -50,6 +54,13 @@ const REPLACEMENTS: readonly Replacement[] = [
   [/^= ?| ?[.;]$/g, ''],
 ];
 
+function applyReplacements(text: string, replacements: readonly Replacement[]): string {
+  return replacements.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
 /**
  * Rewrites Romanian words and keyboard variants to one symbol each. Letter case is kept, because
  * units and labels depend on it.
@@ -65,8 +76,6 @@ export function normalizeNotation(input: string): string {
     .replace(VULGAR_FRACTION_PATTERN, '($1+$2)')
     .replace(/[º˚]/g, '°');
   const text = normalizeTypography(normalizeTypography(linearText).normalize('NFKC'));
-  return REPLACEMENTS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
+  const symbolicText = WORD_PATTERN.test(text) ? applyReplacements(text, WORD_REPLACEMENTS) : text;
+  return applyReplacements(symbolicText, SYMBOL_REPLACEMENTS);
 }

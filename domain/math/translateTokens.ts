@@ -16,7 +16,7 @@ function readPrimary(queue: Token[]): string {
   switch (token?.type) {
     case 'number':
       // A string constant keeps the digits as typed, and a repeating group such as 0.(3).
-      return `("${token.text}")`;
+      return `"${token.text}"`;
     case 'symbol':
       return token.text;
     case 'group':
