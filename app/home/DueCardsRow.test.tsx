@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+
+import { getLocalDayStart } from '@/domain/time/localDays';
+import { markPackOpened } from '@/store/flashcards/packs';
+import { TEST_NOW_MS } from '@/test/createTestServices';
+import { CARD_IDS, PACK, saveSchedules, SUBJECTS } from '@/test/flashcardFixtures';
+import { renderApp } from '@/test/renderApp';
+
+const TOMORROW_START_MS = getLocalDayStart(TEST_NOW_MS, 1);
+const saveCardDueTomorrow = () => saveSchedules([CARD_IDS[0]], { dueAt: TOMORROW_START_MS });
+
+it.each([
+  ['notStarted', saveSchedules([]), /Începe cu cardurile/],
+  ['onlyNew', markPackOpened(PACK.id), /carduri noi/],
+  ['due', saveSchedules(CARD_IDS.slice(0, 2)), /2 carduri de repetat/],
+  ['done', saveCardDueTomorrow(), /Cardurile sunt la zi/],
+])('shows the %s state', async (_status, thunk, name) => {
+  await renderApp({ subjects: SUBJECTS, seed: (dispatch) => dispatch(thunk) });
+
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('shows a card as due when midnight passes', async () => {
+  const seed = (dispatch) => dispatch(saveCardDueTomorrow());
+  const { clock } = await renderApp({ subjects: SUBJECTS, seed });
+  await screen.findByText('Cardurile sunt la zi');
+
+  clock.setNowMs(TOMORROW_START_MS);
+
+  expect(await screen.findByText('1 card de repetat')).toBeOnTheScreen();
+});
