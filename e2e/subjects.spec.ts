@@ -1,5 +1,7 @@
 import { expect, type Page, test } from '@playwright/test';
 
+import { findLesson } from '@/services/content/contentIndex';
+
 import {
   chooseSubjects,
   completeOnboarding,
@@ -22,7 +24,7 @@ function collectErrors(page: Page) {
 async function openFunctionsChapter(page: Page) {
   await completeOnboarding(page, ['Matematică'], ['M1']);
   await openTab(page, 'Materii');
-  await pressButton(page, /Funcții de gradul I și al II-lea/);
+  await pressButton(page, findLesson('math-quadratic').chapter.title);
 }
 
 test('acceptance 1: a fresh offline install shows a Biology lesson', async ({ page }) => {
@@ -32,7 +34,7 @@ test('acceptance 1: a fresh offline install shows a Biology lesson', async ({ pa
 
   await chooseSubjects(page, ['Biologie']);
   await openTab(page, 'Materii');
-  await pressButton(page, /Celula și diviziunea celulară/);
+  await pressButton(page, findLesson('bio-cell').chapter.title);
   await pressButton(page, 'Începe prima lecție');
 
   await expect(page.getByText(/mitocondri/i).first()).toBeVisible();
@@ -56,7 +58,7 @@ test('a covered lesson counts on the Subjects tab after a reload', async ({ page
 test('a lesson draws its formulas', async ({ page }) => {
   await openFunctionsChapter(page);
 
-  await pressButton(page, /Funcția de gradul al II-lea/);
+  await pressButton(page, findLesson('math-quadratic').lesson.title);
 
   await expect(page.getByRole('img', { name: /Δ/ }).first()).toBeVisible();
   await inspectScreen(page, 'lesson');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { preloadFormulaRenderer } from '@/components/markdown/useFormulaRenderer';
 import { findLesson } from '@/services/content/contentIndex';
 import { saveRecord } from '@/store/records/recordThunks';
 import { pressButton, pressControl, renderApp } from '@/test/renderApp';
@@ -8,6 +9,8 @@ const subjects = [{ id: 'mathematics', syllabusVariants: ['m2'] }];
 const path = 'chapter/math-chapter-linear-quadratic';
 
 const getLessonTitle = (lessonId) => findLesson(lessonId).lesson.title;
+
+beforeAll(preloadFormulaRenderer);
 
 it('hides a lesson of another syllabus variant', async () => {
   await renderApp({ subjects, path: 'chapter/math-chapter-linear-systems' });
@@ -36,6 +39,19 @@ it('counts a lesson as covered after returning from it', async () => {
   await pressButton('Înapoi');
 
   expect(await screen.findByText('1 din 2 lecții parcurse')).toBeOnTheScreen();
+});
+
+it.each([
+  [/^Exerciții/, 'exerciseIds'],
+  [/^Carduri/, 'cardIds'],
+])('opens %s with the %s of the chapter', async (name, idField) => {
+  const { chapter } = findLesson('math-progressions');
+  await renderApp({ subjects, path: `chapter/${chapter.id}` });
+
+  await pressButton(name);
+
+  const itemCount = chapter.lessons.flatMap((lesson) => lesson[idField]).length;
+  expect(await screen.findByText(new RegExp(`^[01] / ${itemCount}$`))).toBeOnTheScreen();
 });
 
 it('opens the summary with its formulas', async () => {

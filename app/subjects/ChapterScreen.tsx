@@ -62,7 +62,7 @@ export function ChapterScreen({ navigation, route }: StackScreenProps<'Chapter'>
       <CoverageCard
         subjectId={subject.id}
         title={chapter.title}
-        badgeLabels={[t(`schoolYears.${chapter.schoolYear}`)]}
+        badgeLabels={[t(`schoolYears.year${chapter.schoolYear}`)]}
         coverage={coverage}
       />
       <SectionHeader title={t('chapter.lessons')} />

@@ -20,7 +20,7 @@ it('acceptance 1: a fresh offline install shows a Biology lesson', async () => {
   await pressButton('Continuă');
   await pressButton('Începe să înveți');
   await pressControl('tab', 'Materii');
-  await pressButton(/Celula și diviziunea celulară/);
+  await pressButton(new RegExp(findLesson('bio-cell').chapter.title));
   await pressButton('Începe prima lecție');
 
   expect(await screen.findAllByText(LESSON_TEXT)).not.toHaveLength(0);
@@ -71,6 +71,15 @@ it('shows the scrolled share as reading progress', async () => {
   });
 
   expect(screen.getByLabelText('Cât ai citit din lecție')).toHaveAccessibilityValue({ now: 50 });
+});
+
+it('opens the exercises of the lesson', async () => {
+  await renderApp({ subjects, path });
+
+  await pressButton('Exersează');
+
+  const { exerciseIds } = findLesson('bio-cell').lesson;
+  expect(await screen.findByText(`1 / ${exerciseIds.length}`)).toBeOnTheScreen();
 });
 
 it('opens the next lesson', async () => {

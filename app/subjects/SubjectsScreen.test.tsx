@@ -10,6 +10,8 @@ const BIOLOGY = { id: 'biology', syllabusVariants: [] };
 const MATHEMATICS_M1 = { id: 'mathematics', syllabusVariants: ['m1'] };
 const MATHEMATICS_M2 = { id: 'mathematics', syllabusVariants: ['m2'] };
 
+const getChapterTitle = (chapterId) => findChapter(chapterId).chapter.title;
+
 function completeChapter(dispatch, chapterId, missedCount) {
   const { lessons } = findChapter(chapterId).chapter;
   for (const { id } of lessons) dispatch(saveRecord('lessonProgress', { id, isCovered: true }));
@@ -29,7 +31,7 @@ it('shows the chapters of the pressed subject', async () => {
 
   await pressControl('radio', 'Biologie');
 
-  expect(screen.getByText('Celula și diviziunea celulară')).toBeOnTheScreen();
+  expect(screen.getByText(getChapterTitle('bio-chapter-cell'))).toBeOnTheScreen();
 });
 
 it('groups chapters under their school year', async () => {
@@ -44,9 +46,11 @@ it.each([
 ])('lists an M1 chapter for %j %i times', async (subject, expectedCount) => {
   await renderApp({ subjects: [subject], path: 'subjects' });
 
-  await screen.findByText('Matrice și determinanți');
+  await screen.findByText(getChapterTitle('math-chapter-matrices-determinants'));
 
-  expect(screen.queryAllByText('Permutări')).toHaveLength(expectedCount);
+  expect(screen.queryAllByText(getChapterTitle('math-chapter-permutations'))).toHaveLength(
+    expectedCount,
+  );
 });
 
 it('counts the missed exercises of a completed chapter', async () => {

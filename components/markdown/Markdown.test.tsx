@@ -1,4 +1,5 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Dimensions, Platform, StyleSheet } from 'react-native';
 import { Marker, Text as SvgText } from 'react-native-svg';
 
@@ -75,6 +76,18 @@ describe('code', () => {
     render(<Markdown source={'```cpp\nint n;\n```'} />);
 
     expect(screen.getByText('int')).toHaveStyle({ color: LIGHT_COLORS.primaryText });
+  });
+
+  it.each([
+    [300, 0],
+    [400, 1],
+  ])('shows code of width %i in a column of 300 with %i scroll indicators', (width, count) => {
+    render(<Markdown source={'```text\na\n```'} />);
+
+    fireEvent(screen.getByText('a'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+    fireEvent(screen.getByText('a'), 'contentSizeChange', width);
+
+    expect(screen.UNSAFE_queryAllByType(ChevronRight)).toHaveLength(count);
   });
 
   it('prevents ligatures', () => {

@@ -89,7 +89,7 @@ export function ChapterList({
     <>
       {groupBySchoolYear(chapters).map((group, index) => (
         <Fragment key={index}>
-          <SectionHeader title={t(`schoolYears.${group.schoolYear}`)} />
+          <SectionHeader title={t(`schoolYears.year${group.schoolYear}`)} />
           <Grid>{group.chapters.map(renderChapter)}</Grid>
         </Fragment>
       ))}

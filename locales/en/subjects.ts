@@ -1,7 +1,7 @@
 export const subjects = {
   chosenSubjects: 'Your subjects',
   practice: 'Practise',
-  schoolYears: { 9: 'Grade 9', 10: 'Grade 10', 11: 'Grade 11', 12: 'Grade 12' },
+  schoolYears: { year9: 'Grade 9', year10: 'Grade 10', year11: 'Grade 11', year12: 'Grade 12' },
   lessonRatio: '{{coveredCount}}/{{lessonCount}} lessons',
   coveredLessons_one: '{{coveredCount}} of {{count}} lesson covered',
   coveredLessons_other: '{{coveredCount}} of {{count}} lessons covered',

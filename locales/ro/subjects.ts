@@ -1,7 +1,12 @@
 export const subjects = {
   chosenSubjects: 'Materiile tale',
   practice: 'Exersează',
-  schoolYears: { 9: 'Clasa a IX-a', 10: 'Clasa a X-a', 11: 'Clasa a XI-a', 12: 'Clasa a XII-a' },
+  schoolYears: {
+    year9: 'Clasa a IX-a',
+    year10: 'Clasa a X-a',
+    year11: 'Clasa a XI-a',
+    year12: 'Clasa a XII-a',
+  },
   lessonRatio: '{{coveredCount}}/{{lessonCount}} lecții',
   coveredLessons_one: 'Lecții parcurse: {{coveredCount}} din {{count}}',
   coveredLessons_few: '{{coveredCount}} din {{count}} lecții parcurse',
