@@ -1,0 +1,27 @@
+- { id: bio-human-body-card-01, lessonId: bio-human-body, front: 'Care sunt segmentele corpului uman?', back: 'Capul, gâtul, trunchiul și membrele.' }
+- { id: bio-human-body-card-02, lessonId: bio-human-body, front: 'Care sunt cavitățile trunchiului?', back: 'Toracică, abdominală și pelviană.' }
+- { id: bio-human-body-card-03, lessonId: bio-human-body, front: 'Ce este mediastinul?', back: 'Spațiul dintre cei doi plămâni, în care se află inima.' }
+- { id: bio-human-body-card-04, lessonId: bio-human-body, front: 'Care sunt cele trei axe ale corpului uman?', back: 'Longitudinal (lungimea), sagital (grosimea) și transversal (lățimea).' }
+- { id: bio-human-body-card-05, lessonId: bio-human-body, front: 'Ce părți ale corpului separă planul frontal?', back: 'Partea anterioară de cea posterioară.' }
+- { id: bio-human-body-card-06, lessonId: bio-human-body, front: 'Care este planul metameriei corpului?', back: 'Planul transversal, care separă partea superioară de cea inferioară.' }
+- { id: bio-human-body-card-07, lessonId: bio-human-body, front: 'Ce înseamnă „proximal” la un membru?', back: 'Mai aproape de centura care leagă membrul de trunchi.' }
+- { id: bio-human-body-card-08, lessonId: bio-human-body, front: 'Ce înseamnă „medial” în anatomie?', back: 'Mai aproape de planul mediosagital.' }
+- { id: bio-human-body-card-09, lessonId: bio-human-body, front: 'Unde se află epigastrul?', back: 'În mijlocul etajului superior al abdomenului, între hipocondrul drept și cel stâng.' }
+- { id: bio-human-somatic-system-card-01, lessonId: bio-human-somatic-system, front: 'Cum se clasifică topografic sistemul nervos uman?', back: 'Central (encefal, măduva spinării) și periferic (nervi, ganglioni).' }
+- { id: bio-human-somatic-system-card-02, lessonId: bio-human-somatic-system, front: 'Ce este actul reflex?', back: 'Reacția de răspuns a centrilor nervoși la stimularea unei zone receptoare.' }
+- { id: bio-human-somatic-system-card-03, lessonId: bio-human-somatic-system, front: 'Unde este corpul neuronului senzitiv al unui reflex spinal?', back: 'În ganglionul spinal, de pe rădăcina posterioară.' }
+- { id: bio-human-somatic-system-card-04, lessonId: bio-human-somatic-system, front: 'Numește două reflexe monosinaptice.', back: 'Reflexul rotulian și reflexul ahilian.' }
+- { id: bio-human-somatic-system-card-05, lessonId: bio-human-somatic-system, front: 'Ce conduce fasciculul spinotalamic lateral?', back: 'Sensibilitatea termică și dureroasă.' }
+- { id: bio-human-somatic-system-card-06, lessonId: bio-human-somatic-system, front: 'Ce conduc fasciculele spinobulbare?', back: 'Sensibilitatea tactilă fină și sensibilitatea proprioceptivă conștientă.' }
+- { id: bio-human-somatic-system-card-07, lessonId: bio-human-somatic-system, front: 'Ce rol au căile piramidale?', back: 'Conduc comenzile mișcărilor voluntare.' }
+- { id: bio-human-somatic-system-card-08, lessonId: bio-human-somatic-system, front: 'Ce controlează căile extrapiramidale?', back: 'Tonusul muscular, postura și mișcările automate.' }
+- { id: bio-human-somatic-system-card-09, lessonId: bio-human-somatic-system, front: 'Câte perechi de nervi spinali și de nervi cranieni are omul?', back: '31 de perechi de nervi spinali și 12 perechi de nervi cranieni.' }
+- { id: bio-human-autonomic-system-card-01, lessonId: bio-human-autonomic-system, front: 'Care sunt efectorii sistemului nervos vegetativ?', back: 'Mușchii netezi, miocardul și glandele.' }
+- { id: bio-human-autonomic-system-card-02, lessonId: bio-human-autonomic-system, front: 'Unde se află centrii simpatici?', back: 'În coarnele laterale ale măduvei toracale și lombare superioare.' }
+- { id: bio-human-autonomic-system-card-03, lessonId: bio-human-autonomic-system, front: 'Ce nerv duce fibre parasimpatice la inimă și la stomac?', back: 'Nervul vag, perechea a X-a de nervi cranieni.' }
+- { id: bio-human-autonomic-system-card-04, lessonId: bio-human-autonomic-system, front: 'Ce efect are simpaticul asupra pupilei?', back: 'O dilată (midriază).' }
+- { id: bio-human-autonomic-system-card-05, lessonId: bio-human-autonomic-system, front: 'Cum acționează parasimpaticul asupra tubului digestiv?', back: 'Crește motilitatea și secrețiile și relaxează sfincterele.' }
+- { id: bio-human-autonomic-system-card-06, lessonId: bio-human-autonomic-system, front: 'Unde se află ganglionii parasimpatici?', back: 'Lângă organele inervate sau în peretele lor.' }
+- { id: bio-human-autonomic-system-card-07, lessonId: bio-human-autonomic-system, front: 'Cum se manifestă meningita?', back: 'Prin febră, durere de cap, rigiditatea cefei, vărsături și sensibilitate la lumină.' }
+- { id: bio-human-autonomic-system-card-08, lessonId: bio-human-autonomic-system, front: 'Ce este coma?', back: 'Pierderea prelungită a conștienței, cu păstrarea cel puțin parțială a funcțiilor vegetative.' }
+- { id: bio-human-autonomic-system-card-09, lessonId: bio-human-autonomic-system, front: 'Numește două cauze ale hemoragiilor cerebrale.', back: 'Hipertensiunea arterială și traumatismele craniene.' }
