@@ -1,0 +1,19 @@
+- { id: bio-human-vision-card-01, lessonId: bio-human-vision, front: 'Care sunt segmentele unui analizator?', back: 'Periferic (receptorul), intermediar (calea de conducere) și central (aria corticală).' }
+- { id: bio-human-vision-card-02, lessonId: bio-human-vision, front: 'Ce cuprinde tunica medie a globului ocular?', back: 'Coroida, corpul ciliar și irisul.' }
+- { id: bio-human-vision-card-03, lessonId: bio-human-vision, front: 'Ce este foveea centralis?', back: 'Zona din centrul petei galbene, numai cu conuri, unde acuitatea vizuală este maximă.' }
+- { id: bio-human-vision-card-04, lessonId: bio-human-vision, front: 'Ce pigmenți conțin fotoreceptorii omului?', back: 'Bastonașele conțin rodopsină, iar conurile, iodopsine.' }
+- { id: bio-human-vision-card-05, lessonId: bio-human-vision, front: 'Cum se modifică cristalinul pentru vederea de aproape?', back: 'Se bombează, iar puterea lui de refracție crește.' }
+- { id: bio-human-vision-card-06, lessonId: bio-human-vision, front: 'Din ce este format nervul optic?', back: 'Din axonii neuronilor multipolari ai retinei.' }
+- { id: bio-human-vision-card-07, lessonId: bio-human-vision, front: 'Ce defect de refracție corectează lentilele divergente?', back: 'Miopia, în care focarul este înaintea retinei.' }
+- { id: bio-human-vision-card-08, lessonId: bio-human-vision, front: 'Ce este cataracta?', back: 'Opacifierea cristalinului, cu încețoșarea treptată a vederii.' }
+- { id: bio-human-vision-card-09, lessonId: bio-human-vision, front: 'De ce poate duce glaucomul la orbire?', back: 'Presiunea intraoculară crescută lezează nervul optic.' }
+- { id: bio-human-vision-card-10, lessonId: bio-human-vision, front: 'Cum se manifestă conjunctivita?', back: 'Prin ochi roșii, usturime, lăcrimare și secreții.' }
+- { id: bio-human-ear-skin-card-01, lessonId: bio-human-ear-skin, front: 'Unde se află receptorii auditivi ai omului?', back: 'În organul Corti, pe membrana bazilară din melcul membranos.' }
+- { id: bio-human-ear-skin-card-02, lessonId: bio-human-ear-skin, front: 'Ce rol are trompa lui Eustachio?', back: 'Egalizează presiunea pe cele două fețe ale timpanului.' }
+- { id: bio-human-ear-skin-card-03, lessonId: bio-human-ear-skin, front: 'În ce zonă a melcului sunt recepționate sunetele joase?', back: 'Spre vârf. Sunetele înalte sunt recepționate la bază.' }
+- { id: bio-human-ear-skin-card-04, lessonId: bio-human-ear-skin, front: 'Ce detectează maculele din utriculă și saculă?', back: 'Poziția capului față de direcția gravitației și accelerația liniară.' }
+- { id: bio-human-ear-skin-card-05, lessonId: bio-human-ear-skin, front: 'Ce detectează crestele ampulare?', back: 'Mișcările de rotație ale capului.' }
+- { id: bio-human-ear-skin-card-06, lessonId: bio-human-ear-skin, front: 'Care sunt straturile pielii umane, de la suprafață în adâncime?', back: 'Epidermul, dermul și hipodermul.' }
+- { id: bio-human-ear-skin-card-07, lessonId: bio-human-ear-skin, front: 'Ce stimuli recepționează corpusculii Vater-Pacini?', back: 'Presiunea și vibrațiile.' }
+- { id: bio-human-ear-skin-card-08, lessonId: bio-human-ear-skin, front: 'Unde este segmentul central al analizatorului cutanat?', back: 'În girul postcentral din lobul parietal.' }
+- { id: bio-human-ear-skin-card-09, lessonId: bio-human-ear-skin, front: 'Cum se manifestă otita medie?', back: 'Prin durere de ureche, febră și scăderea auzului.' }

@@ -1,0 +1,4 @@
+id: bio-chapter-analyzers
+title: Analizatorii
+schoolYear: 11
+syllabusVariants: [anatomy]
