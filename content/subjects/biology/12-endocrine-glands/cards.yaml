@@ -1,0 +1,10 @@
+- { id: bio-human-endocrine-card-01, lessonId: bio-human-endocrine, front: 'Care sunt hormonii tropi ai adenohipofizei?', back: 'TSH (pentru tiroidă), ACTH (pentru corticosuprarenală), FSH și LH (pentru gonade).' }
+- { id: bio-human-endocrine-card-02, lessonId: bio-human-endocrine, front: 'Ce hormoni depozitează neurohipofiza?', back: 'ADH și ocitocina, produși de hipotalamus.' }
+- { id: bio-human-endocrine-card-03, lessonId: bio-human-endocrine, front: 'Ce boli produce excesul de STH?', back: 'Gigantism la copil și acromegalie la adult.' }
+- { id: bio-human-endocrine-card-04, lessonId: bio-human-endocrine, front: 'Deficitul cărui hormon produce diabetul insipid?', back: 'Al hormonului antidiuretic (ADH).' }
+- { id: bio-human-endocrine-card-05, lessonId: bio-human-endocrine, front: 'Ce boli produce hiposecreția tiroidiană?', back: 'Nanism tiroidian la copil și mixedem la adult.' }
+- { id: bio-human-endocrine-card-06, lessonId: bio-human-endocrine, front: 'Care este cauza gușii endemice?', back: 'Lipsa iodului din apă și din hrană.' }
+- { id: bio-human-endocrine-card-07, lessonId: bio-human-endocrine, front: 'Cum scade insulina glicemia?', back: 'Favorizează intrarea glucozei în celule, folosirea ei și depozitarea ca glicogen.' }
+- { id: bio-human-endocrine-card-08, lessonId: bio-human-endocrine, front: 'Cum se manifestă diabetul zaharat?', back: 'Prin hiperglicemie, glicozurie, poliurie, polidipsie și polifagie.' }
+- { id: bio-human-endocrine-card-09, lessonId: bio-human-endocrine, front: 'Ce hormoni secretă corticosuprarenala?', back: 'Mineralocorticoizi (aldosteron), glucocorticoizi (cortizol) și hormoni sexuali.' }
+- { id: bio-human-endocrine-card-10, lessonId: bio-human-endocrine, front: 'Ce disfuncție endocrină este boala Basedow-Graves?', back: 'O hipersecreție de hormoni tiroidieni, cu slăbire, nervozitate, puls rapid și exoftalmie.' }
