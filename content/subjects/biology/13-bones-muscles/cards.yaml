@@ -1,0 +1,10 @@
+- { id: bio-human-movement-card-01, lessonId: bio-human-movement, front: 'Ce oase formează centura scapulară a omului?', back: 'Scapula (omoplatul) și clavicula.' }
+- { id: bio-human-movement-card-02, lessonId: bio-human-movement, front: 'Ce oase formează cutia toracică?', back: 'Cele 12 vertebre toracale, cele 12 perechi de coaste și sternul.' }
+- { id: bio-human-movement-card-03, lessonId: bio-human-movement, front: 'Prin ce crește un os în lungime?', back: 'Prin cartilajele de creștere dintre diafiză și epifize.' }
+- { id: bio-human-movement-card-04, lessonId: bio-human-movement, front: 'Prin ce crește un os în grosime?', back: 'Prin periost, care depune țesut osos la suprafața lui.' }
+- { id: bio-human-movement-card-05, lessonId: bio-human-movement, front: 'Numește trei mușchi ai coapsei.', back: 'Cvadricepsul, croitorul și bicepsul femural.' }
+- { id: bio-human-movement-card-06, lessonId: bio-human-movement, front: 'Ce este sarcomerul?', back: 'Unitatea contractilă a miofibrilei, cuprinsă între două membrane Z.' }
+- { id: bio-human-movement-card-07, lessonId: bio-human-movement, front: 'Ce rămâne constant într-o contracție izotonică?', back: 'Tensiunea. Lungimea mușchiului se modifică.' }
+- { id: bio-human-movement-card-08, lessonId: bio-human-movement, front: 'Ce este secusa?', back: 'Contracția musculară scurtă produsă de un singur stimul.' }
+- { id: bio-human-movement-card-09, lessonId: bio-human-movement, front: 'Prin ce diferă entorsa de luxație?', back: 'În entorsă sunt lezate ligamentele, dar oasele rămân în articulație. În luxație, capetele oaselor se deplasează.' }
+- { id: bio-human-movement-card-10, lessonId: bio-human-movement, front: 'Cum previi întinderile și rupturile musculare?', back: 'Te încălzești înainte de sport și crești efortul treptat.' }
