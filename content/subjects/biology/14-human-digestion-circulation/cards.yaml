@@ -1,0 +1,20 @@
+- { id: bio-human-digestion-card-01, lessonId: bio-human-digestion, front: 'Ce este deglutiția?', back: 'Trecerea bolului alimentar din gură în stomac, prin faringe și esofag.' }
+- { id: bio-human-digestion-card-02, lessonId: bio-human-digestion, front: 'Ce roluri are acidul clorhidric din sucul gastric?', back: 'Activează pepsinogenul, asigură mediul acid necesar pepsinei și distruge microbi.' }
+- { id: bio-human-digestion-card-03, lessonId: bio-human-digestion, front: 'În ce transformă pepsina proteinele?', back: 'În albumoze și peptone.' }
+- { id: bio-human-digestion-card-04, lessonId: bio-human-digestion, front: 'Ce rol au sărurile biliare?', back: 'Emulsionează grăsimile și ajută la absorbția lipidelor și a vitaminelor liposolubile.' }
+- { id: bio-human-digestion-card-05, lessonId: bio-human-digestion, front: 'Numește trei dizaharidaze intestinale.', back: 'Maltaza, zaharaza și lactaza.' }
+- { id: bio-human-digestion-card-06, lessonId: bio-human-digestion, front: 'Ce este chiliferul central?', back: 'Vasul limfatic al vilozității intestinale, care preia cele mai multe lipide absorbite.' }
+- { id: bio-human-digestion-card-07, lessonId: bio-human-digestion, front: 'Ce vitamine produc bacteriile din colon?', back: 'Vitamina K și vitamine din grupul B.' }
+- { id: bio-human-digestion-card-08, lessonId: bio-human-digestion, front: 'Numește două cauze ale cirozei hepatice.', back: 'Consumul îndelungat de alcool și hepatitele virale cronice.' }
+- { id: bio-human-digestion-card-09, lessonId: bio-human-digestion, front: 'Ce este litiaza biliară?', back: 'Formarea de calculi în vezica biliară sau în căile biliare.' }
+- { id: bio-human-digestion-card-10, lessonId: bio-human-digestion, front: 'Care sunt principalele două cauze ale pancreatitei?', back: 'Calculii biliari și consumul de alcool.' }
+- { id: bio-human-circulation-card-01, lessonId: bio-human-circulation, front: 'Unde se află aglutinogenele și unde aglutininele?', back: 'Aglutinogenele sunt pe hematii, iar aglutininele, în plasmă.' }
+- { id: bio-human-circulation-card-02, lessonId: bio-human-circulation, front: 'Care este regula transfuziei?', back: 'Aglutinogenul donatorului nu trebuie să întâlnească aglutinina corespunzătoare din plasma primitorului.' }
+- { id: bio-human-circulation-card-03, lessonId: bio-human-circulation, front: 'De ce este grupa AB primitor universal?', back: 'Plasma ei nu conține aglutininele alfa și beta.' }
+- { id: bio-human-circulation-card-04, lessonId: bio-human-circulation, front: 'Prin ce diferă vaccinul de serul imun?', back: 'Vaccinul determină producerea de anticorpi proprii (imunitate activă). Serul aduce anticorpi gata formați (imunitate pasivă).' }
+- { id: bio-human-circulation-card-05, lessonId: bio-human-circulation, front: 'Cât durează fazele unui ciclu cardiac de 0,8 s?', back: 'Sistola atrială 0,1 s, sistola ventriculară 0,3 s, diastola generală 0,4 s.' }
+- { id: bio-human-circulation-card-06, lessonId: bio-human-circulation, front: 'Cum calculezi debitul cardiac?', back: 'Înmulțești volumul sistolic cu frecvența cardiacă.' }
+- { id: bio-human-circulation-card-07, lessonId: bio-human-circulation, front: 'Ce drum urmează impulsul în țesutul nodal al inimii?', back: 'Nodul sinoatrial, nodul atrioventricular, fascicul His, rețea Purkinje.' }
+- { id: bio-human-circulation-card-08, lessonId: bio-human-circulation, front: 'Ce este cardiopatia ischemică?', back: 'Suferința miocardului care primește prea puțin oxigen prin arterele coronare îngustate.' }
+- { id: bio-human-circulation-card-09, lessonId: bio-human-circulation, front: 'Ce sunt leucemiile?', back: 'Cancere în care leucocite anormale se înmulțesc necontrolat.' }
+- { id: bio-human-circulation-card-10, lessonId: bio-human-circulation, front: 'Ce înseamnă că o persoană este Rh pozitiv?', back: 'Are pe hematii antigenul D (factorul Rh).' }
