@@ -1,0 +1,19 @@
+- { id: bio-human-respiration-card-01, lessonId: bio-human-respiration, front: 'Care sunt principalii mușchi inspiratori ai omului?', back: 'Diafragmul și mușchii intercostali externi.' }
+- { id: bio-human-respiration-card-02, lessonId: bio-human-respiration, front: 'Ce este volumul curent?', back: 'Aerul care intră sau iese la o respirație obișnuită, aproximativ 500 ml.' }
+- { id: bio-human-respiration-card-03, lessonId: bio-human-respiration, front: 'Ce volume aduni pentru a afla capacitatea vitală?', back: 'Volumul curent, volumul inspirator de rezervă și volumul expirator de rezervă.' }
+- { id: bio-human-respiration-card-04, lessonId: bio-human-respiration, front: 'Cum calculezi capacitatea pulmonară totală?', back: 'Aduni capacitatea vitală și volumul rezidual.' }
+- { id: bio-human-respiration-card-05, lessonId: bio-human-respiration, front: 'Ce este hematoza?', back: 'Oxigenarea sângelui în plămâni, prin schimbul de gaze alveolo-capilar.' }
+- { id: bio-human-respiration-card-06, lessonId: bio-human-respiration, front: 'Sub ce forme circulă oxigenul în sânge?', back: 'Mai ales ca oxihemoglobină și, în mică măsură, dizolvat în plasmă.' }
+- { id: bio-human-respiration-card-07, lessonId: bio-human-respiration, front: 'Sub ce forme circulă dioxidul de carbon în sânge?', back: 'Ca bicarbonați (cea mai mare parte), legat de hemoglobină și dizolvat în plasmă.' }
+- { id: bio-human-respiration-card-08, lessonId: bio-human-respiration, front: 'Ce este emfizemul pulmonar?', back: 'Dilatarea alveolelor, cu distrugerea pereților lor, cauzată mai ales de fumat.' }
+- { id: bio-human-respiration-card-09, lessonId: bio-human-respiration, front: 'Ce este fibroza pulmonară?', back: 'Înlocuirea țesutului pulmonar cu țesut fibros, rigid, care îngreunează ventilația și difuziunea gazelor.' }
+- { id: bio-human-respiration-card-10, lessonId: bio-human-respiration, front: 'Cum se manifestă gripa?', back: 'Începe brusc, cu febră, frisoane, dureri musculare și tuse.' }
+- { id: bio-human-excretion-card-01, lessonId: bio-human-excretion, front: 'Care sunt, în ordine, segmentele tubului urinifer?', back: 'Tubul contort proximal, ansa Henle și tubul contort distal.' }
+- { id: bio-human-excretion-card-02, lessonId: bio-human-excretion, front: 'Care sunt cele trei etape ale formării urinei la om?', back: 'Ultrafiltrarea glomerulară, reabsorbția tubulară și secreția tubulară.' }
+- { id: bio-human-excretion-card-03, lessonId: bio-human-excretion, front: 'Prin ce diferă urina primară de plasmă?', back: 'Este practic lipsită de proteine.' }
+- { id: bio-human-excretion-card-04, lessonId: bio-human-excretion, front: 'Câtă urină primară și câtă urină finală se formează zilnic?', back: 'Circa 180 de litri de urină primară și 1,5 litri de urină finală.' }
+- { id: bio-human-excretion-card-05, lessonId: bio-human-excretion, front: 'Ce efect are ADH asupra urinei?', back: 'Îi scade volumul și o concentrează, crescând reabsorbția apei.' }
+- { id: bio-human-excretion-card-06, lessonId: bio-human-excretion, front: 'Ce este micțiunea?', back: 'Eliminarea urinei din vezică, printr-un reflex aflat sub controlul scoarței cerebrale.' }
+- { id: bio-human-excretion-card-07, lessonId: bio-human-excretion, front: 'Cum se manifestă cistita?', back: 'Prin urinări dese, usturime la urinare și urină tulbure.' }
+- { id: bio-human-excretion-card-08, lessonId: bio-human-excretion, front: 'Ce poate cauza nefrita?', back: 'Infecțiile, substanțele toxice și unele medicamente.' }
+- { id: bio-human-excretion-card-09, lessonId: bio-human-excretion, front: 'Cum se manifestă glomerulonefrita?', back: 'Prin sânge și proteine în urină, edeme și hipertensiune arterială.' }
