@@ -1,0 +1,10 @@
+- { id: bio-human-reproduction-card-01, lessonId: bio-human-reproduction, front: 'De ce sunt gonadele glande mixte?', back: 'Produc gameți (funcția exocrină) și hormoni sexuali (funcția endocrină).' }
+- { id: bio-human-reproduction-card-02, lessonId: bio-human-reproduction, front: 'Ce celule ale testiculului secretă testosteron?', back: 'Celulele interstițiale Leydig, stimulate de LH.' }
+- { id: bio-human-reproduction-card-03, lessonId: bio-human-reproduction, front: 'Care sunt glandele anexe ale sistemului reproducător masculin?', back: 'Veziculele seminale, prostata și glandele bulbouretrale.' }
+- { id: bio-human-reproduction-card-04, lessonId: bio-human-reproduction, front: 'Ce efect are FSH asupra ovarului?', back: 'Stimulează maturarea foliculului și secreția de estrogeni.' }
+- { id: bio-human-reproduction-card-05, lessonId: bio-human-reproduction, front: 'Când are loc ovulația într-un ciclu de 28 de zile?', back: 'În jurul zilei 14, după creșterea bruscă a secreției de LH.' }
+- { id: bio-human-reproduction-card-06, lessonId: bio-human-reproduction, front: 'Ce secretă corpul galben?', back: 'Progesteron și estrogeni.' }
+- { id: bio-human-reproduction-card-07, lessonId: bio-human-reproduction, front: 'Ce roluri are placenta umană?', back: 'Asigură schimburile de gaze și de substanțe dintre mamă și făt și secretă hormoni.' }
+- { id: bio-human-reproduction-card-08, lessonId: bio-human-reproduction, front: 'Ce metodă contraceptivă reduce și riscul infecțiilor cu transmitere sexuală?', back: 'Prezervativul.' }
+- { id: bio-human-reproduction-card-09, lessonId: bio-human-reproduction, front: 'Ce este anexita?', back: 'Inflamația trompelor uterine și a ovarelor, de obicei bacteriană.' }
+- { id: bio-human-reproduction-card-10, lessonId: bio-human-reproduction, front: 'Ce este adenomul de prostată?', back: 'O mărire benignă a prostatei, care comprimă uretra și îngreunează urinarea.' }

@@ -1,0 +1,4 @@
+id: bio-chapter-human-reproduction
+title: Funcția de reproducere
+schoolYear: 11
+syllabusVariants: [anatomy]
