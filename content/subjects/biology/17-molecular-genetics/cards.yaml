@@ -1,0 +1,20 @@
+- { id: bio-human-nucleic-acids-card-01, lessonId: bio-human-nucleic-acids, front: 'Care sunt componentele unei nucleotide?', back: 'O bază azotată, o pentoză și un radical fosfat.' }
+- { id: bio-human-nucleic-acids-card-02, lessonId: bio-human-nucleic-acids, front: 'Care sunt bazele azotate pirimidinice?', back: 'Citozina, timina (în ADN) și uracilul (în ARN).' }
+- { id: bio-human-nucleic-acids-card-03, lessonId: bio-human-nucleic-acids, front: 'Câte punți de hidrogen unesc bazele complementare din ADN?', back: 'Două între adenină și timină, trei între guanină și citozină.' }
+- { id: bio-human-nucleic-acids-card-04, lessonId: bio-human-nucleic-acids, front: 'Ce este structura primară a ADN-ului?', back: 'Succesiunea nucleotidelor dintr-o catenă.' }
+- { id: bio-human-nucleic-acids-card-05, lessonId: bio-human-nucleic-acids, front: 'De ce este replicația ADN-ului numită semiconservativă?', back: 'Fiecare moleculă rezultată are o catenă veche și una nouă.' }
+- { id: bio-human-nucleic-acids-card-06, lessonId: bio-human-nucleic-acids, front: 'Ce este transcripția genetică?', back: 'Copierea informației unei catene de ADN în ARN, de către ARN-polimerază.' }
+- { id: bio-human-nucleic-acids-card-07, lessonId: bio-human-nucleic-acids, front: 'Ce este translația, în sinteza proteinelor?', back: 'Traducerea codonilor din ARNm într-o succesiune de aminoacizi, la ribozomi.' }
+- { id: bio-human-nucleic-acids-card-08, lessonId: bio-human-nucleic-acids, front: 'Care sunt codonii STOP?', back: 'UAA, UAG și UGA.' }
+- { id: bio-human-nucleic-acids-card-09, lessonId: bio-human-nucleic-acids, front: 'Ce este anticodonul?', back: 'Grupul de trei nucleotide din ARNt, complementar unui codon din ARNm.' }
+- { id: bio-human-nucleic-acids-card-10, lessonId: bio-human-nucleic-acids, front: 'Ce este nucleozomul?', back: 'Unitatea cromatinei, formată din ADN înfășurat în jurul a opt histone.' }
+- { id: bio-human-genetics-card-01, lessonId: bio-human-genetics, front: 'Ce este cariotipul?', back: 'Aranjarea cromozomilor unei celule în perechi, după mărime, poziția centromerului și benzi.' }
+- { id: bio-human-genetics-card-02, lessonId: bio-human-genetics, front: 'În câte grupe sunt împărțiți cromozomii umani?', back: 'În șapte grupe, notate de la A la G.' }
+- { id: bio-human-genetics-card-03, lessonId: bio-human-genetics, front: 'Ce este un agent teratogen?', back: 'Un factor care produce malformații în dezvoltarea prenatală, de exemplu alcoolul sau virusul rubeolei.' }
+- { id: bio-human-genetics-card-04, lessonId: bio-human-genetics, front: 'Ce însușiri definesc fenotipul canceros?', back: 'Diviziunea necontrolată, pierderea inhibiției de contact, invadarea țesuturilor și metastazarea.' }
+- { id: bio-human-genetics-card-05, lessonId: bio-human-genetics, front: 'Ce este o oncogenă?', back: 'O protooncogenă modificată, care stimulează excesiv diviziunea celulei.' }
+- { id: bio-human-genetics-card-06, lessonId: bio-human-genetics, front: 'Pentru ce cancer este caracteristic cromozomul Philadelphia?', back: 'Pentru leucemia mieloidă cronică.' }
+- { id: bio-human-genetics-card-07, lessonId: bio-human-genetics, front: 'Ce este amniocenteza?', back: 'Recoltarea de lichid amniotic, cu celule fetale, pentru diagnosticul prenatal.' }
+- { id: bio-human-genetics-card-08, lessonId: bio-human-genetics, front: 'Ce scop are clonarea terapeutică?', back: 'Obținerea de celule stem compatibile cu pacientul.' }
+- { id: bio-human-genetics-card-09, lessonId: bio-human-genetics, front: 'În ce constă terapia genică?', back: 'În introducerea unei gene funcționale în celulele bolnavului, de obicei printr-un vector.' }
+- { id: bio-human-genetics-card-10, lessonId: bio-human-genetics, front: 'Ce este fertilizarea in vitro?', back: 'Unirea gameților în laborator, urmată de transferul embrionului în uter.' }

@@ -1,0 +1,4 @@
+id: bio-chapter-molecular-genetics
+title: Genetică moleculară și umană
+schoolYear: 12
+syllabusVariants: [anatomy]
