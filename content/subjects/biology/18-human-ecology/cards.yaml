@@ -1,0 +1,10 @@
+- { id: bio-human-ecology-card-01, lessonId: bio-human-ecology, front: 'Ce este un ecosistem antropizat?', back: 'Un ecosistem creat sau puternic modificat de om, ca o cultură agricolă, un oraș sau un lac de acumulare.' }
+- { id: bio-human-ecology-card-02, lessonId: bio-human-ecology, front: 'De ce este instabil un agroecosistem?', back: 'Are puține specii și o rețea trofică simplă, deci se autoreglează slab.' }
+- { id: bio-human-ecology-card-03, lessonId: bio-human-ecology, front: 'Ce este comensalismul?', back: 'Relația în care o specie câștigă, iar cealaltă nu este afectată.' }
+- { id: bio-human-ecology-card-04, lessonId: bio-human-ecology, front: 'Ce este combaterea biologică?', back: 'Limitarea dăunătorilor cu ajutorul dușmanilor lor naturali.' }
+- { id: bio-human-ecology-card-05, lessonId: bio-human-ecology, front: 'Cum calculezi frecvența unei specii într-un ecosistem?', back: 'Împarți numărul probelor în care apare la numărul total de probe și înmulțești cu 100.' }
+- { id: bio-human-ecology-card-06, lessonId: bio-human-ecology, front: 'Ce este o specie invazivă?', back: 'O specie introdusă într-o regiune nouă, unde se înmulțește excesiv și afectează speciile locale.' }
+- { id: bio-human-ecology-card-07, lessonId: bio-human-ecology, front: 'Prin ce activități sunt supraexploatate resursele biologice?', back: 'Prin defrișare și prin pășunat, vânătoare și pescuit excesive.' }
+- { id: bio-human-ecology-card-08, lessonId: bio-human-ecology, front: 'Numește trei forme de poluare fizică.', back: 'Poluarea termică, poluarea sonoră și poluarea radioactivă.' }
+- { id: bio-human-ecology-card-09, lessonId: bio-human-ecology, front: 'Ce este eutrofizarea unui ecosistem acvatic?', back: 'Îmbogățirea apei cu nitrați și fosfați, urmată de înmulțirea algelor și de scăderea oxigenului.' }
+- { id: bio-human-ecology-card-10, lessonId: bio-human-ecology, front: 'Cum afectează sănătatea subțierea stratului de ozon?', back: 'Trec mai multe radiații ultraviolete, care cresc riscul de cancer de piele și de cataractă.' }
