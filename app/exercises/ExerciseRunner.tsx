@@ -1,6 +1,7 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
 import { ExerciseView } from '@/components/exercises/ExerciseView';
+import { SharedHeaderLayout } from '@/components/exercises/SharedHeaderLayout';
 import { ProgressHeader } from '@/components/ui/ProgressHeader';
 import type { ExerciseOutcome, OutcomesById } from '@/domain/records/exerciseSessionSchema';
 import { useExerciseAttempt } from '@/hooks/exercises/useExerciseAttempt';
@@ -63,10 +64,7 @@ export function ExerciseRunner({
   }
 
   return (
-    <RecordedExercise
-      key={exercise.id}
-      exercise={exercise}
-      figuresByPath={figuresByPath}
+    <SharedHeaderLayout
       header={
         <ProgressHeader
           itemNumber={items.indexOf(item) + 1}
@@ -74,13 +72,19 @@ export function ExerciseRunner({
           onClose={onClose}
         />
       }
-      onResult={({ isCorrect }) => saveOutcome(isCorrect ? 'correct' : 'incorrect')}
-      onContinue={showNextExercise}
-      onSkip={() => {
-        saveOutcome('skipped');
-        showNextExercise();
-      }}
-      onOpenLesson={onOpenLesson && (() => onOpenLesson(exercise.lessonId))}
-    />
+    >
+      <RecordedExercise
+        key={exercise.id}
+        exercise={exercise}
+        figuresByPath={figuresByPath}
+        onResult={({ isCorrect }) => saveOutcome(isCorrect ? 'correct' : 'incorrect')}
+        onContinue={showNextExercise}
+        onSkip={() => {
+          saveOutcome('skipped');
+          showNextExercise();
+        }}
+        onOpenLesson={onOpenLesson && (() => onOpenLesson(exercise.lessonId))}
+      />
+    </SharedHeaderLayout>
   );
 }

@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import type { FillInBlankExercise } from '@/domain/exercises/exerciseSchema';
@@ -16,6 +17,8 @@ export function BlanksQuestion(props: QuestionProps<FillInBlankExercise>): React
   const { t } = useTranslation('exercises');
   const [inputs, setInputs] = useState(() => blanks.map(() => ''));
   const [checks, setChecks] = useState<(InputCheck | undefined)[]>([]);
+  const firstMistakeRef = useRef<View>(null);
+  const firstMistakeIndex = checks.findIndex((check) => check?.status !== 'correct');
   const hasHint = checks.some((check) => check?.status === 'unparseable');
 
   function changeInput(blankIndex: number, text: string): void {
@@ -30,13 +33,15 @@ export function BlanksQuestion(props: QuestionProps<FillInBlankExercise>): React
   }
 
   function revealAnswer(): void {
-    setChecks(gradeBlanks(exercise, inputs).checks);
-    onResult(gradeUnanswered(exercise));
+    const grading = gradeBlanks(exercise, inputs);
+    setChecks(grading.checks);
+    onResult(grading.result ?? gradeUnanswered(exercise));
   }
 
   return (
     <QuestionFrame
       {...props}
+      answerRef={firstMistakeRef}
       actions={
         <QuestionActions hint={hasHint ? t('checkFields') : undefined}>
           <Button variant="secondary" label={t('blanks.reveal')} onPress={revealAnswer} />
@@ -47,6 +52,7 @@ export function BlanksQuestion(props: QuestionProps<FillInBlankExercise>): React
       {blanks.map((blank, index) => (
         <TypedAnswerField
           key={index}
+          ref={index === firstMistakeIndex ? firstMistakeRef : undefined}
           label={blanks.length === 1 ? t('yourAnswer') : t('blanks.label', { number: index + 1 })}
           answer={blank}
           value={inputs[index] ?? ''}

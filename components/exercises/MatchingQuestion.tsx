@@ -26,7 +26,7 @@ export function MatchingQuestion(props: QuestionProps<MatchingExercise>): ReactE
   const { t } = useTranslation('exercises');
   const [matches, setMatches] = useState<(string | undefined)[]>(() => pairs.map(() => undefined));
   const [openIndex, setOpenIndex] = useState(0);
-  const firstMistakeRef = useRef<View>(null);
+  const visiblePairRef = useRef<View>(null);
 
   const options = shuffleOptions(
     pairs.map(({ right }) => right),
@@ -35,6 +35,7 @@ export function MatchingQuestion(props: QuestionProps<MatchingExercise>): ReactE
   );
   const chosenOptions = matches.filter((match) => match !== undefined);
   const firstMistakeIndex = pairs.findIndex(({ right }, index) => matches[index] !== right);
+  const visiblePairIndex = result ? firstMistakeIndex : openIndex;
 
   function chooseOption(option: string): void {
     const nextMatches = matches.map((match) => (match === option ? undefined : match));
@@ -110,7 +111,9 @@ export function MatchingQuestion(props: QuestionProps<MatchingExercise>): ReactE
   return (
     <QuestionFrame
       {...props}
-      answerRef={firstMistakeRef}
+      answerRef={visiblePairRef}
+      stepKey={`pair-${openIndex}`}
+      isAutoScrollEnabled={chosenOptions.length > 0 && openIndex !== -1}
       actions={
         <Button
           label={t('check')}
@@ -122,7 +125,7 @@ export function MatchingQuestion(props: QuestionProps<MatchingExercise>): ReactE
       {pairs.map((pair, index) => (
         <View
           key={pair.left}
-          ref={index === firstMistakeIndex ? firstMistakeRef : undefined}
+          ref={index === visiblePairIndex ? visiblePairRef : undefined}
           collapsable={false}
         >
           <Card style={styles.card}>

@@ -4,6 +4,8 @@ import {
   type ReactElement,
   type ReactNode,
   type RefObject,
+  useCallback,
+  useEffect,
   useRef,
 } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,7 +34,9 @@ type Props = QuestionProps<Exercise> & {
   /** Markdown about this answer, shown before the explanation. */
   answerFeedback?: string;
   /** Scrolls to the answer before it is graded. */
-  isSubmitted?: boolean;
+  isAutoScrollEnabled?: boolean;
+  /** Changes when a tap replaces the controls under the finger, before the answer is graded. */
+  stepKey?: string;
   /** The view that must stay visible above the feedback. Defaults to the start of `children`. */
   answerRef?: RefObject<View | null>;
 };
@@ -41,14 +45,14 @@ type Props = QuestionProps<Exercise> & {
 export function QuestionFrame({
   exercise,
   figuresByPath,
-  header,
   result,
   children,
   actions,
   feedbackTitle,
   answerFeedback,
   feedbackNote,
-  isSubmitted = false,
+  isAutoScrollEnabled = false,
+  stepKey = 'question',
   answerRef,
   onContinue,
   onOpenLesson,
@@ -58,14 +62,18 @@ export function QuestionFrame({
   const contentRef = useRef<View>(null);
   const controlsRef = useRef<View>(null);
 
-  // Runs on the scroll view's layout, which changes when the feedback takes part of its height.
-  function scrollToAnswer(): void {
-    if (!contentRef.current || !(result || isSubmitted)) return;
+  const shouldScroll = result !== undefined || isAutoScrollEnabled;
+
+  // Also runs on the scroll view's layout, which changes when the feedback takes part of its height.
+  const scrollToAnswer = useCallback((): void => {
+    if (!contentRef.current || !shouldScroll) return;
     const answerView = answerRef?.current ?? controlsRef.current;
     answerView?.measureLayout(contentRef.current, (_left, top) =>
       scrollViewRef.current?.scrollTo({ y: top - SPACING.sm }),
     );
-  }
+  }, [answerRef, shouldScroll]);
+
+  useEffect(scrollToAnswer, [scrollToAnswer, stepKey]);
 
   const feedback = result && (
     <FeedbackPanel
@@ -88,9 +96,8 @@ export function QuestionFrame({
   );
 
   return (
-    <DoubleTapGuard stepKey={result ? 'feedback' : 'question'}>
+    <DoubleTapGuard stepKey={result ? 'feedback' : stepKey}>
       <Screen
-        header={header}
         footer={feedback ?? actions}
         footerColor={result && getFeedbackColor(result.isCorrect)}
         scrollViewProps={{ ref: scrollViewRef, onLayout: scrollToAnswer }}

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,6 +31,7 @@ type Props = {
   isGraded: boolean;
   onChangeText?: (value: string) => void;
   onSubmit?: () => void;
+  ref?: Ref<View>;
 };
 
 /** A text or mathematical field with its hint, its verdict and, after a miss, its key. */
@@ -42,6 +43,7 @@ export function TypedAnswerField({
   isGraded,
   onChangeText,
   onSubmit,
+  ref,
 }: Props): ReactElement {
   const { t } = useTranslation('exercises');
   const { colors } = useTheme();
@@ -50,7 +52,7 @@ export function TypedAnswerField({
   const hasHint = !isGraded && check?.status === 'unparseable';
 
   return (
-    <View style={styles.field}>
+    <View ref={ref} collapsable={false} style={styles.field}>
       {answer.kind === 'text' ? (
         <>
           <TextField

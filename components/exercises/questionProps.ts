@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-
 import type { Exercise, StructuredExercise } from '@/domain/exercises/exerciseSchema';
 import type { ExerciseResult } from '@/domain/exercises/gradeExercise';
 import type { StructuredDraft } from '@/domain/exercises/structuredDraft';
@@ -7,7 +5,6 @@ import type { StructuredDraft } from '@/domain/exercises/structuredDraft';
 export type ExerciseViewProps<Type extends Exercise = Exercise> = {
   exercise: Type;
   figuresByPath?: Record<string, string>;
-  header?: ReactNode;
   /** The number of earlier attempts, which selects the order of the options. Keep it constant. */
   attemptCount?: number;
   initialDraft?: StructuredDraft;

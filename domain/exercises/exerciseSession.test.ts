@@ -16,6 +16,12 @@ it('starts with every exercise once all were attempted', () => {
   expect(startSession([{ id: 'a', lastAnsweredAt: 1 }], 100).exerciseIds).toEqual(['a']);
 });
 
+it('repeats the whole set after a postponed exercise', () => {
+  const candidates = [{ id: 'a', lastAnsweredAt: 1 }, { id: 'b' }];
+
+  expect(startSession(candidates, 100, { b: 'skipped' }).exerciseIds).toEqual(['b', 'a']);
+});
+
 it('resumes with the earlier outcomes', () => {
   expect(resumeSession(SESSION, [{ id: 'b' }, { id: 'c', lastAnsweredAt: 1 }])).toEqual(SESSION);
 });

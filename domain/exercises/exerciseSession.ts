@@ -1,15 +1,24 @@
 import type { WithoutMetadata } from '../records/baseRecordSchema';
-import type { ExerciseSession } from '../records/exerciseSessionSchema';
+import type { ExerciseSession, OutcomesById } from '../records/exerciseSessionSchema';
 
 export type SessionState = Omit<WithoutMetadata<ExerciseSession>, 'id'>;
 
 /** An exercise of the set. `lastAnsweredAt` is undefined until its first attempt. */
 type Candidate = { id: string; lastAnsweredAt?: number };
 
-/** Starts with the unattempted exercises, or with all of them when none is left. */
-export function startSession(candidates: readonly Candidate[], startedAt: number): SessionState {
+/**
+ * Starts with the unattempted exercises. When the previous session skipped all of those, the rest
+ * follow them, so that a postponed exercise cannot block repeating the set.
+ */
+export function startSession(
+  candidates: readonly Candidate[],
+  startedAt: number,
+  previousOutcomesById: OutcomesById = {},
+): SessionState {
   const unattempted = candidates.filter(({ lastAnsweredAt }) => lastAnsweredAt === undefined);
-  const exercises = unattempted.length > 0 ? unattempted : candidates;
+  const attempted = candidates.filter(({ lastAnsweredAt }) => lastAnsweredAt !== undefined);
+  const hasUnseenExercise = unattempted.some(({ id }) => previousOutcomesById[id] !== 'skipped');
+  const exercises = hasUnseenExercise ? unattempted : [...unattempted, ...attempted];
   return { startedAt, exerciseIds: exercises.map(({ id }) => id), outcomesById: {} };
 }
 

@@ -44,7 +44,9 @@ export function selectInitialSession(
   // What an earlier day's missed session answered can be due again today.
   const isExpired = set.scope === 'missed' && savedSession.startedAt < todayStartMs;
   const resumedSession = isExpired ? undefined : resumeSession(savedSession, candidates);
+  if (resumedSession) return { id, ...resumedSession };
+
   // startedAt identifies a session, so it must grow even when the clock is set back.
   const startedAt = Math.max(nowMs, savedSession.startedAt + 1);
-  return { id, ...(resumedSession ?? startSession(candidates, startedAt)) };
+  return { id, ...startSession(candidates, startedAt, savedSession.outcomesById) };
 }

@@ -38,7 +38,7 @@ export function AssessmentStep(props: StructuredStepProps): ReactElement {
   return (
     <QuestionFrame
       {...props}
-      isSubmitted
+      isAutoScrollEnabled
       feedbackTitle={score}
       answerFeedback={result?.isCorrect ? undefined : missReason}
       actions={

@@ -45,7 +45,7 @@ export function PointsPicker({
         aria-label={description ? `${pointsLabel}: ${getSpokenText(description)}` : pointsLabel}
         disabled={isDisabled}
         onPress={() => onSelect(points)}
-        style={[styles.option, isSelected && styles.selectedOption]}
+        style={[styles.option, !levels && styles.chip, isSelected && styles.selectedOption]}
       >
         <AppText variant="label" color={color} align="center" style={styles.points}>
           {t('structured.shortPoints', { points })}
@@ -83,6 +83,7 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADII.small,
     borderWidth: 2,
   },
+  chip: { flexGrow: 1, maxWidth: 80, justifyContent: 'center', paddingHorizontal: SPACING.xs },
   selectedOption: { backgroundColor: colors.primary, borderColor: colors.primaryText },
   points: { minWidth: 28 },
   description: { flex: 1 },

@@ -9,6 +9,7 @@ import { TypedAnswerField } from '@/components/exercises/TypedAnswerField';
 import { Button } from '@/components/ui/Button';
 import { SelectableRow } from '@/components/ui/SelectableRow';
 import { TextField } from '@/components/ui/TextField';
+import { TYPOGRAPHY } from '@/constants/theme';
 import { type DraftProblem, findDraftProblem } from '@/domain/exercises/findDraftProblem';
 import { checkFinalAnswer } from '@/domain/exercises/gradeExercise';
 import { listWordThresholds } from '@/domain/exercises/selfAssessment';
@@ -64,6 +65,10 @@ export function WritingStep(props: StructuredStepProps): ReactElement {
         isSelected={draft.isOnPaper}
         onPress={() => editDraft({ isOnPaper: !draft.isOnPaper })}
       />
+      {/* Above the text box, where the keyboard does not cover it. */}
+      {(!draft.isOnPaper || hasWordThreshold) && (
+        <WordCounter rubric={exercise.rubric} wordCount={countDraftWords(draft)} />
+      )}
       {!draft.isOnPaper && (
         <TextField
           multiline
@@ -83,9 +88,6 @@ export function WritingStep(props: StructuredStepProps): ReactElement {
           errorText={problem === 'missingWordCount' ? t('structured.digitsOnly') : undefined}
           onChangeText={editPaperWordCount}
         />
-      )}
-      {(!draft.isOnPaper || hasWordThreshold) && (
-        <WordCounter rubric={exercise.rubric} wordCount={countDraftWords(draft)} />
       )}
       {exercise.finalAnswer && (
         <TypedAnswerField
@@ -107,5 +109,5 @@ export function WritingStep(props: StructuredStepProps): ReactElement {
 
 const styles = StyleSheet.create({
   // A longer text scrolls inside the box, which then fits above the keyboard.
-  textBox: { minHeight: 180, maxHeight: 240 },
+  textBox: { minHeight: 180, maxHeight: 240, lineHeight: TYPOGRAPHY.reading.lineHeight },
 });
