@@ -80,6 +80,8 @@ test('a new student starts the first pack, and double taps rate one card', async
 test('a card rated Again returns before the review ends', async ({ page }) => {
   await seedDueCards(page, biologyCardIds.slice(0, 2));
   await page.goto('/');
+  await expect(page.getByText('2 carduri de repetat')).toBeVisible();
+  await inspectScreen(page, 'flashcards-home');
   await openTab(page, 'Carduri');
   await page.getByRole('radio', { name: 'Biologie' }).click();
   await inspectScreen(page, 'flashcards-due');
@@ -99,21 +101,34 @@ test('a card rated Again returns before the review ends', async ({ page }) => {
   await inspectScreen(page, 'flashcards-done');
 });
 
-test('the longest Mathematics card flips with motion and keeps its ratings in view', async ({
+test('the longest formula card flips with motion and scrolls above its ratings', async ({
   page,
 }) => {
-  const [longestCard] = Object.values(mathematics.cardsById).sort(
-    (first, second) => second.back.length - first.back.length,
-  );
+  const [longestCard] = Object.values(mathematics.cardsById)
+    .filter(({ back }) => back.startsWith('$'))
+    .sort((first, second) => second.back.length - first.back.length);
   await seedDueCards(page, [longestCard.id]);
   await page.emulateMedia({ reducedMotion: 'no-preference' });
-  await page.setViewportSize({ width: 320, height: 400 });
+  await page.setViewportSize({ width: 320, height: 320 });
   await page.goto('/review');
 
   await pressButton(page, 'Arată răspunsul');
 
   // Each face has the pack's label, and the front unmounts when the flip ends.
-  await expect(page.getByText('Matematică · ').filter({ visible: true })).toHaveCount(1);
+  const packLabel = page.getByText('Matematică · ').filter({ visible: true });
+  await expect(packLabel).toHaveCount(1);
+  await packLabel.hover();
+  await page.mouse.wheel(0, 500);
+  await expect(packLabel).not.toBeInViewport();
   await expect(page.getByRole('button', { name: 'Ușor' })).toBeInViewport({ ratio: 1 });
   await inspectScreen(page, 'flashcards-formulas');
+});
+
+test('a link to an unknown pack shows the not-found state', async ({ page }) => {
+  await seedDueCards(page, []);
+
+  await page.goto('/review/unknown-pack');
+
+  await expect(page.getByRole('heading', { name: 'Nu am găsit pagina' })).toBeVisible();
+  await inspectScreen(page, 'flashcards-not-found');
 });

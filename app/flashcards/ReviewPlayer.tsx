@@ -64,8 +64,9 @@ export function ReviewPlayer({ queue, onRequestMore, onClose }: Props): ReactEle
     </>
   );
 
+  // A collapsable view would be created and removed on each lock, which re-parents its children.
   return (
-    <View style={[styles.fill, isLocked && styles.locked]}>
+    <View collapsable={false} style={[styles.fill, isLocked && styles.locked]}>
       {step ? (
         <Screen header={header} isScrollable={false}>
           <View style={styles.content}>
@@ -97,6 +98,6 @@ export function ReviewPlayer({ queue, onRequestMore, onClose }: Props): ReactEle
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  locked: { pointerEvents: 'none' },
+  locked: { pointerEvents: 'none', userSelect: 'none' },
   content: { flex: 1, gap: SPACING.xl, padding: SPACING.lg, paddingTop: SPACING.md },
 });

@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { StatRow } from '@/components/ui/StatRow';
 import { SummaryCard } from '@/components/ui/SummaryCard';
+import { LIGHT_THEME, ThemeContext } from '@/components/ui/theme';
 import type { ReviewPlan } from '@/domain/flashcards/reviewPlan';
 
 type Props = {
@@ -58,7 +59,10 @@ export function DailyReviewCard({
           ]}
         />
       )}
-      {mainAction && <Button variant="secondary" {...mainAction} />}
+      {/* The gradient is the same in both themes, and only the light button stands out on it. */}
+      <ThemeContext value={LIGHT_THEME}>
+        {mainAction && <Button variant="secondary" {...mainAction} />}
+      </ThemeContext>
     </SummaryCard>
   );
 }
