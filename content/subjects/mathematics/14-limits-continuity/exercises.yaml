@@ -151,7 +151,7 @@
   answer: $3$
   distractors:
     - text: $-2$
-      feedback: Un șir cu termeni pozitivi nu poate avea limita negativă.
+      feedback: Un șir cu termeni pozitivi nu poate avea limită negativă.
     - text: $\sqrt7$
       feedback: Acesta este doar al doilea termen.
     - text: $+\infty$
@@ -301,10 +301,10 @@
   type: fillInBlank
   difficulty: 2
   points: 5
-  prompt: Calculează $\lim\limits_{x\to+\infty}\left(\frac{x+5}{x}\right)^x$.
+  prompt: Calculează $\lim\limits_{x\to+\infty}x\ln\frac{x+5}{x}$.
   blanks:
-    - { kind: number, value: 'e^5' }
-  explanation: Baza este $1+\frac5x$, deci ești în cazul $1^\infty$. Cum $\frac5x\cdot x=5$, limita este $e^5$.
+    - { kind: number, value: '5' }
+  explanation: Ești în cazul $0\cdot\infty$. Cu $u=\frac5x\to0$, produsul se scrie $5\cdot\frac{\ln(1+u)}u$, deci limita este $5$.
 
 - id: math-function-limits-09
   lessonId: math-function-limits

@@ -86,7 +86,7 @@
     - text: $0$
       feedback: Acolo se anulează funcția.
     - text: $2$
-      feedback: Ecuația $x+2=0$ are soluția negativă.
+      feedback: Ecuația $x+2=0$ are soluția $-2$, nu $2$.
   explanation: Avem $f'(x)=(x+1)e^x$ și $f''(x)=(x+2)e^x$. Derivata a doua își schimbă semnul în $-2$.
 
 - id: math-function-analysis-07

@@ -242,7 +242,7 @@
       feedback: Acesta este doar produsul.
     - text: $\hat2$
       feedback: Ai adunat toate cele trei clase.
-  explanation: Calculezi $5\cdot7+6=41$, care dă restul $1$ la împărțirea cu $8$.
+  explanation: Calculezi $5\cdot7+6=41$, care dă restul $1$ la împărțirea la $8$.
 
 - id: math-groups-rings-fields-04
   lessonId: math-groups-rings-fields

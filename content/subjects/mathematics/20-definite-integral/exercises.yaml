@@ -352,8 +352,8 @@
   distractors:
     - text: $0\le I_{n+1}\le I_n$
       feedback: Rezultă că șirul este convergent, dar nu și că limita este zero.
-    - text: $I_n\le\frac1n$
-      feedback: Pentru criteriul cleștelui îți trebuie și o margine inferioară.
+    - text: $I_n\ge-\frac1n$
+      feedback: Pentru criteriul cleștelui îți trebuie și o margine superioară care tinde la zero.
     - text: $0\le I_n\le1$
       feedback: Cele două margini nu au aceeași limită.
   explanation: Criteriul cleștelui cere două margini cu aceeași limită. Le obții integrând inegalitățile $0\le x^n\cos x\le x^n$.
