@@ -105,7 +105,7 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: De ce slăbește lipsa vitaminei A vederea în amurg?
+  prompt: De ce slăbește vederea în amurg atunci când lipsește vitamina A?
   answer: rodopsina se reface insuficient
   distractors:
     - { text: cristalinul se bombează insuficient, feedback: Acomodarea nu depinde de vitamina A. }
@@ -237,7 +237,7 @@
     - { text: degetul are un hipoderm mult mai gros, feedback: Grăsimea nu crește acuitatea tactilă. }
     - { text: pielea spatelui nu are receptori tactili, feedback: 'Receptorii există și acolo, dar sunt mai rari.' }
     - { text: spatele nu are proiecție în scoarță, feedback: Toată pielea are proiecție corticală. }
-  explanation: Unde receptorii sunt deși, două puncte apropiate stimulează receptori diferiți și sunt percepute separat.
+  explanation: Unde densitatea receptorilor este mare, două puncte apropiate stimulează receptori diferiți și sunt percepute separat.
 - id: bio-human-ear-skin-10
   lessonId: bio-human-ear-skin
   type: multipleChoice

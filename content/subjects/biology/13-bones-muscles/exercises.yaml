@@ -130,7 +130,7 @@
   type: multipleChoice
   difficulty: 3
   points: 2
-  prompt: Un traumatism distruge cartilajul dintre diafiza și o epifiză a femurului unui copil. Care este urmarea probabilă?
+  prompt: La un copil, un traumatism distruge cartilajul dintre diafiza unui femur și una dintre epifize. Care este urmarea probabilă?
   answer: osul rămâne mai scurt decât celălalt femur
   distractors:
     - { text: osul nu mai poate crește în grosime, feedback: Creșterea în grosime depinde de periost. }

@@ -33,7 +33,7 @@
     - { left: ciroză, right: înlocuirea țesutului hepatic cu țesut fibros }
     - { left: litiază biliară, right: formarea de calculi }
     - { left: pancreatită, right: activarea enzimelor în glanda care le secretă }
-  explanation: Caria afectează dintele, ciroza, ficatul, litiaza biliară, vezica și căile biliare, iar pancreatita, pancreasul.
+  explanation: Caria afectează dintele, iar ciroza, ficatul. Calculii biliari se formează în vezica sau în căile biliare. În pancreatită, pancreasul este lezat de propriile enzime.
 - id: bio-human-digestion-04
   lessonId: bio-human-digestion
   type: multipleChoice

@@ -120,7 +120,7 @@
   answer: ocupă pe hemoglobină locurile de legare a oxigenului
   distractors:
     - { text: transformă pereții alveolelor în țesut fibros, feedback: Fibroza apare lent și are alte cauze. }
-    - { text: aglutinează hematiile în capilarele pulmonare, feedback: Aglutinarea este o reacție dintre antigene și anticorpi. }
+    - { text: aglutinează hematiile în capilarele pulmonare, feedback: Aglutinarea este o reacție între antigene și anticorpi. }
     - { text: dezlipește una de alta cele două foițe pleurale, feedback: Monoxidul de carbon nu acționează asupra pleurei. }
   explanation: Se formează carboxihemoglobină, mult mai stabilă decât oxihemoglobina, iar țesuturile nu mai primesc destul oxigen.
 - id: bio-human-respiration-12

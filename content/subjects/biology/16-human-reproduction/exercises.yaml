@@ -39,7 +39,7 @@
   type: fillInBlank
   difficulty: 2
   points: 4
-  prompt: Imediat după ovulație, foliculul se transformă în corp {{1}}, al cărui hormon principal este {{2}}.
+  prompt: După ovulație, foliculul se transformă în corp {{1}}, al cărui hormon principal este {{2}}.
   blanks:
     - { kind: text, value: galben, alternatives: [luteal] }
     - { kind: text, value: progesteronul, alternatives: [progesteron] }
@@ -117,7 +117,7 @@
   type: multipleChoice
   difficulty: 3
   points: 2
-  prompt: Cum împiedică ovulația pilula cu estrogen și progestativ?
+  prompt: 'Pilula cu estrogen și progestativ împiedică ovulația deoarece:'
   answer: scade secreția de FSH și LH
   distractors:
     - { text: crește secreția de FSH și LH, feedback: Acești hormoni favorizează ovulația. }

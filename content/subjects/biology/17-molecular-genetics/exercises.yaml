@@ -226,7 +226,7 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Ce deosebește o tumoră malignă de una benignă?
+  prompt: 'Spre deosebire de o tumoră benignă, una malignă:'
   answer: poate forma tumori secundare la distanță
   distractors:
     - { text: este formată din celule care se divid, feedback: Ambele tipuri cresc prin diviziune. }
