@@ -10,6 +10,8 @@ import { selectStudiedIds } from '@/store/progress/coverage';
 import { selectStudyPosition } from '@/store/subjects/studyPosition';
 import { selectSyllabusChapters } from '@/store/subjects/syllabus';
 
+import { getActivityRoute } from './getActivityRoute';
+
 type Props = Pick<StackScreenProps<'ExercisePlayer'>, 'navigation'> & {
   exerciseIds: readonly string[];
   outcomes: readonly ExerciseOutcome[];
@@ -32,14 +34,11 @@ export function SessionSummary({ navigation, exerciseIds, outcomes }: Props): Re
   const chapter = chapters.find(({ id }) => id === nextActivity?.chapterId);
   const lesson = chapter?.lessons.find(({ id }) => id === nextActivity?.lessonId);
 
-  function openActivity({ activity, chapterId, lessonId }: Activity): void {
-    if (lessonId === null) {
-      navigation.replace('ExercisePlayer', { scope: 'chapter', scopeId: chapterId });
-    } else if (activity === 'exercises') {
-      navigation.replace('ExercisePlayer', { scope: 'lesson', scopeId: lessonId });
-    } else {
-      navigation.popTo('Lesson', { lessonId });
-    }
+  function openActivity(activity: Activity): void {
+    const { name, params } = getActivityRoute(activity);
+    // popTo reuses a lesson beneath the player, so that the stack does not grow with each lesson.
+    if (name === 'Lesson') navigation.popTo(name, params);
+    else navigation.replace(name, params);
   }
 
   const nextStep = nextActivity &&

@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getActivityRoute } from '@/app/exercises/getActivityRoute';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -43,14 +44,9 @@ export function ContinueSection(): ReactElement | null {
           total: t('common:exerciseCount', { count: coverage.exerciseCount }),
         });
 
-  function openActivity({ activity, chapterId, lessonId }: Activity): void {
-    if (lessonId === null) {
-      navigation.navigate('ExercisePlayer', { scope: 'chapter', scopeId: chapterId });
-    } else if (activity === 'exercises') {
-      navigation.navigate('ExercisePlayer', { scope: 'lesson', scopeId: lessonId });
-    } else {
-      navigation.navigate('Lesson', { lessonId });
-    }
+  function openActivity(activity: Activity): void {
+    const { name, params } = getActivityRoute(activity);
+    navigation.dispatch(CommonActions.navigate(name, params));
   }
 
   return (

@@ -29,7 +29,7 @@ function createResult(exercise: Exercise, isCorrect: boolean, answerText: string
   return { isCorrect, awardedPoints: isCorrect ? exercise.points : 0, answerText };
 }
 
-export function checkTypedAnswer(input: string, answer: TextAnswer | MathAnswer): InputCheck {
+function checkTypedAnswer(input: string, answer: TextAnswer | MathAnswer): InputCheck {
   return answer.kind === 'text' ? checkTextAnswer(input, answer) : checkMathAnswer(input, answer);
 }
 
