@@ -11,6 +11,7 @@ import { getExerciseTexts } from '@/scripts/content/rules/exerciseTexts';
 import { Markdown } from './Markdown';
 import { preloadFormulaRenderer } from './useFormulaRenderer';
 
+const SUBJECT_TIMEOUT_MS = 300_000;
 const LEFTOVER_MARKUP = /\$|\*\*|`|\{\{|\[!|!\[|\\[a-zA-Z]{2}|^#+ |\| ?:?---/m;
 
 const SUBJECT_IDS_WITH_CONTENT = SUBJECT_OUTLINES.filter(({ chapters }) => chapters.length > 0).map(
@@ -53,6 +54,8 @@ function inspectRendering(source, figuresByPath) {
 }
 
 beforeAll(async () => {
+  // React's development build captures a stack trace for every element that it creates.
+  jest.replaceProperty(Error, 'stackTraceLimit', 0);
   Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   await preloadFormulaRenderer();
 });
@@ -69,4 +72,5 @@ it.each(SUBJECT_IDS_WITH_CONTENT)(
 
     expect(defects).toEqual([]);
   },
+  SUBJECT_TIMEOUT_MS,
 );
