@@ -41,7 +41,9 @@ function listTextsOutsideCode(element) {
 }
 
 function inspectRendering(source, figuresByPath) {
-  screen.rerender(<Markdown source={source} figuresByPath={figuresByPath} />);
+  // The preset's native mocks record every call, which would keep all rendered trees in memory.
+  jest.clearAllMocks();
+  screen.rerender(<Markdown key={source} source={source} figuresByPath={figuresByPath} />);
   const tree = screen.toJSON();
   const imageNodes = walkMarkdown(parseMarkdown(source)).filter(
     (node) => 'tex' in node || node.type === 'figure',
