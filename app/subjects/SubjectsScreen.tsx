@@ -18,6 +18,8 @@ import { selectStudiedIds } from '@/store/progress/coverage';
 import { selectChosenSubjects } from '@/store/subjects/chosenSubjects';
 import { selectSyllabus } from '@/store/subjects/syllabus';
 
+import { SubjectTools } from './SubjectTools';
+
 export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>): ReactElement {
   const { t } = useTranslation(['subjects', 'common', 'onboarding']);
   const chosenSubjects = useAppSelector(selectChosenSubjects);
@@ -51,6 +53,7 @@ export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>
             )}
             coverage={calculateCoverage(lessons, studiedIds)}
           />
+          <SubjectTools subjectId={subject.id} />
           <ChapterList
             subjectId={subject.id}
             chapters={chapters}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TabScreenProps } from '@/app/navigation/routeTypes';
+import { LinkCard } from '@/components/subjects/LinkCard';
+import { Grid } from '@/components/ui/Grid';
+import { IconTile } from '@/components/ui/IconTile';
+import { SUBJECT_THEMES } from '@/constants/theme/subjectThemes';
+import type { SubjectId } from '@/domain/subjects/subjectIds';
+
+type Navigation = TabScreenProps<'Subjects'>['navigation'];
+
+type SubjectTool = {
+  icon: LucideIcon;
+  title: string;
+  subtitle: string;
+  openTool: (navigation: Navigation) => void;
+};
+
+/** A row names its own namespace: `t('maps.title', { ns: 'geography' })`. */
+const TOOLS_BY_SUBJECT: Partial<Record<SubjectId, (t: TFunction) => SubjectTool[]>> = {};
+
+/** The tiles that open a subject's interactive tools. */
+export function SubjectTools({ subjectId }: { subjectId: SubjectId }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation<Navigation>();
+  const tools = TOOLS_BY_SUBJECT[subjectId]?.(t);
+  if (!tools) return null;
+
+  return (
+    <Grid>
+      {tools.map(({ icon, title, subtitle, openTool }) => (
+        <LinkCard
+          key={title}
+          title={title}
+          subtitle={subtitle}
+          leading={<IconTile icon={icon} gradient={SUBJECT_THEMES[subjectId].iconGradient} />}
+          onPress={() => openTool(navigation)}
+        />
+      ))}
+    </Grid>
+  );
+}
