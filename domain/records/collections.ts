@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { attemptSchema } from './attemptSchema';
 import type { BaseRecord, WithoutMetadata } from './baseRecordSchema';
 import { cardScheduleSchema } from './cardScheduleSchema';
+import { cardSchema } from './cardSchema';
 import { chosenSubjectSchema } from './chosenSubjectSchema';
 import { draftSchema } from './draftSchema';
 import { draftStateSchema } from './draftStateSchema';
@@ -10,6 +11,8 @@ import { exerciseProgressSchema } from './exerciseProgressSchema';
 import { exerciseSessionSchema } from './exerciseSessionSchema';
 import { lessonProgressSchema } from './lessonProgressSchema';
 import { openedPackSchema } from './openedPackSchema';
+import { packSchema } from './packSchema';
+import { packSummarySchema } from './packSummarySchema';
 import { profileSchema } from './profileSchema';
 import { studyPositionSchema } from './studyPositionSchema';
 
@@ -32,6 +35,9 @@ const DEFINITIONS = {
   attempts: { schema: attemptSchema, isLazy: true },
   cardSchedules: { schema: cardScheduleSchema, partitionField: 'packId' },
   openedPacks: { schema: openedPackSchema },
+  packs: { schema: packSchema },
+  cards: { schema: cardSchema, isLazy: true, partitionField: 'packId' },
+  packSummaries: { schema: packSummarySchema, isDeviceOnly: true },
   exerciseProgress: { schema: exerciseProgressSchema, isDeviceOnly: true },
   exerciseSessions: { schema: exerciseSessionSchema, isDeviceOnly: true },
   draftStates: { schema: draftStateSchema, isDeviceOnly: true },
