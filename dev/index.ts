@@ -3,7 +3,10 @@ import { createElement } from 'react';
 
 import { App } from '@/app/App';
 import { createDeviceServices } from '@/services/createDeviceServices';
+import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
 
-const services = createDeviceServices();
+import { getEmulatorConfig } from './emulatorConfig';
+
+const services = { ...createDeviceServices(), ...createFirebaseServices(getEmulatorConfig()) };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,10 +1,16 @@
+import type { Auth } from './auth/auth';
 import type { Clock } from './clock';
 import type { CrashReporter } from './crashReporter/crashReporter';
+import type { FunctionsClient } from './functionsClient/functionsClient';
 import type { KeyValueStore } from './keyValueStore/keyValueStore';
+import type { NetworkMonitor } from './networkMonitor';
 
 /** The app's outside dependencies. An entry point builds them and passes them to `App`. */
 export type AppServices = {
   keyValueStore: KeyValueStore;
   clock: Clock;
   crashReporter: CrashReporter;
+  networkMonitor: NetworkMonitor;
+  auth: Auth;
+  functionsClient: FunctionsClient;
 };

@@ -1,6 +1,9 @@
 import type { Clock } from '@/services/clock';
 import type { CrashReporter } from '@/services/crashReporter/crashReporter';
+import { createNetworkMonitor, type SettableNetworkMonitor } from '@/services/networkMonitor';
 
+import { FakeAuth } from './fakeAuth';
+import { FakeFunctionsClient } from './fakeFunctionsClient';
 import { MemoryKeyValueStore } from './memoryKeyValueStore';
 
 /** Monday 15 February 2027, at local noon. */
@@ -12,11 +15,15 @@ export type TestServices = {
   keyValueStore: MemoryKeyValueStore;
   clock: Clock & { setNowMs(nowMs: number): void };
   crashReporter: CrashReporter & { reports: ErrorReport[] };
+  networkMonitor: SettableNetworkMonitor;
+  auth: FakeAuth;
+  functionsClient: FakeFunctionsClient;
 };
 
 export function createTestServices(overrides: Partial<TestServices> = {}): TestServices {
   let currentMs = TEST_NOW_MS;
   const reports: ErrorReport[] = [];
+  const networkMonitor = overrides.networkMonitor ?? createNetworkMonitor();
 
   return {
     keyValueStore: new MemoryKeyValueStore(),
@@ -32,6 +39,9 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
         reports.push({ error, tags });
       },
     },
+    networkMonitor,
+    auth: new FakeAuth(networkMonitor),
+    functionsClient: new FakeFunctionsClient(networkMonitor),
     ...overrides,
   };
 }

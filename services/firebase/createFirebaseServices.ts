@@ -1,0 +1,18 @@
+import type { AppServices } from '@/services/appServices';
+import { createFirebaseAuth } from '@/services/auth/firebaseAuth';
+import { createFirebaseFunctionsClient } from '@/services/functionsClient/firebaseFunctionsClient';
+
+import { createFirebaseConnection, type FirebaseConfig } from './firebaseConnection';
+
+/** Builds the services that use the back end. None loads the Firebase SDK until it is called. */
+export function createFirebaseServices(
+  config: FirebaseConfig | undefined,
+): Pick<AppServices, 'auth' | 'functionsClient'> {
+  const connection = createFirebaseConnection(config);
+  const auth = createFirebaseAuth(
+    connection,
+    async () => (await import('@/services/auth/authPersistence')).authPersistence,
+  );
+
+  return { auth, functionsClient: createFirebaseFunctionsClient(connection) };
+}
