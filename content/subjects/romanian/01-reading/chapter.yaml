@@ -1,0 +1,4 @@
+id: ro-chapter-reading
+title: Textul la prima vedere
+schoolYear: 9
+syllabusVariants: []

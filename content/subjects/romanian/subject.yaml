@@ -1,0 +1,2 @@
+id: romanian
+isBundled: true
