@@ -13,7 +13,7 @@ const commonFields = {
   explanation: nonEmptyTextSchema,
 };
 
-const multipleChoiceSchema = z.strictObject({
+export const multipleChoiceSchema = z.strictObject({
   ...commonFields,
   type: z.literal('multipleChoice'),
   answer: nonEmptyTextSchema,
@@ -46,7 +46,7 @@ const matchingSchema = z.strictObject({
     .max(5),
 });
 
-const structuredSchema = z.strictObject({
+export const structuredSchema = z.strictObject({
   ...commonFields,
   type: z.literal('structured'),
   finalAnswer: mathAnswerSchema.optional(),

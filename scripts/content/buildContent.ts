@@ -1,12 +1,41 @@
-import { SUBJECT_IDS } from '@/domain/subjects/subjectIds';
-
+import { formatDataModule } from './build/formatDataModule';
 import { writeGeneratedContent } from './build/writeGeneratedContent';
+import { writeGeneratedFiles } from './build/writeGeneratedFiles';
 import { type Failure, reportFailures } from './failures';
-import { readSubject, SUBJECTS_DIRECTORY } from './source/readSubject';
-
-const OUTPUT_DIRECTORY = 'generated/content';
+import { compilePaper, compileSummary } from './simulations/compilePapers';
+import { indexLessons } from './source/lessonIndex';
+import { readContent } from './source/readContent';
+import { compileWorkFiles } from './works/compileWorks';
 
 const failures: Failure[] = [];
-const subjects = SUBJECT_IDS.map((id) => readSubject(SUBJECTS_DIRECTORY, id, failures));
-writeGeneratedContent(subjects, OUTPUT_DIRECTORY);
+const { subjects, works, papers, quizzes } = readContent(failures);
+const lessonIndex = indexLessons(subjects);
+
+writeGeneratedContent(subjects, 'generated/content');
+writeGeneratedFiles('generated/works', compileWorkFiles(works));
+writeGeneratedFiles(
+  'generated/content',
+  formatDataModule({
+    name: 'simulationCatalogue',
+    exportName: 'SIMULATION_CATALOGUE',
+    type: "readonly import('@/domain/simulations/paper').SimulationSummary[]",
+    value: papers.map(compileSummary),
+  }),
+);
+
+// These hold answer keys. `export:check` fails if the app bundles anything from this directory.
+writeGeneratedFiles('generated/server', {
+  ...formatDataModule({
+    name: 'papers',
+    exportName: 'PAPERS',
+    type: "readonly import('@/domain/simulations/paper').Paper[]",
+    value: papers.map((paper) => compilePaper(paper, lessonIndex)),
+  }),
+  ...formatDataModule({
+    name: 'competitionQuizzes',
+    exportName: 'COMPETITION_QUIZZES',
+    type: "readonly import('@/domain/exercises/exerciseSchema').MultipleChoiceExercise[][]",
+    value: quizzes.map(({ items }) => items),
+  }),
+});
 reportFailures(failures);

@@ -1,17 +1,21 @@
-import { SUBJECT_IDS } from '@/domain/subjects/subjectIds';
-
+import { checkLinkedContent, isLinkedGroup } from './check/checkLinkedContent';
 import { checkSubjects } from './check/checkSubjects';
 import { countContent } from './check/countContent';
 import { getFormulaCachePath, loadFormulaCache, saveFormulaCache } from './check/formulaCache';
-import { exitWithUsage, isSubjectId } from './commandArguments';
+import { exitWithUsage } from './commandArguments';
 import { type Failure, reportFailures } from './failures';
 import { SUBJECT_MINIMUMS } from './rules/subjectMinimums';
-import { readSubject, SUBJECTS_DIRECTORY } from './source/readSubject';
-import type { SubjectSource } from './source/sourceTypes';
+import { indexLessons } from './source/lessonIndex';
+import {
+  CONTENT_GROUPS,
+  type ContentSource,
+  isContentGroup,
+  readContent,
+} from './source/readContent';
 
-const USAGE = `Usage: npm run content:check -- [subjectId]...\nSubjects: ${SUBJECT_IDS.join(', ')}`;
+const USAGE = `Usage: npm run content:check -- [group]...\nGroups: ${CONTENT_GROUPS.join(', ')}`;
 
-function printCounts(subjects: SubjectSource[]): void {
+function printCounts({ subjects, works, papers, quizzes }: ContentSource): void {
   const bundledChapters = subjects.flatMap(({ isBundled, chapters }) =>
     isBundled ? chapters : [],
   );
@@ -19,17 +23,27 @@ function printCounts(subjects: SubjectSource[]): void {
     ...Object.fromEntries(subjects.map(({ id, chapters }) => [id, countContent(chapters)])),
     'total bundled': countContent(bundledChapters),
   });
+  console.log(
+    `Works: ${works.length}, papers: ${papers.length}, weekly quizzes: ${quizzes.length}`,
+  );
 }
 
-const requestedIds = process.argv.slice(2);
-if (!requestedIds.every(isSubjectId)) exitWithUsage(USAGE);
-const subjectIds = requestedIds.length > 0 ? [...new Set(requestedIds)] : SUBJECT_IDS;
+const requestedGroups = process.argv.slice(2);
+if (!requestedGroups.every(isContentGroup)) exitWithUsage(USAGE);
+const groups = requestedGroups.length > 0 ? requestedGroups : CONTENT_GROUPS;
 
-const readFailures: Failure[] = [];
-const subjects = subjectIds.map((id) => readSubject(SUBJECTS_DIRECTORY, id, readFailures));
-printCounts(subjects);
+const failures: Failure[] = [];
+const content = readContent(failures, groups);
+printCounts(content);
 
 const formulaCachePath = getFormulaCachePath();
 loadFormulaCache(formulaCachePath);
-reportFailures([...readFailures, ...checkSubjects(subjects, SUBJECT_MINIMUMS)]);
+failures.push(...checkSubjects(content.subjects, SUBJECT_MINIMUMS));
+
+const linkedGroups = groups.filter(isLinkedGroup);
+if (linkedGroups.length > 0) {
+  const { subjects } = readContent([], ['romanian', 'mathematics']);
+  failures.push(...checkLinkedContent(content, linkedGroups, indexLessons(subjects)));
+}
 saveFormulaCache(formulaCachePath);
+reportFailures(failures);

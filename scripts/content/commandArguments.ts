@@ -1,11 +1,5 @@
 import { parseArgs } from 'node:util';
 
-import { SUBJECT_IDS, type SubjectId } from '@/domain/subjects/subjectIds';
-
-export function isSubjectId(argument: string): argument is SubjectId {
-  return SUBJECT_IDS.some((subjectId) => subjectId === argument);
-}
-
 /** Prints `message` and exits with the conventional status for invalid arguments. */
 export function exitWithUsage(message: string): never {
   console.error(message);

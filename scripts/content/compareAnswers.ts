@@ -1,10 +1,9 @@
-import { SUBJECT_IDS } from '@/domain/subjects/subjectIds';
-
 import { exitWithUsage } from './commandArguments';
 import { type Failure, reportFailures } from './failures';
 import { compareWithKeys } from './secondSolve/compareWithKeys';
 import { parseAnswers } from './secondSolve/parseAnswers';
-import { readSubject, SUBJECTS_DIRECTORY } from './source/readSubject';
+import { listExerciseFiles } from './source/exerciseFiles';
+import { readContent } from './source/readContent';
 import { readTextFile } from './source/sourceFiles';
 
 const answerFiles = process.argv.slice(2);
@@ -16,7 +15,6 @@ const answers = answerFiles.flatMap((filePath) => {
   return parseAnswers(text, filePath, answerFileFailures);
 });
 // Invalid content is left to content:check. An answer to an invalid item fails as an unknown id.
-const subjects = SUBJECT_IDS.map((id) => readSubject(SUBJECTS_DIRECTORY, id, []));
-const { failures, totalsBySubject } = compareWithKeys(subjects, answers);
+const { failures, totalsByGroup } = compareWithKeys(listExerciseFiles(readContent([])), answers);
 reportFailures([...answerFileFailures, ...failures]);
-console.table(totalsBySubject);
+console.table(totalsByGroup);

@@ -1,35 +1,34 @@
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { exitWithUsage, isSubjectId, parseOutputArguments } from './commandArguments';
-import { type Failure, reportFailures, type SourceLocation } from './failures';
+import { exitWithUsage, parseOutputArguments } from './commandArguments';
 import { formatWorksheet } from './secondSolve/formatWorksheet';
-import { readSubject, SUBJECTS_DIRECTORY } from './source/readSubject';
+import { type ExerciseFile, listExerciseFiles } from './source/exerciseFiles';
+import { readContent } from './source/readContent';
 
-const USAGE =
-  'Usage: npm run content:worksheet -- <subjectId or chapter directory>... --out <directory>';
+const USAGE = 'Usage: npm run content:worksheet -- <group or path>... --out <directory>';
 
-function writeWorksheets(input: string, outputDirectory: string): void {
-  const directory = path.resolve(isSubjectId(input) ? path.join(SUBJECTS_DIRECTORY, input) : input);
-  const [subjectId = ''] = path.relative(SUBJECTS_DIRECTORY, directory).split(path.sep);
-  if (!isSubjectId(subjectId) || !existsSync(directory)) {
-    exitWithUsage(`${input} has no directory under ${SUBJECTS_DIRECTORY}\n${USAGE}`);
-  }
-  const isInDirectory = ({ filePath }: SourceLocation): boolean =>
-    path.resolve(filePath).startsWith(directory + path.sep);
+function isSelected({ groupName, filePath }: ExerciseFile, input: string): boolean {
+  return groupName === input || path.resolve(filePath).startsWith(path.resolve(input));
+}
 
-  const failures: Failure[] = [];
-  const { chapters } = readSubject(SUBJECTS_DIRECTORY, subjectId, failures);
-  const figures = chapters.flatMap((chapter) => chapter.figures);
-  for (const chapter of chapters.filter(isInDirectory)) {
-    const chapterName = path.basename(path.dirname(chapter.filePath));
-    const worksheetPath = path.join(outputDirectory, `${subjectId}-${chapterName}.txt`);
-    writeFileSync(worksheetPath, formatWorksheet(chapter, figures));
-    console.log(worksheetPath);
-  }
-  reportFailures(failures.filter(isInDirectory));
+/** Maps `content/subjects/logic/01-terms/exercises.yaml` to `logic-01-terms.txt`. */
+function getWorksheetName({ groupName, filePath }: ExerciseFile): string {
+  const { dir, name } = path.parse(filePath);
+  return `${groupName}-${name === 'exercises' ? path.basename(dir) : name}.txt`;
 }
 
 const { inputs, outputDirectory } = parseOutputArguments(USAGE);
+// Invalid content is left to content:check.
+const exerciseFiles = listExerciseFiles(readContent([]));
 mkdirSync(outputDirectory, { recursive: true });
-for (const input of inputs) writeWorksheets(input, outputDirectory);
+
+for (const input of inputs) {
+  const selectedFiles = exerciseFiles.filter((file) => isSelected(file, input));
+  if (selectedFiles.length === 0) exitWithUsage(`${input} has no exercises\n${USAGE}`);
+  for (const file of selectedFiles) {
+    const worksheetPath = path.join(outputDirectory, getWorksheetName(file));
+    writeFileSync(worksheetPath, formatWorksheet(file));
+    console.log(worksheetPath);
+  }
+}

@@ -1,10 +1,6 @@
-import { existsSync, mkdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
-import writeFileAtomic from 'write-file-atomic';
-
 import type { SubjectSource } from '../source/sourceTypes';
 import { compileSubjectContent, compileSubjectOutline } from './compileSubject';
+import { writeGeneratedFiles } from './writeGeneratedFiles';
 
 /** TypeScript reads this declaration instead of `index.js`, so it never opens the JSON files. */
 const INDEX_DECLARATION = `import type { SubjectContent, SubjectOutline } from '../../domain/content/contentTypes';
@@ -27,12 +23,6 @@ ${loaderLines.join('\n')}
 `;
 }
 
-/** Metro watches the output: it must not see a partial file or reload for an unchanged one. */
-function writeFileIfChanged(filePath: string, text: string): void {
-  if (existsSync(filePath) && readFileSync(filePath, 'utf8') === text) return;
-  writeFileAtomic.sync(filePath, text);
-}
-
 export function writeGeneratedContent(
   subjects: readonly SubjectSource[],
   outputDirectory: string,
@@ -48,8 +38,5 @@ export function writeGeneratedContent(
     'index.js': formatIndexModule(subjects),
     'index.d.ts': INDEX_DECLARATION,
   };
-  mkdirSync(outputDirectory, { recursive: true });
-  for (const [fileName, text] of Object.entries(textsByFileName)) {
-    writeFileIfChanged(path.join(outputDirectory, fileName), text);
-  }
+  writeGeneratedFiles(outputDirectory, textsByFileName);
 }

@@ -11,7 +11,7 @@ import { checkCedillas } from './characterRules';
 import { getExerciseTexts, getOptionTexts } from './exerciseTexts';
 import { getMarkdownNodes } from './markdownNodes';
 import { checkMarkdown } from './markdownRules';
-import { checkRubric } from './rubricRules';
+import { checkModelAnswerLength, checkRubric } from './rubricRules';
 import { checkDistinctTexts } from './uniquenessRules';
 
 const POSITION_REFERENCE_PATTERNS = [
@@ -63,7 +63,10 @@ function checkTypeFields(exercise: Exercise): string[] {
     case 'fillInBlank':
       return checkBlankMarkers(exercise);
     case 'structured':
-      return checkRubric(exercise.rubric, exercise.points);
+      return [
+        ...checkRubric(exercise.rubric, exercise.points),
+        ...checkModelAnswerLength(exercise.rubric, exercise.modelAnswer),
+      ];
     case 'trueFalse':
       return [];
   }

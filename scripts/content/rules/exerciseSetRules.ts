@@ -30,7 +30,7 @@ export function isAnswerLongest({ answer, distractors }: MultipleChoiceExercise)
   return distractors.every((distractor) => distractor.text.length < answer.length);
 }
 
-function checkLongestAnswerShare(exercises: readonly Exercise[]): string[] {
+export function checkLongestAnswerShare(exercises: readonly Exercise[]): string[] {
   const items = exercises.filter((exercise) => exercise.type === 'multipleChoice');
   return checkMaximum(
     `count of multipleChoice items (of ${items.length}) whose answer is the single longest option`,

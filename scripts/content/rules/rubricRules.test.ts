@@ -1,4 +1,4 @@
-import { checkRubric } from './rubricRules';
+import { checkModelAnswerLength, checkRubric } from './rubricRules';
 
 const buildRubric = (overrides) => [{ requirement: 'Cerință', maxPoints: 3, ...overrides }];
 const buildLevels = (scores) => scores.map((points) => ({ points, description: 'Nivel' }));
@@ -22,5 +22,13 @@ describe('checkRubric', () => {
     const rubric = buildRubric({ minWordCount: 50, maxWordCount: 30 });
 
     expect(checkRubric(rubric, 3)).toEqual(['rubric minWordCount 50 exceeds maxWordCount 30']);
+  });
+});
+
+describe('checkModelAnswerLength', () => {
+  it('rejects a modelAnswer below minWordCount', () => {
+    expect(checkModelAnswerLength(buildRubric({ minWordCount: 3 }), 'Prea scurt.')).toEqual([
+      'modelAnswer word count must be at least 3, received 2',
+    ]);
   });
 });

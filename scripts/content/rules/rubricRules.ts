@@ -1,4 +1,7 @@
 import type { Requirement, Rubric } from '@/domain/exercises/rubricSchema';
+import { countWords } from '@/domain/text/countWords';
+
+import { checkMaximum, checkMinimum } from './countRules';
 
 function checkTotal(rubric: Rubric, points: number): string[] {
   const total = rubric.reduce((sum, requirement) => sum + requirement.maxPoints, 0);
@@ -25,4 +28,13 @@ export function checkRubric(rubric: Rubric, points: number): string[] {
     ...rubric.flatMap(checkLevels),
     ...rubric.flatMap(checkWordCountRange),
   ];
+}
+
+/** Fails when `modelAnswer` would itself lose points for its length. */
+export function checkModelAnswerLength(rubric: Rubric, modelAnswer: string): string[] {
+  const wordCount = countWords(modelAnswer);
+  return rubric.flatMap(({ minWordCount = 0, maxWordCount = Infinity }) => [
+    ...checkMinimum('modelAnswer word count', wordCount, minWordCount),
+    ...checkMaximum('modelAnswer word count', wordCount, maxWordCount),
+  ]);
 }

@@ -8,6 +8,7 @@ import {
   buildTrueFalse,
 } from '@/test/contentSourceBuilders';
 
+import { listChapterExerciseFiles } from '../source/exerciseFiles';
 import { compareWithKeys } from './compareWithKeys';
 import { formatQuestion } from './formatWorksheet';
 import { parseAnswers } from './parseAnswers';
@@ -27,7 +28,7 @@ function findLetters(exercise, ...texts) {
 function compareText(answersText, ...exercisesByChapter) {
   const chapters = exercisesByChapter.map((exercises) => buildChapter({ exercises }));
   return compareWithKeys(
-    [buildSubject({ chapters })],
+    listChapterExerciseFiles(buildSubject({ chapters })),
     parseAnswers(answersText, 'answers.txt', []),
   );
 }
@@ -50,7 +51,7 @@ describe('compareWithKeys', () => {
     ['a missing blank', TWO_BLANKS, 'țesut'],
     ['an empty answer', CALCULATION, ''],
   ])('disagrees with %s', (_name, exercise, answer) => {
-    expect(compareText(`cell-01: ${answer}`, [exercise]).totalsBySubject.biology.disagreed).toBe(1);
+    expect(compareText(`cell-01: ${answer}`, [exercise]).totalsByGroup.biology.disagreed).toBe(1);
   });
 
   it('shows both answers of a disagreement', () => {
@@ -85,13 +86,13 @@ describe('compareWithKeys', () => {
   });
 
   it('adds up the chapters of a subject', () => {
-    const { totalsBySubject } = compareText(
+    const { totalsByGroup } = compareText(
       'cell-01: false\ntissue-01: true',
       [buildTrueFalse()],
       [buildTrueFalse({ id: 'tissue-01' })],
     );
 
-    expect(totalsBySubject).toEqual({
+    expect(totalsByGroup).toEqual({
       biology: { agreed: 1, commented: 0, disagreed: 1, unanswered: 0 },
     });
   });

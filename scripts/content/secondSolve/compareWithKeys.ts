@@ -1,9 +1,8 @@
 import type { Exercise } from '@/domain/exercises/exerciseSchema';
-import type { SubjectId } from '@/domain/subjects/subjectIds';
 
 import { type Failure, locateFailures } from '../failures';
 import { checkUniqueValues } from '../rules/uniquenessRules';
-import type { SubjectSource } from '../source/sourceTypes';
+import type { ExerciseFile } from '../source/exerciseFiles';
 import { formatQuestion } from './formatWorksheet';
 import { formatKey, isAnswerCorrect, isAutomaticallyGraded } from './gradeAnswer';
 import type { SolverAnswer } from './parseAnswers';
@@ -13,7 +12,7 @@ type Status = 'agreed' | 'commented' | 'disagreed' | 'unanswered';
 
 type Comparison = {
   failures: Failure[];
-  totalsBySubject: Partial<Record<SubjectId, Record<Status, number>>>;
+  totalsByGroup: Record<string, Record<Status, number>>;
 };
 
 function compareItem(
@@ -44,29 +43,27 @@ function checkAnswerIds(answers: readonly SolverAnswer[], gradedIds: Set<string>
   ];
 }
 
-/** Grades every item of each chapter for which `answers` has at least one answer. */
+/** Grades every item of each file for which `answers` has at least one answer. */
 export function compareWithKeys(
-  subjects: readonly SubjectSource[],
+  exerciseFiles: readonly ExerciseFile[],
   answers: readonly SolverAnswer[],
 ): Comparison {
   const answersById = new Map(answers.map((answer) => [answer.itemId, answer]));
-  const answeredFiles = subjects
-    .flatMap(({ id, chapters }) =>
-      chapters.map(({ exercises }) => ({ subjectId: id, ...exercises })),
-    )
-    .filter(({ items }) => items.some((exercise) => answersById.has(exercise.id)));
+  const answeredFiles = exerciseFiles.filter(({ items }) =>
+    items.some((exercise) => answersById.has(exercise.id)),
+  );
 
   const failures: Failure[] = [];
-  const totalsBySubject: Comparison['totalsBySubject'] = {};
+  const totalsByGroup: Comparison['totalsByGroup'] = {};
   const gradedIds = new Set<string>();
-  for (const { subjectId, filePath, items } of answeredFiles) {
-    totalsBySubject[subjectId] ??= { agreed: 0, commented: 0, disagreed: 0, unanswered: 0 };
+  for (const { groupName, filePath, items } of answeredFiles) {
+    totalsByGroup[groupName] ??= { agreed: 0, commented: 0, disagreed: 0, unanswered: 0 };
     for (const exercise of items.filter(isAutomaticallyGraded)) {
       const { status, messages } = compareItem(exercise, answersById.get(exercise.id));
-      totalsBySubject[subjectId][status] += 1;
+      totalsByGroup[groupName][status] += 1;
       failures.push(...locateFailures({ filePath, itemId: exercise.id }, messages));
       gradedIds.add(exercise.id);
     }
   }
-  return { failures: [...failures, ...checkAnswerIds(answers, gradedIds)], totalsBySubject };
+  return { failures: [...failures, ...checkAnswerIds(answers, gradedIds)], totalsByGroup };
 }

@@ -11,11 +11,17 @@ import {
 import { formatWorksheet } from './formatWorksheet';
 
 const formatExercise = (exercise) =>
-  formatWorksheet(buildChapter({ exercises: [exercise] }), [buildFigure()]);
+  formatWorksheet({
+    ...buildChapter({ exercises: [exercise] }).exercises,
+    groupName: 'biology',
+    figures: [buildFigure()],
+  });
 
 describe('formatWorksheet', () => {
   it('shows no typed key, feedback or explanation', () => {
-    expect(formatWorksheet(buildChapter(), [])).not.toMatch(/citoplasmă|Greșeală|Explicație/);
+    const exerciseFile = { ...buildChapter().exercises, groupName: 'biology', figures: [] };
+
+    expect(formatWorksheet(exerciseFile)).not.toMatch(/citoplasmă|Greșeală|Explicație/);
   });
 
   it('is the same for a true and a false statement', () => {

@@ -1,7 +1,8 @@
 import type { Exercise } from '@/domain/exercises/exerciseSchema';
 
 import { getFigurePaths } from '../rules/markdownNodes';
-import type { ChapterSource, FigureSource } from '../source/sourceTypes';
+import type { ExerciseFile } from '../source/exerciseFiles';
+import type { FigureSource } from '../source/sourceTypes';
 import { getTypedAnswers, type TypedAnswer } from '../typedAnswers';
 import { FIELD_SEPARATOR, isAutomaticallyGraded } from './gradeAnswer';
 import { formatChoices } from './letteredChoices';
@@ -51,10 +52,12 @@ function formatItem(exercise: Exercise, figures: readonly FigureSource[]): strin
   return [`## ${exercise.id} (${exercise.type})`, question, ...figureLines].join('\n');
 }
 
-/** Returns the automatically graded items of `chapter`, without keys, feedback or explanations. */
-export function formatWorksheet(chapter: ChapterSource, figures: readonly FigureSource[]): string {
-  const items = chapter.exercises.items
-    .filter(isAutomaticallyGraded)
-    .map((exercise) => formatItem(exercise, figures));
-  return `${[`# ${chapter.title}`, ANSWER_FORMAT, ...items].join('\n\n')}\n`;
+/**
+ * Returns the automatically graded items of the file, without keys, feedback or explanations.
+ * A paper also lists its other items, which have no field and take no line in the answers file.
+ */
+export function formatWorksheet({ filePath, groupName, items, figures }: ExerciseFile): string {
+  const listedItems = groupName === 'simulations' ? items : items.filter(isAutomaticallyGraded);
+  const itemTexts = listedItems.map((exercise) => formatItem(exercise, figures));
+  return `${[`# ${filePath}`, ANSWER_FORMAT, ...itemTexts].join('\n\n')}\n`;
 }

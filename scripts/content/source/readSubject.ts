@@ -20,8 +20,6 @@ import {
 } from './sourceSchemas';
 import type { ChapterSource, FigureSource, SubjectSource } from './sourceTypes';
 
-export const SUBJECTS_DIRECTORY = 'content/subjects';
-
 const ONLINE_SUBJECT_IDS: readonly SubjectId[] = ['philosophy', 'economics'];
 
 function readFigures(chapterDirectory: string, failures: Failure[]): FigureSource[] {
