@@ -1,0 +1,2 @@
+id: geography
+isBundled: true
