@@ -1,0 +1,4 @@
+id: geo-chapter-europe-relief
+title: Relieful Europei
+schoolYear: 12
+syllabusVariants: []
