@@ -1,0 +1,4 @@
+id: geo-chapter-climate
+title: Clima
+schoolYear: 12
+syllabusVariants: []
