@@ -1,0 +1,4 @@
+id: geo-chapter-waters
+title: Apele Europei și ale României
+schoolYear: 12
+syllabusVariants: []
