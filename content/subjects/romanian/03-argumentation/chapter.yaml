@@ -1,0 +1,4 @@
+id: ro-chapter-argumentation
+title: Textul argumentativ
+schoolYear: 9
+syllabusVariants: []
