@@ -17,7 +17,7 @@ const TRANSPILED_PACKAGE_PREFIXES = [
 
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist'],
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/dev/dist', '/functions/dist'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSPILED_PACKAGE_PREFIXES.join('|')}))`,
     '<rootDir>/generated/vendor/',
@@ -55,7 +55,16 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test\\.ts$'],
       transform: createBabelTransform('ios'),
+    },
+    {
+      ...sharedConfig,
+      displayName: 'emulator',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.emulator.test.ts'],
+      transform: createBabelTransform('ios'),
+      setupFiles: ['<rootDir>/test/emulator/setupEnvironment.ts'],
     },
     createPhoneProject('ios'),
     createPhoneProject('android'),
