@@ -1,0 +1,4 @@
+id: ro-chapter-narrative
+title: Perspectiva narativă și personajul
+schoolYear: 10
+syllabusVariants: []
