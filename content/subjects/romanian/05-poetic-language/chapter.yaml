@@ -1,0 +1,4 @@
+id: ro-chapter-poetic-language
+title: Limbajul poetic
+schoolYear: 10
+syllabusVariants: []
