@@ -1,0 +1,4 @@
+id: ro-chapter-stage-directions
+title: Notațiile autorului
+schoolYear: 10
+syllabusVariants: []
