@@ -7,6 +7,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { ToastHost } from '@/components/ui/toast';
+import { useSync } from '@/hooks/sync/useSync';
 import { useAppearance } from '@/hooks/useAppearance';
 import { useAreFontsSettled } from '@/hooks/useAreFontsSettled';
 import { useStudyData } from '@/hooks/useStudyData';
@@ -21,6 +22,8 @@ export function AppContent(): ReactElement | null {
   const { loadStatus, retryLoad } = useStudyData();
   const { isDark } = useAppearance();
   const isReady = areFontsSettled && (loadStatus === 'loaded' || loadStatus === 'failed');
+
+  useSync(isReady && loadStatus === 'loaded');
 
   useEffect(() => {
     if (isReady) void hideAsync();

@@ -4,6 +4,7 @@ import type { CrashReporter } from './crashReporter/crashReporter';
 import type { FunctionsClient } from './functionsClient/functionsClient';
 import type { KeyValueStore } from './keyValueStore/keyValueStore';
 import type { NetworkMonitor } from './networkMonitor';
+import type { RemoteStore } from './remoteStore/remoteStore';
 
 /** The app's outside dependencies. An entry point builds them and passes them to `App`. */
 export type AppServices = {
@@ -13,4 +14,5 @@ export type AppServices = {
   networkMonitor: NetworkMonitor;
   auth: Auth;
   functionsClient: FunctionsClient;
+  remoteStore: RemoteStore;
 };

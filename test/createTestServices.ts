@@ -5,6 +5,7 @@ import { createNetworkMonitor, type SettableNetworkMonitor } from '@/services/ne
 import { FakeAuth } from './fakeAuth';
 import { FakeFunctionsClient } from './fakeFunctionsClient';
 import { MemoryKeyValueStore } from './memoryKeyValueStore';
+import { MemoryRemoteStore } from './memoryRemoteStore';
 
 /** Monday 15 February 2027, at local noon. */
 export const TEST_NOW_MS = new Date(2027, 1, 15, 12).getTime();
@@ -18,12 +19,14 @@ export type TestServices = {
   networkMonitor: SettableNetworkMonitor;
   auth: FakeAuth;
   functionsClient: FakeFunctionsClient;
+  remoteStore: MemoryRemoteStore;
 };
 
 export function createTestServices(overrides: Partial<TestServices> = {}): TestServices {
   let currentMs = TEST_NOW_MS;
   const reports: ErrorReport[] = [];
   const networkMonitor = overrides.networkMonitor ?? createNetworkMonitor();
+  const auth = overrides.auth ?? new FakeAuth(networkMonitor);
 
   return {
     keyValueStore: new MemoryKeyValueStore(),
@@ -40,7 +43,8 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
       },
     },
     networkMonitor,
-    auth: new FakeAuth(networkMonitor),
+    auth,
+    remoteStore: new MemoryRemoteStore(networkMonitor, auth),
     functionsClient: new FakeFunctionsClient(networkMonitor),
     ...overrides,
   };

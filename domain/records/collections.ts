@@ -5,6 +5,7 @@ import type { BaseRecord, WithoutMetadata } from './baseRecordSchema';
 import { cardScheduleSchema } from './cardScheduleSchema';
 import { cardSchema } from './cardSchema';
 import { chosenSubjectSchema } from './chosenSubjectSchema';
+import { conflictCopySchema } from './conflictCopySchema';
 import { draftSchema } from './draftSchema';
 import { draftStateSchema } from './draftStateSchema';
 import { exerciseProgressSchema } from './exerciseProgressSchema';
@@ -14,6 +15,7 @@ import { openedPackSchema } from './openedPackSchema';
 import { packSchema } from './packSchema';
 import { packSummarySchema } from './packSummarySchema';
 import { profileSchema } from './profileSchema';
+import { queuedRequestSchema } from './queuedRequestSchema';
 import { studyPositionSchema } from './studyPositionSchema';
 
 export type CollectionDefinition = {
@@ -24,23 +26,31 @@ export type CollectionDefinition = {
   isDeviceOnly?: boolean;
   /** An immutable string field. Records with the same value are stored and loaded together. */
   partitionField?: string;
+  /** Holds the record that `partitionField` refers to. Records upload only once that one exists. */
+  parentCollection?: string;
+  /** String fields that the student writes. Text that loses a conflict is kept as a copy. */
+  textFields?: readonly string[];
+  /** Returns true for a guest's record that must not replace the account's version. */
+  isGuestFallback?: (record: Record<string, unknown>) => boolean;
 };
 
 const DEFINITIONS = {
-  profile: { schema: profileSchema },
-  chosenSubjects: { schema: chosenSubjectSchema },
-  lessonProgress: { schema: lessonProgressSchema },
+  profile: { schema: profileSchema, isGuestFallback: () => true },
+  chosenSubjects: { schema: chosenSubjectSchema, isGuestFallback: () => true },
+  lessonProgress: { schema: lessonProgressSchema, isGuestFallback: ({ isCovered }) => !isCovered },
   studyPositions: { schema: studyPositionSchema },
-  drafts: { schema: draftSchema },
+  drafts: { schema: draftSchema, textFields: ['text', 'finalAnswer'] },
   attempts: { schema: attemptSchema, isLazy: true },
   cardSchedules: { schema: cardScheduleSchema, partitionField: 'packId' },
   openedPacks: { schema: openedPackSchema },
   packs: { schema: packSchema },
-  cards: { schema: cardSchema, isLazy: true, partitionField: 'packId' },
+  cards: { schema: cardSchema, isLazy: true, partitionField: 'packId', parentCollection: 'packs' },
   packSummaries: { schema: packSummarySchema, isDeviceOnly: true },
   exerciseProgress: { schema: exerciseProgressSchema, isDeviceOnly: true },
   exerciseSessions: { schema: exerciseSessionSchema, isDeviceOnly: true },
   draftStates: { schema: draftStateSchema, isDeviceOnly: true },
+  conflictCopies: { schema: conflictCopySchema },
+  queuedRequests: { schema: queuedRequestSchema, isDeviceOnly: true },
 } satisfies Record<string, CollectionDefinition>;
 
 export type CollectionName = keyof typeof DEFINITIONS;
@@ -57,3 +67,10 @@ export type RecordFields<Name extends CollectionName> = WithoutMetadata<Collecti
 export const COLLECTIONS: Record<CollectionName, CollectionDefinition> = DEFINITIONS;
 
 export const COLLECTION_NAMES = Object.keys(DEFINITIONS) as CollectionName[];
+
+export function getPartitionId(
+  { partitionField }: Pick<CollectionDefinition, 'partitionField'>,
+  record: Record<string, unknown>,
+): string | undefined {
+  return partitionField === undefined ? undefined : String(record[partitionField]);
+}

@@ -1,4 +1,5 @@
 import type { BaseRecord } from '@/domain/records/baseRecordSchema';
+import { isNewerVersion } from '@/domain/sync/recordVersions';
 
 /** In UTF-16 code units, so at most 48 KB of UTF-8. Only a shard with one record is longer. */
 const MAX_SHARD_LENGTH = 16_000;
@@ -13,7 +14,10 @@ export type Shard = {
 };
 
 function getSerializedLength(record: BaseRecord | undefined): number {
-  return record ? JSON.stringify(record).length + ','.length : 0;
+  if (!record) return 0;
+  // Measured as if dirty, so that clearing isDirty after an upload never changes the length.
+  const flagLength = String(record.isDirty).length - 'true'.length;
+  return JSON.stringify(record).length - flagLength + ','.length;
 }
 
 /**
@@ -23,6 +27,7 @@ function getSerializedLength(record: BaseRecord | undefined): number {
  */
 export class Partition {
   private readonly shardsByRecordId = new Map<string, Shard>();
+  private readonly dirtyIds = new Set<string>();
   private lastShard: Shard | undefined;
 
   constructor(
@@ -43,7 +48,16 @@ export class Partition {
     return records;
   }
 
-  /** Adds a shard read from storage. Of two versions of a record, the later `updatedAt` wins. */
+  getDirtyRecords(): BaseRecord[] {
+    return [...this.dirtyIds].flatMap((id) => this.getRecord(id) ?? []);
+  }
+
+  /** Returns the key of each dirty record's shard. */
+  getDirtyShardKeys(): string[] {
+    return [...this.dirtyIds].flatMap((id) => this.shardsByRecordId.get(id)?.key ?? []);
+  }
+
+  /** Adds a shard read from storage. Of two versions of a record, the newer one wins. */
   addStoredShard(
     storedShard: Pick<Shard, 'key' | 'serializedLength' | 'isDamaged'>,
     records: BaseRecord[],
@@ -51,14 +65,13 @@ export class Partition {
     const shard: Shard = { ...storedShard, collection: this.collection, recordsById: new Map() };
     for (const record of records) {
       const otherVersion = this.getRecord(record.id);
-      if (otherVersion && otherVersion.updatedAt > record.updatedAt) {
+      if (otherVersion && isNewerVersion(otherVersion, record)) {
         // The later version may not be stored yet, so this one stays in its shard.
         shard.recordsById.set(record.id, record);
         continue;
       }
       if (otherVersion) this.removeRecord(otherVersion);
-      shard.recordsById.set(record.id, record);
-      this.shardsByRecordId.set(record.id, shard);
+      this.assignRecord(record, shard);
     }
     this.lastShard = shard;
   }
@@ -71,15 +84,22 @@ export class Partition {
     const hasCapacity = (shard: Shard | undefined): boolean => {
       if (!shard || shard.isDamaged) return false;
       const isOnlyRecord = shard.recordsById.size === 1 && shard.recordsById.has(record.id);
-      return isOnlyRecord || getNextLength(shard) <= MAX_SHARD_LENGTH;
+      const maxLength = Math.max(MAX_SHARD_LENGTH, shard.serializedLength);
+      return isOnlyRecord || getNextLength(shard) <= maxLength;
     };
 
     const candidates = [this.shardsByRecordId.get(record.id), this.lastShard];
     const shard = candidates.find(hasCapacity) ?? this.createShard();
     shard.serializedLength = getNextLength(shard);
+    this.assignRecord(record, shard);
+    return shard;
+  }
+
+  private assignRecord(record: BaseRecord, shard: Shard): void {
     shard.recordsById.set(record.id, record);
     this.shardsByRecordId.set(record.id, shard);
-    return shard;
+    if (record.isDirty) this.dirtyIds.add(record.id);
+    else this.dirtyIds.delete(record.id);
   }
 
   private removeRecord(record: BaseRecord): void {

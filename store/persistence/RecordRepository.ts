@@ -13,9 +13,12 @@ const MAX_RETRY_DELAY_MS = 30_000;
 
 /** Runs one owner's reads and writes in sequence, coalesces writes and retries the failed ones. */
 export class RecordRepository {
+  isClosed = false;
   private shardStore: ShardStore | undefined;
   private isJournalReplayed = false;
   private pendingTransactions: StoredBatch[][] = [];
+  /** The records of `pendingTransactions`, by collection and id. */
+  private readonly pendingRecords = new Map<string, Map<string, BaseRecord>>();
   private lastTask: Promise<unknown> = Promise.resolve();
   private queuedWrite: Promise<void> | undefined;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -25,21 +28,56 @@ export class RecordRepository {
 
   /** Resolves to the stored records of a collection or of one partition, tombstones included. */
   loadRecords(collection: string, partitionId?: string): Promise<BaseRecord[]> {
-    return this.enqueueTask(async () => {
-      const shardStore = await this.openShardStore();
-      if (!this.isJournalReplayed) {
-        const hasStagedChanges = await shardStore.replayJournal();
-        this.isJournalReplayed = true;
-        if (hasStagedChanges) this.startWrite();
-      }
-      return shardStore.loadRecords(collection, partitionId);
+    return this.enqueueRead((shardStore) => shardStore.loadRecords(collection, partitionId));
+  }
+
+  /** Loads the partitions of `records`, for `findVersion`. */
+  loadVersions(collection: string, records: readonly BaseRecord[]): Promise<void> {
+    return this.enqueueRead((shardStore) => shardStore.loadVersions(collection, records));
+  }
+
+  /** Returns the device's current version of `record`, whether or not it is written yet. */
+  findVersion(collection: string, record: BaseRecord): BaseRecord | undefined {
+    const pendingVersion = this.pendingRecords.get(collection)?.get(record.id);
+    return pendingVersion ?? this.shardStore?.findVersion(collection, record);
+  }
+
+  /** Loads the shards that may hold a dirty record, for `getDirtyRecords`. */
+  loadUnsyncedShards(collections: readonly string[]): Promise<void> {
+    return this.enqueueRead(async (shardStore) => {
+      for (const collection of collections) await shardStore.loadUnsyncedShards(collection);
     });
+  }
+
+  getDirtyRecords(collection: string): BaseRecord[] {
+    const pendingById = this.pendingRecords.get(collection) ?? new Map<string, BaseRecord>();
+    const stagedRecords = this.shardStore?.getDirtyRecords(collection) ?? [];
+    return [
+      ...stagedRecords.filter(({ id }) => !pendingById.has(id)),
+      ...[...pendingById.values()].filter(({ isDirty }) => isDirty),
+    ];
+  }
+
+  /** Lets `loadUnsyncedShards` skip, after a restart, the shards that have no dirty record now. */
+  markSyncedShards(): Promise<void> {
+    return this.enqueueRead((shardStore) => shardStore.markSyncedShards());
+  }
+
+  /** Returns the keys that loads have skipped. */
+  getUnreadableKeys(): ReadonlySet<string> {
+    return this.shardStore?.getUnreadableKeys() ?? new Set();
   }
 
   /** Starts to store `batches`. Several batches are atomic, and must together fit in one value. */
   saveBatches(batches: StoredBatch[]): void {
     assertValueLength(batches);
+    if (this.isClosed) return;
     this.pendingTransactions.push(batches);
+    for (const { collection, records } of batches) {
+      const recordsById = this.pendingRecords.get(collection) ?? new Map<string, BaseRecord>();
+      records.forEach((record) => recordsById.set(record.id, record));
+      this.pendingRecords.set(collection, recordsById);
+    }
     if (this.failureCount === 0) this.options.onSaveStatusChange('saving');
     this.startWrite();
   }
@@ -52,13 +90,29 @@ export class RecordRepository {
 
   /**
    * Erases every partition of `collection` except `retainedIds`, unsaved records included, and
-   * leaves no tombstones. This rolls back a bulk write that is too large for the journal.
+   * leaves no tombstones. This rolls back a bulk write that is too large for the journal. A
+   * partition with synced records is kept, because no later pull would return them.
    */
   prunePartitions(collection: string, retainedIds: readonly string[]): Promise<void> {
     return this.enqueueTask(async () => {
       const shardStore = await this.openShardStore();
       await shardStore.prunePartitions(collection, retainedIds);
     });
+  }
+
+  /** Runs `runTask` after the earlier reads and writes. Rejects after `close`. */
+  enqueueTask<Result>(runTask: () => Promise<Result>): Promise<Result> {
+    if (this.isClosed) return Promise.reject(new Error('The repository is closed'));
+    const task = this.lastTask.then(runTask);
+    this.lastTask = task.catch(() => undefined);
+    return task;
+  }
+
+  /** Resolves when the queued tasks have ended. Nothing is read or written after that. */
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await this.lastTask;
+    clearTimeout(this.retryTimer);
   }
 
   private startWrite(): void {
@@ -73,6 +127,7 @@ export class RecordRepository {
       const shardStore = await this.openShardStore();
       this.pendingTransactions.forEach((batches) => shardStore.stageTransaction(batches));
       this.pendingTransactions = [];
+      this.pendingRecords.clear();
       await shardStore.writeStagedChanges();
     } catch (error) {
       this.handleWriteFailure(error);
@@ -97,9 +152,15 @@ export class RecordRepository {
     return this.shardStore;
   }
 
-  private enqueueTask<Result>(runTask: () => Promise<Result>): Promise<Result> {
-    const task = this.lastTask.then(runTask);
-    this.lastTask = task.catch(() => undefined);
-    return task;
+  private enqueueRead<Result>(read: (shardStore: ShardStore) => Promise<Result>): Promise<Result> {
+    return this.enqueueTask(async () => {
+      const shardStore = await this.openShardStore();
+      if (!this.isJournalReplayed) {
+        const hasStagedChanges = await shardStore.replayJournal();
+        this.isJournalReplayed = true;
+        if (hasStagedChanges) this.startWrite();
+      }
+      return read(shardStore);
+    });
   }
 }

@@ -1,10 +1,13 @@
 import type { BaseRecord } from '@/domain/records/baseRecordSchema';
+import { getPartitionId } from '@/domain/records/collections';
+import { isNewerVersion } from '@/domain/sync/recordVersions';
 import type { KeyValueEntry } from '@/services/keyValueStore/keyValueStore';
 
 import { KeyIndex } from './KeyIndex';
 import { Partition, type Shard } from './Partition';
 import { isJournaled, serializeBatches, type StoredBatch } from './storageFormat';
 import { getJournalPrefix, getKeyPrefix, getShardPrefix } from './storageKeys';
+import { SyncMarkers } from './SyncMarkers';
 import { ValueReader, type ValueReaderOptions } from './ValueReader';
 
 export type ShardStoreOptions = ValueReaderOptions & { ownerId: string };
@@ -20,6 +23,7 @@ function serializeShard({ key, collection, recordsById }: Shard): KeyValueEntry 
 export class ShardStore {
   private readonly keyIndex: KeyIndex;
   private readonly valueReader: ValueReader;
+  private readonly syncMarkers: SyncMarkers;
   private readonly partitionsByPrefix = new Map<string, Partition>();
   private readonly loadedKeys = new Set<string>();
   private readonly unsavedShards = new Set<Shard>();
@@ -32,15 +36,55 @@ export class ShardStore {
   ) {
     this.keyIndex = new KeyIndex(options.ownerId, allKeys);
     this.valueReader = new ValueReader(options, this.keyIndex);
+    this.syncMarkers = new SyncMarkers(options.keyValueStore, allKeys);
   }
 
   /** Without `partitionId`, returns the records of every partition. Tombstones are included. */
   async loadRecords(collection: string, partitionId?: string): Promise<BaseRecord[]> {
     const prefix = getShardPrefix(this.options.ownerId, collection, partitionId);
-    await this.loadShards(collection, prefix);
-    return [...this.partitionsByPrefix]
-      .filter(([partitionPrefix]) => partitionPrefix.startsWith(prefix))
-      .flatMap(([, partition]) => partition.getRecords());
+    await this.loadShards(collection, this.getUnloadedKeys(prefix));
+    return this.findPartitions(prefix).flatMap((partition) => partition.getRecords());
+  }
+
+  async loadVersions(collection: string, records: readonly BaseRecord[]): Promise<void> {
+    const prefixes = new Set(records.map((record) => this.getRecordPrefix(collection, record)));
+    const keys = this.getUnloadedKeys(getShardPrefix(this.options.ownerId, collection));
+    await this.loadShards(
+      collection,
+      keys.filter((key) => prefixes.has(getKeyPrefix(key))),
+    );
+  }
+
+  findVersion(collection: string, record: BaseRecord): BaseRecord | undefined {
+    const prefix = this.getRecordPrefix(collection, record);
+    return this.partitionsByPrefix.get(prefix)?.getRecord(record.id);
+  }
+
+  async loadUnsyncedShards(collection: string): Promise<void> {
+    const keys = this.getUnloadedKeys(getShardPrefix(this.options.ownerId, collection));
+    await this.loadShards(
+      collection,
+      keys.filter((key) => !this.syncMarkers.hasMarker(key)),
+    );
+  }
+
+  getDirtyRecords(collection: string): BaseRecord[] {
+    const partitions = this.findPartitions(getShardPrefix(this.options.ownerId, collection));
+    return partitions.flatMap((partition) => partition.getDirtyRecords());
+  }
+
+  getUnreadableKeys(): ReadonlySet<string> {
+    return this.valueReader.skippedKeys;
+  }
+
+  /** Only a lazy collection needs markers, because the others are loaded at start. */
+  async markSyncedShards(): Promise<void> {
+    const { ownerId, collections } = this.options;
+    if (this.unsavedShards.size > 0) return;
+    const cleanKeys = Object.keys(collections)
+      .filter((collection) => collections[collection]?.isLazy)
+      .flatMap((collection) => this.getCleanKeys(getShardPrefix(ownerId, collection)));
+    await this.syncMarkers.addMarkers(cleanKeys);
   }
 
   /** Stages the transactions that a crash interrupted. Returns true if there were any. */
@@ -80,6 +124,7 @@ export class ShardStore {
     }
     while (this.unsavedShards.size > 0) {
       const shards = [...this.unsavedShards].slice(0, MAX_SHARDS_PER_WRITE);
+      await this.syncMarkers.removeMarkers(shards.map(({ key }) => key));
       await keyValueStore.setMany(shards.map(serializeShard));
       shards.forEach((shard) => this.unsavedShards.delete(shard));
     }
@@ -97,6 +142,10 @@ export class ShardStore {
     const collectionPrefix = getShardPrefix(ownerId, collection);
     // A collection without partitions keeps its shards directly under collectionPrefix.
     retainedPrefixes.add(collectionPrefix);
+    for (const prefix of new Set(this.keyIndex.getKeys(collectionPrefix).map(getKeyPrefix))) {
+      if (retainedPrefixes.has(prefix)) continue;
+      if (await this.hasSyncedRecords(collection, prefix)) retainedPrefixes.add(prefix);
+    }
     const isPruned = (key: string): boolean =>
       key.startsWith(collectionPrefix) && !retainedPrefixes.has(getKeyPrefix(key));
 
@@ -110,17 +159,31 @@ export class ShardStore {
     await keyValueStore.removeMany(keys);
   }
 
+  private async hasSyncedRecords(collection: string, prefix: string): Promise<boolean> {
+    if (this.options.collections[collection]?.isDeviceOnly) return false;
+    if (this.keyIndex.getKeys(prefix).some((key) => this.syncMarkers.hasMarker(key))) return true;
+    await this.loadShards(collection, this.getUnloadedKeys(prefix));
+    const records = this.getPartition(collection, prefix).getRecords();
+    return records.some(({ isDirty }) => !isDirty);
+  }
+
+  private getCleanKeys(prefix: string): string[] {
+    const partitions = this.findPartitions(prefix);
+    const dirtyKeys = new Set(partitions.flatMap((partition) => partition.getDirtyShardKeys()));
+    const keys = this.keyIndex.getKeys(prefix);
+    return keys.filter((key) => this.loadedKeys.has(key) && !dirtyKeys.has(key));
+  }
+
   private async replayRecord(collection: string, record: BaseRecord): Promise<void> {
     const prefix = this.getRecordPrefix(collection, record);
-    await this.loadShards(collection, prefix);
+    await this.loadShards(collection, this.getUnloadedKeys(prefix));
     const partition = this.getPartition(collection, prefix);
     const storedRecord = partition.getRecord(record.id);
-    if (storedRecord && storedRecord.updatedAt >= record.updatedAt) return;
+    if (storedRecord && !isNewerVersion(record, storedRecord)) return;
     this.unsavedShards.add(partition.putRecord(record));
   }
 
-  private async loadShards(collection: string, prefix: string): Promise<void> {
-    const keys = this.getUnloadedKeys(prefix);
+  private async loadShards(collection: string, keys: string[]): Promise<void> {
     for (const { batches, ...shard } of await this.valueReader.readValues(keys)) {
       const records = batches.flatMap((batch) => batch.records);
       this.getPartition(collection, getKeyPrefix(shard.key)).addStoredShard(shard, records);
@@ -139,9 +202,14 @@ export class ShardStore {
   }
 
   private getRecordPrefix(collection: string, record: Record<string, unknown>): string {
-    const partitionField = this.options.collections[collection]?.partitionField;
-    const partitionId = partitionField === undefined ? undefined : String(record[partitionField]);
+    const partitionId = getPartitionId(this.options.collections[collection] ?? {}, record);
     return getShardPrefix(this.options.ownerId, collection, partitionId);
+  }
+
+  private findPartitions(prefix: string): Partition[] {
+    return [...this.partitionsByPrefix]
+      .filter(([partitionPrefix]) => partitionPrefix.startsWith(prefix))
+      .map(([, partition]) => partition);
   }
 
   private getPartition(collection: string, prefix: string): Partition {

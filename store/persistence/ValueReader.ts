@@ -10,7 +10,7 @@ export type ValueReaderOptions = {
   keyValueStore: KeyValueStore;
   crashReporter: CrashReporter;
   /** Called when an unreadable value is skipped, and when an invalid value is first found. */
-  onDamage: () => void;
+  onDamage: () => Promise<void>;
 };
 
 type StoredValue = {
@@ -22,6 +22,8 @@ type StoredValue = {
 
 /** Reads and parses stored values, and quarantines the damaged ones. */
 export class ValueReader {
+  /** The unreadable keys that a retry skipped. */
+  readonly skippedKeys = new Set<string>();
   private readonly failedKeys = new Set<string>();
 
   constructor(
@@ -41,7 +43,12 @@ export class ValueReader {
     const hasNewFailure = unreadableKeys.some((key) => !this.failedKeys.has(key));
     unreadableKeys.forEach((key) => this.failedKeys.add(key));
     if (hasNewFailure) throw new Error(`Failed to read ${unreadableKeys.length} stored values`);
-    if (unreadableKeys.length > 0) this.options.onDamage();
+    if (unreadableKeys.some((key) => !this.skippedKeys.has(key))) {
+      unreadableKeys.forEach((key) => this.skippedKeys.add(key));
+      await this.options.onDamage().catch((error: unknown) => {
+        this.options.crashReporter.reportError(error, { operation: 'skipValue' });
+      });
+    }
 
     const storedValues: StoredValue[] = [];
     for (const [index, key] of keys.entries()) {
@@ -77,8 +84,9 @@ export class ValueReader {
     if (this.keyIndex.hasKey(quarantineKey)) return;
 
     crashReporter.reportError(new Error(`Value of ${key} is invalid`), { operation: 'parseValue' });
-    onDamage();
     try {
+      // First, because the quarantine key suppresses this call at later starts.
+      await onDamage();
       await keyValueStore.setMany([[quarantineKey, value]]);
     } catch (error) {
       crashReporter.reportError(error, { operation: 'quarantineValue' });

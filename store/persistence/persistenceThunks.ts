@@ -48,3 +48,12 @@ export function loadCollection(
 export function flushWrites(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { recordRepository }) => recordRepository.flushWrites();
 }
+
+/** Stops sync and finishes the started writes. Later changes and responses are not stored. */
+export function closeStore(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { recordRepository, recordScheduler, requestScheduler }) => {
+    recordScheduler.stop();
+    requestScheduler.stop();
+    return recordRepository.close();
+  };
+}

@@ -36,30 +36,44 @@ export function isJournaled(batches: StoredBatch[]): boolean {
   return batches.length > 1;
 }
 
+function assertLength({ length }: string): void {
+  if (length <= MAX_VALUE_LENGTH) return;
+  throw new RangeError(`Serialized length must be at most ${MAX_VALUE_LENGTH}, received ${length}`);
+}
+
 /** Throws a RangeError when a record or the journal entry of `batches` is too long for one value. */
 export function assertValueLength(batches: StoredBatch[]): void {
   const payloads = isJournaled(batches) ? [batches] : batches.flatMap((batch) => batch.records);
-  for (const payload of payloads) {
-    const { length } = JSON.stringify(payload);
-    if (length > MAX_VALUE_LENGTH) {
-      throw new RangeError(
-        `Serialized length must be at most ${MAX_VALUE_LENGTH}, received ${length}`,
-      );
-    }
-  }
+  payloads.forEach((payload) => assertLength(JSON.stringify(payload)));
 }
 
-function parseEnvelope(value: string): z.infer<typeof envelopeSchema> | null {
+function parseJson<Data>(value: string, schema: z.ZodType<Data>): Data | null {
   try {
-    return envelopeSchema.parse(JSON.parse(value));
+    return schema.parse(JSON.parse(value));
   } catch {
     return null;
   }
 }
 
+/** Serializes data other than records. Throws a RangeError when it is too long for one value. */
+export function serializeValue(data: unknown): string {
+  const value = JSON.stringify({ schemaVersion: SCHEMA_VERSION, data });
+  assertLength(value);
+  return value;
+}
+
+/** Parses the result of `serializeValue`. Returns undefined when `value` is missing or invalid. */
+export function parseValue<Data>(
+  value: string | null | undefined,
+  schema: z.ZodType<Data>,
+): Data | undefined {
+  const valueSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION), data: schema });
+  return value ? parseJson(value, valueSchema)?.data : undefined;
+}
+
 /** Returns the valid records of `value`. `isDamaged` is true when anything else was in it. */
 export function parseBatches(value: string, collections: CollectionDefinitions): ParsedValue {
-  const envelope = parseEnvelope(value);
+  const envelope = parseJson(value, envelopeSchema);
   if (envelope === null) return { batches: [], isDamaged: true };
 
   let isDamaged = false;

@@ -1,4 +1,5 @@
 import type { BaseRecord } from '@/domain/records/baseRecordSchema';
+import { isNewerVersion } from '@/domain/sync/recordVersions';
 
 /** An immutable hash table by record id. A change copies one bucket, not the whole collection. */
 export type RecordBuckets = readonly (readonly BaseRecord[])[];
@@ -21,7 +22,7 @@ export function findRecord(buckets: RecordBuckets, id: string): BaseRecord | und
   return buckets[getBucketIndex(id)]?.find((record) => record.id === id);
 }
 
-/** Returns `buckets` with `records` added. A record replaces only an earlier `updatedAt`. */
+/** Returns `buckets` with `records` added. A record replaces only an older version. */
 export function mergeRecords(
   buckets: RecordBuckets,
   records: readonly BaseRecord[],
@@ -35,7 +36,7 @@ export function mergeRecords(
       changedBuckets.set(bucketIndex, recordsById);
     }
     const existing = recordsById.get(record.id);
-    if (!existing || record.updatedAt > existing.updatedAt) recordsById.set(record.id, record);
+    if (!existing || isNewerVersion(record, existing)) recordsById.set(record.id, record);
   }
 
   const nextBuckets = [...buckets];

@@ -29,9 +29,13 @@ export function createRecordBatch<Name extends CollectionName>(
 
 /** Updates the state synchronously and starts the write. Several batches are stored atomically. */
 export function commitRecordBatches(batches: RecordBatch[]): AppThunk {
-  return (dispatch, _getState, { recordRepository }) => {
+  return (dispatch, _getState, { recordRepository, recordScheduler }) => {
     recordRepository.saveBatches(batches);
     dispatch(recordsMerged(batches));
+    for (const { collection, records } of batches) {
+      if (COLLECTIONS[collection].isDeviceOnly) continue;
+      recordScheduler.addChanges(records.map(({ id }) => `${collection}/${id}`));
+    }
   };
 }
 
