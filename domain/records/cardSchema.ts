@@ -20,3 +20,5 @@ export const cardSchema = baseRecordSchema.extend({
 export type CardRecord = z.infer<typeof cardSchema>;
 
 export type CardContent = Pick<CardRecord, 'front' | 'back' | 'textFormat' | 'figuresByPath'>;
+
+export type CardSides = Pick<CardRecord, 'front' | 'back'>;
