@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routeTypes';
@@ -8,6 +8,7 @@ import { NotFoundState } from '@/components/ui/NotFoundState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { showToast } from '@/components/ui/toast';
 import { useReviewQueue } from '@/hooks/flashcards/useReviewQueue';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectPack } from '@/store/flashcards/packs';
@@ -20,6 +21,12 @@ export function ReviewScreen({ navigation, route }: StackScreenProps<'Review'>):
   const { data: queue, isError, refetch } = useReviewQueue({ packId, mode });
   const packTitle = useAppSelector((state) => packId && selectPack(state, packId)?.title);
   const requestMore = (): void => navigation.replace('Review', { ...route.params, mode: 'extra' });
+  const failedPackCount = queue?.failedPackCount ?? 0;
+
+  useEffect(() => {
+    if (failedPackCount === 0) return;
+    showToast({ tone: 'error', message: t('failedPacks', { count: failedPackCount }) });
+  }, [failedPackCount, t]);
 
   if (queue && queue.cards.length > 0) {
     return <ReviewPlayer queue={queue} onRequestMore={requestMore} onClose={navigation.goBack} />;

@@ -24,6 +24,10 @@ export type StackParamList = {
   ExercisePlayer: { scope: 'chapter' | 'lesson'; scopeId: string } | { scope: 'missed' };
   /** A bundled pack's id is its chapter's id. Without `packId`, reviews today's cards. */
   Review: { packId?: string; mode?: 'extra' } | undefined;
+  Pack: { packId: string };
+  /** Without `cardId`, adds new cards. */
+  CardEditor: { packId: string; cardId?: string };
+  AnkiImport: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

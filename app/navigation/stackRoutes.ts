@@ -33,4 +33,11 @@ export const STACK_ROUTES: StackRoute[] = [
     () => import('../exercises/ExercisePlayerScreen'),
   ),
   defineRoute('Review', 'review/:packId?', () => import('../flashcards/ReviewScreen')),
+  defineRoute('Pack', 'pack/:packId', () => import('../flashcards/PackScreen')),
+  defineRoute(
+    'CardEditor',
+    'pack/:packId/card/:cardId?',
+    () => import('../flashcards/CardEditorScreen'),
+  ),
+  defineRoute('AnkiImport', 'anki-import', () => import('../flashcards/AnkiImportScreen')),
 ];

@@ -1,16 +1,15 @@
-import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { SubjectIcon } from '@/components/ui/SubjectIcon';
 import { SPACING } from '@/constants/theme';
 import type { PackProgress } from '@/domain/flashcards/packProgress';
+
+import { PackIcon } from './PackIcon';
 
 type Props = { progress: PackProgress; onPress: () => void };
 
@@ -29,9 +28,7 @@ export function PackCard({ progress, onPress }: Props): ReactElement {
       <ListRow
         title={pack.title}
         subtitle={subtitle}
-        leading={
-          pack.subjectId ? <SubjectIcon subjectId={pack.subjectId} /> : <IconTile icon={Layers} />
-        }
+        leading={<PackIcon pack={pack} />}
         hasChevron
       />
       {isStarted && (

@@ -6,6 +6,7 @@ import { Grid } from '@/components/ui/Grid';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useIsWideLayout } from '@/components/ui/useIsWideLayout';
 import { SPACING } from '@/constants/theme';
+import type { PackOutline } from '@/domain/flashcards/flashcardTypes';
 import type { PackProgress } from '@/domain/flashcards/packProgress';
 
 import { PackCard } from './PackCard';
@@ -13,7 +14,9 @@ import { PackCard } from './PackCard';
 type Props = {
   header: ReactNode;
   sections: readonly { key: string; title: string; packs: readonly PackProgress[] }[];
-  onOpenPack: (packId: string) => void;
+  /** Shown in a section without packs. */
+  emptySection: ReactNode;
+  onOpenPack: (pack: PackOutline) => void;
 };
 
 function splitIntoRows(
@@ -27,7 +30,7 @@ function splitIntoRows(
 }
 
 /** A virtualized list of packs: one column on a phone, two on a tablet. */
-export function PackList({ header, sections, onOpenPack }: Props): ReactElement {
+export function PackList({ header, sections, emptySection, onOpenPack }: Props): ReactElement {
   const { t } = useTranslation('flashcards');
   const columnCount = useIsWideLayout() ? 2 : 1;
 
@@ -44,10 +47,15 @@ export function PackList({ header, sections, onOpenPack }: Props): ReactElement 
         <View style={styles.row}>
           <SectionHeader
             title={section.title}
-            caption={t('packCount', { count: section.packs.length })}
+            caption={
+              section.packs.length > 0 ? t('packCount', { count: section.packs.length }) : undefined
+            }
           />
         </View>
       )}
+      renderSectionFooter={({ section }) =>
+        section.packs.length === 0 ? <View style={styles.row}>{emptySection}</View> : null
+      }
       renderItem={({ item: row }) => (
         <View style={styles.row}>
           <Grid>
@@ -55,7 +63,7 @@ export function PackList({ header, sections, onOpenPack }: Props): ReactElement 
               <PackCard
                 key={progress.pack.id}
                 progress={progress}
-                onPress={() => onOpenPack(progress.pack.id)}
+                onPress={() => onOpenPack(progress.pack)}
               />
             ))}
           </Grid>

@@ -1,9 +1,11 @@
+import type { Pack } from '../records/packSchema';
 import type { SubjectId } from '../subjects/subjectIds';
 
 /** What is known about a pack without loading its cards. */
 export type PackOutline = {
   id: string;
   title: string;
+  source: Pack['source'] | 'bundled';
   subjectId: SubjectId | null;
   cardCount: number;
   /** The cards of covered lessons, which can be introduced before the pack is opened. */

@@ -31,7 +31,7 @@ export function calculatePackProgress(
     schedules,
     dueCount: schedules.filter(({ dueAt }) => isDue(dueAt, todayStartMs)).length,
     availableNewCount: isOpened
-      ? pack.cardCount - schedules.length
+      ? Math.max(0, pack.cardCount - schedules.length)
       : countUnreviewedCards(pack.coveredCardIds, schedules),
   };
 }

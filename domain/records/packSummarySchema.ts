@@ -7,4 +7,6 @@ export const packSummarySchema = baseRecordSchema.extend({
   cardCount: countSchema,
   /** The deleted cards that still have a schedule. */
   deletedCardIds: z.array(idSchema),
+  /** True while the cards of a new pack are being written, before its `packs` record exists. */
+  isIncomplete: z.boolean().optional(),
 });

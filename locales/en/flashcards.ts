@@ -7,6 +7,8 @@ export const flashcards = {
   moreNewCards_other: '{{count}} more new cards',
   packCount_one: '{{count}} pack',
   packCount_other: '{{count}} packs',
+  failedPacks_one: 'One pack did not load. Continuing with the rest.',
+  failedPacks_other: '{{count}} packs did not load. Continuing with the rest.',
   today: {
     due: {
       title: 'Today’s cards',
@@ -39,11 +41,6 @@ export const flashcards = {
     started: '{{startedCount, number}} of {{total}} started',
     due: '{{dueCount, number}} due',
     upToDate: 'Up to date',
-  },
-  empty: {
-    title: 'No packs yet',
-    message: 'Your subjects have no cards on this device.',
-    action: 'Choose subjects',
   },
   ratings: { again: 'Again', hard: 'Hard', good: 'Good', easy: 'Easy' },
   review: {

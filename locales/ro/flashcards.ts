@@ -11,6 +11,9 @@ export const flashcards = {
   packCount_one: '{{count}} pachet',
   packCount_few: '{{count}} pachete',
   packCount_other: '{{count}} de pachete',
+  failedPacks_one: 'Un pachet nu s-a încărcat. Continuăm cu restul.',
+  failedPacks_few: '{{count}} pachete nu s-au încărcat. Continuăm cu restul.',
+  failedPacks_other: '{{count}} de pachete nu s-au încărcat. Continuăm cu restul.',
   today: {
     due: {
       title: 'Cardurile de azi',
@@ -43,11 +46,6 @@ export const flashcards = {
     started: 'Ai început {{startedCount, number}} din {{total}}',
     due: '{{dueCount, number}} de repetat',
     upToDate: 'La zi',
-  },
-  empty: {
-    title: 'Niciun pachet încă',
-    message: 'Materiile tale nu au carduri pe acest dispozitiv.',
-    action: 'Alege materiile',
   },
   ratings: { again: 'Din nou', hard: 'Greu', good: 'Bine', easy: 'Ușor' },
   review: {

@@ -7,3 +7,5 @@ export { onboarding } from './onboarding';
 export { profile } from './profile';
 export { subjects } from './subjects';
 export { exercises } from './exercises';
+export { packs } from './packs';
+export { ankiImport } from './ankiImport';

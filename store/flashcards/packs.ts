@@ -8,14 +8,19 @@ import { selectRecord } from '@/store/records/recordSelectors';
 import { saveRecord } from '@/store/records/recordThunks';
 import { selectSyllabusChapter, selectSyllabusChapters } from '@/store/subjects/syllabus';
 
+import { selectPackCards } from './cards';
+import { selectOwnPacks } from './ownPacks';
+import { refreshPackSummary } from './packSummaries';
+
 /** Returns one pack per syllabus chapter that has cards, in study order. */
-export const selectPacks = createSelector(
+const selectBundledPacks = createSelector(
   [selectSyllabusChapters, selectStudiedIds],
   (chapters, { coveredLessonIds }): PackOutline[] =>
     chapters
       .map(({ subject, chapter }) => ({
         id: chapter.id,
         title: chapter.title,
+        source: 'bundled' as const,
         subjectId: subject.id,
         cardCount: chapter.lessons.flatMap(({ cardIds }) => cardIds).length,
         coveredCardIds: chapter.lessons
@@ -25,13 +30,24 @@ export const selectPacks = createSelector(
       .filter(({ cardCount }) => cardCount > 0),
 );
 
+/** Returns the student's own packs, followed by the bundled ones. */
+export const selectPacks = createSelector(
+  [selectOwnPacks, selectBundledPacks],
+  (ownPacks, bundledPacks) => [...ownPacks, ...bundledPacks],
+);
+
 export function selectPack(state: RootState, packId: string): PackOutline | undefined {
   return selectPacks(state).find(({ id }) => id === packId);
 }
 
 /** Resolves to the cards of a pack from `selectPacks`, in study order. */
 export function loadPackCards(pack: PackOutline): AppThunk<Promise<ReviewCard[]>> {
-  return async (_dispatch, getState) => {
+  return async (dispatch, getState) => {
+    if (pack.source !== 'bundled') {
+      await dispatch(refreshPackSummary(pack.id));
+      return selectPackCards(getState(), pack.id).map((card) => ({ ...card, pack }));
+    }
+
     const location = selectSyllabusChapter(getState(), pack.id);
     if (!location) throw new RangeError(`pack.id ${pack.id} is not a syllabus chapter`);
 

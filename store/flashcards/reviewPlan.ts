@@ -42,7 +42,7 @@ export const selectPackProgress = createSelector(
     const openedIds = new Set(openedPacks.map(({ id }) => id));
     return packs.map((pack) => {
       const schedules = schedulesByPackId.get(pack.id) ?? [];
-      const isOpened = openedIds.has(pack.id);
+      const isOpened = pack.source !== 'bundled' || openedIds.has(pack.id);
       return calculatePackProgress({ pack, isOpened, schedules }, todayStartMs);
     });
   },

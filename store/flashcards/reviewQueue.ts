@@ -20,19 +20,25 @@ export type ReviewRequest = {
 
 export type ReviewQueue = {
   cards: ReviewCard[];
+  /** The packs left out because their cards failed to load. */
+  failedPackCount: number;
   extraNewCount: number;
   daysUntilFirstDue: number | null;
 };
 
-/** Loads the cards of one review and marks its pack opened. Resolves to null for an unknown pack. */
+/**
+ * Loads the cards of one review and marks its pack opened. Resolves to null for an unknown pack, and
+ * rejects only when every planned pack fails to load.
+ */
 export function loadReviewQueue({
   packId,
   mode,
 }: ReviewRequest): AppThunk<Promise<ReviewQueue | null>> {
   return async (dispatch, getState, { clock }) => {
     if (packId !== undefined) {
-      if (!selectPack(getState(), packId)) return null;
-      dispatch(markPackOpened(packId));
+      const pack = selectPack(getState(), packId);
+      if (!pack) return null;
+      if (pack.source === 'bundled') dispatch(markPackOpened(packId));
     }
 
     const state = getState();
@@ -43,15 +49,21 @@ export function loadReviewQueue({
     const newCardLimit =
       mode === 'extra' ? EXTRA_NEW_CARD_LIMIT : selectNewCardLimit(state, todayStartMs);
     const plan = planReview(packs, newCardLimit);
-    const loadedPacks = await Promise.all(
+    const results = await Promise.allSettled(
       plan.packs.map(async (plannedPack) => ({
         ...plannedPack,
         cards: await dispatch(loadPackCards(plannedPack.pack)),
       })),
     );
+    const loadedPacks = results.flatMap((result) =>
+      result.status === 'fulfilled' ? result.value : [],
+    );
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure && loadedPacks.length === 0) throw failure.reason;
 
     return {
       cards: buildReviewQueue(loadedPacks, todayStartMs),
+      failedPackCount: results.length - loadedPacks.length,
       extraNewCount: plan.extraNewCount,
       daysUntilFirstDue: getDaysUntilFirstDue(packs, todayStartMs),
     };

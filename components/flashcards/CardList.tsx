@@ -1,0 +1,99 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StateView } from '@/components/ui/StateView';
+import { TextField } from '@/components/ui/TextField';
+import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
+import { searchCards } from '@/domain/flashcards/searchCards';
+import type { CardRecord } from '@/domain/records/cardSchema';
+
+import { CardRow } from './CardRow';
+
+const MAX_QUERY_LENGTH = 200;
+
+type Props = {
+  cards: readonly CardRecord[];
+  /** Hidden during a search. */
+  header: ReactNode;
+  onOpenCard: (cardId: string) => void;
+};
+
+/** A search field above a virtualized list of the matching cards. */
+export function CardList({ cards, header, onOpenCard }: Props): ReactElement {
+  const { t } = useTranslation(['packs', 'common']);
+  const listRef = useRef<FlashListRef<CardRecord>>(null);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query.trim());
+  const matches = useMemo(() => searchCards(cards, deferredQuery), [cards, deferredQuery]);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [deferredQuery]);
+
+  return (
+    <>
+      <View style={styles.search}>
+        <TextField
+          isLabelHidden
+          dense
+          label={t('search.label')}
+          placeholder={t('search.label')}
+          returnKeyType="search"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          maxLength={MAX_QUERY_LENGTH}
+          value={query}
+          onChangeText={setQuery}
+          style={styles.searchInput}
+        />
+      </View>
+      <FlashList
+        ref={listRef}
+        data={matches}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <CardRow card={item} onPress={() => onOpenCard(item.id)} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {deferredQuery === '' && header}
+            {matches.length > 0 && (
+              <SectionHeader
+                title={t(deferredQuery === '' ? 'pack.cardCount' : 'search.results')}
+                caption={t('common:cardCount', { count: matches.length })}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <StateView
+            icon={SearchX}
+            title={t('search.emptyTitle')}
+            message={t('search.emptyMessage')}
+            action={{ label: t('search.clear'), variant: 'secondary', onPress: () => setQuery('') }}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  searchInput: { minHeight: MIN_TOUCH_TARGET },
+  content: { paddingHorizontal: SPACING.lg },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+});

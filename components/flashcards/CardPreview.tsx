@@ -1,0 +1,29 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Markdown } from '@/components/markdown/Markdown';
+import { Card } from '@/components/ui/Card';
+import { createStyleHook } from '@/components/ui/theme';
+import type { CardContent } from '@/domain/records/cardSchema';
+
+/** Both sides of a card in full, with formulas and figures. */
+export const CardPreview = memo(function CardPreview({
+  front,
+  back,
+  textFormat,
+  figuresByPath,
+}: CardContent): ReactElement {
+  const styles = useStyles();
+  const textOptions = { textFormat, figuresByPath };
+  return (
+    <Card>
+      <Markdown {...textOptions} source={front} />
+      <View style={styles.divider} />
+      <Markdown {...textOptions} source={back} color="textSecondary" />
+    </Card>
+  );
+});
+
+const useStyles = createStyleHook((colors) => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));
