@@ -1,5 +1,6 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
+import { RecordConflicts } from '@/app/sync/RecordConflicts';
 import { ExerciseView } from '@/components/exercises/ExerciseView';
 import { SharedHeaderLayout } from '@/components/exercises/SharedHeaderLayout';
 import { ProgressHeader } from '@/components/ui/ProgressHeader';
@@ -25,6 +26,7 @@ function RecordedExercise(props: ComponentProps<typeof ExerciseView>): ReactElem
     <ExerciseView
       {...props}
       {...attempt}
+      draftNotice={<RecordConflicts collection="drafts" recordId={props.exercise.id} />}
       onSelectionChange={playSelectionHaptic}
       onResult={(result) => {
         attempt.onResult(result);

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { Exercise, StructuredExercise } from '@/domain/exercises/exerciseSchema';
 import type { ExerciseResult } from '@/domain/exercises/gradeExercise';
 import type { StructuredDraft } from '@/domain/exercises/structuredDraft';
@@ -8,6 +10,10 @@ export type ExerciseViewProps<Type extends Exercise = Exercise> = {
   /** The number of earlier attempts, which selects the order of the options. Keep it constant. */
   attemptCount?: number;
   initialDraft?: StructuredDraft;
+  /** The stored text of the draft, which sync can change while the exercise is open. */
+  savedText?: Pick<StructuredDraft, 'text' | 'finalAnswer'>;
+  /** Shown above a structured answer while the student writes it. */
+  draftNotice?: ReactNode;
   onDraftChange?: (changes: Partial<StructuredDraft>) => void;
   /** Shown under the explanation. */
   feedbackNote?: string;

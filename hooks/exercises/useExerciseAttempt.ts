@@ -15,6 +15,7 @@ import { useInitialSelection } from './useInitialSelection';
 type ExerciseAttempt = {
   attemptCount: number;
   initialDraft: StructuredDraft;
+  savedText: Pick<StructuredDraft, 'text' | 'finalAnswer'> | undefined;
   feedbackNote: string | undefined;
   onDraftChange: (changes: Partial<StructuredDraft>) => void;
   onResult: (result: ExerciseResult) => void;
@@ -26,6 +27,7 @@ export function useExerciseAttempt(exerciseId: string): ExerciseAttempt {
   const dispatch = useAppDispatch();
   const todayStartMs = useTodayStartMs();
   const initialDraft = useInitialSelection((state) => selectDraft(state, exerciseId));
+  const savedText = useAppSelector((state) => selectRecord(state, 'drafts', exerciseId));
   const initialProgress = useInitialSelection((state) =>
     selectRecord(state, 'exerciseProgress', exerciseId),
   );
@@ -45,6 +47,7 @@ export function useExerciseAttempt(exerciseId: string): ExerciseAttempt {
   return {
     attemptCount: initialProgress?.attemptCount ?? 0,
     initialDraft,
+    savedText,
     feedbackNote: getFeedbackNote(),
     onDraftChange: (changes) => dispatch(updateDraft(exerciseId, changes)),
     onResult: (result) => {

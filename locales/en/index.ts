@@ -9,3 +9,4 @@ export { subjects } from './subjects';
 export { exercises } from './exercises';
 export { packs } from './packs';
 export { ankiImport } from './ankiImport';
+export { sync } from './sync';

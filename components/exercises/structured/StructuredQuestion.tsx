@@ -8,8 +8,12 @@ import { AssessmentStep } from './AssessmentStep';
 import { WritingStep } from './WritingStep';
 
 export function StructuredQuestion(props: QuestionProps<StructuredExercise>): ReactElement {
-  const { initialDraft = EMPTY_DRAFT, onDraftChange } = props;
+  const { initialDraft = EMPTY_DRAFT, savedText, onDraftChange } = props;
   const [draft, setDraft] = useState(initialDraft);
+  // Without this, the next keystroke would overwrite text that arrived from another device.
+  if (savedText && (savedText.text !== draft.text || savedText.finalAnswer !== draft.finalAnswer)) {
+    setDraft({ ...draft, text: savedText.text, finalAnswer: savedText.finalAnswer });
+  }
 
   function changeDraft(changes: Partial<StructuredDraft>): void {
     setDraft((previousDraft) => ({ ...previousDraft, ...changes }));

@@ -21,7 +21,7 @@ import { WordCounter } from './WordCounter';
 const WORD_COUNT_PATTERN = /^\d{0,4}$/;
 
 export function WritingStep(props: StructuredStepProps): ReactElement {
-  const { exercise, draft, onDraftChange, onSkip } = props;
+  const { exercise, draft, draftNotice, onDraftChange, onSkip } = props;
   const { t } = useTranslation('exercises');
   const [problem, setProblem] = useState<DraftProblem | 'tooLong'>();
   const problemText = problem && t(`structured.problems.${problem}`, { limit: MAX_ANSWER_LENGTH });
@@ -59,6 +59,7 @@ export function WritingStep(props: StructuredStepProps): ReactElement {
         </QuestionActions>
       }
     >
+      {draftNotice}
       <SelectableRow
         role="checkbox"
         title={t('structured.onPaper')}
