@@ -13,7 +13,7 @@ import { SIGN_IN_PAGE_FUNCTION_NAME } from '@/domain/account/signInRequest';
 import { createFirebaseConnection } from '@/services/firebase/firebaseConnection';
 
 import { watchFunctions } from '../functions/bundleFunctions';
-import { listMissingPrerequisites } from './prerequisites';
+import { listMissingPrerequisites, listPortConflicts } from './prerequisites';
 
 const STATE_DIRECTORY = path.resolve('.emulators');
 const CONFIG_PATH = path.join(STATE_DIRECTORY, 'firebase.json');

@@ -1,0 +1,14 @@
+import type { App } from 'firebase-admin/app';
+
+import { createAdminServices } from '@/functions/src/platform/createAdminServices';
+import type { ServerServices } from '@/functions/src/serverServices';
+
+import { devSignInSettings } from './devSignInSettings';
+
+/** The services of the emulated functions and of the emulator tests. */
+export function createDevServerServices(app: App): ServerServices {
+  return {
+    ...createAdminServices(app),
+    signInSettings: devSignInSettings,
+  };
+}

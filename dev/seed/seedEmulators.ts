@@ -1,0 +1,20 @@
+import { createAdminServices } from '@/functions/src/platform/createAdminServices';
+
+import { createEmulatorAdminApp } from '../functions/createEmulatorAdminApp';
+import { seedTestLogin, TEST_PASSWORD, type TestLogin } from './testLogins';
+
+const TEST_LOGINS: TestLogin[] = [
+  { email: 'free@example.com', isPremium: false },
+  { email: 'premium@example.com', isPremium: true },
+];
+
+async function seedEmulators(): Promise<void> {
+  const services = createAdminServices(createEmulatorAdminApp());
+  for (const login of TEST_LOGINS) {
+    await seedTestLogin(login, services);
+    console.log(`Test login: ${login.email}, password ${TEST_PASSWORD}`);
+  }
+  console.log('Dev menu: a three-finger tap on a phone, Alt+Shift+D in a browser');
+}
+
+void seedEmulators();

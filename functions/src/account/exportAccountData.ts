@@ -1,0 +1,23 @@
+import { EXPORT_ACCOUNT_DATA } from '@/domain/account/accountContracts';
+import { COLLECTION_NAMES } from '@/domain/records/collections';
+
+import { defineCallable } from '../platform/defineCallable';
+
+/** The device exports its own copy of the study records, which can exceed a response's size limit. */
+const OMITTED_COLLECTIONS = new Set<string>([...COLLECTION_NAMES, 'sync']);
+
+export const exportAccountData = defineCallable(
+  EXPORT_ACCOUNT_DATA,
+  async ({ uid }, { firestore }) => {
+    const collections = await firestore.doc(`users/${uid}`).listCollections();
+    const snapshots = await Promise.all(
+      collections
+        .filter(({ id }) => !OMITTED_COLLECTIONS.has(id))
+        .map((collection) => collection.get()),
+    );
+    const entries = snapshots
+      .flatMap(({ docs }) => docs)
+      .map((document) => [document.ref.path, document.data()]);
+    return { documents: Object.fromEntries(entries) };
+  },
+);
