@@ -1,6 +1,7 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
 import { RecordConflicts } from '@/app/sync/RecordConflicts';
+import { ExerciseCardButton } from '@/app/flashcards/ExerciseCardButton';
 import { ExerciseView } from '@/components/exercises/ExerciseView';
 import { SharedHeaderLayout } from '@/components/exercises/SharedHeaderLayout';
 import { ProgressHeader } from '@/components/ui/ProgressHeader';
@@ -79,6 +80,7 @@ export function ExerciseRunner({
         key={exercise.id}
         exercise={exercise}
         figuresByPath={figuresByPath}
+        mistakeAction={<ExerciseCardButton exercise={exercise} figuresByPath={figuresByPath} />}
         onResult={({ isCorrect }) => saveOutcome(isCorrect ? 'correct' : 'incorrect')}
         onContinue={showNextExercise}
         onSkip={() => {

@@ -7,6 +7,7 @@ import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } 
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon } from '@/components/ui/Icon';
 import { SlideInView } from '@/components/ui/SlideInView';
 import { type ColorToken, MAX_CHROME_FONT_SCALE, SPACING } from '@/constants/theme';
@@ -27,6 +28,7 @@ type Props = {
   children?: ReactNode;
   /** Says when the exercise returns. */
   note?: string;
+  mistakeAction?: ReactNode;
   onOpenLesson?: () => void;
   onContinue: () => void;
 };
@@ -36,6 +38,7 @@ export function FeedbackPanel({
   title,
   children,
   note,
+  mistakeAction,
   onOpenLesson,
   onContinue,
 }: Props): ReactElement {
@@ -95,7 +98,10 @@ export function FeedbackPanel({
           </AppText>
         </View>
       )}
-      <Button label={t('common:continue')} onPress={onContinue} />
+      <ButtonRow>
+        {!isCorrect && mistakeAction}
+        <Button label={t('common:continue')} onPress={onContinue} />
+      </ButtonRow>
     </SlideInView>
   );
 }

@@ -51,6 +51,7 @@ export function QuestionFrame({
   feedbackTitle,
   answerFeedback,
   feedbackNote,
+  mistakeAction,
   isAutoScrollEnabled = false,
   stepKey = 'question',
   answerRef,
@@ -80,6 +81,7 @@ export function QuestionFrame({
       isCorrect={result.isCorrect}
       title={feedbackTitle}
       note={feedbackNote}
+      mistakeAction={mistakeAction}
       onOpenLesson={onOpenLesson}
       onContinue={onContinue}
     >

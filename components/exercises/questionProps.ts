@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import type { ReactNode } from 'react';
+
 import type { Exercise, StructuredExercise } from '@/domain/exercises/exerciseSchema';
 import type { ExerciseResult } from '@/domain/exercises/gradeExercise';
 import type { StructuredDraft } from '@/domain/exercises/structuredDraft';
@@ -17,6 +19,8 @@ export type ExerciseViewProps<Type extends Exercise = Exercise> = {
   onDraftChange?: (changes: Partial<StructuredDraft>) => void;
   /** Shown under the explanation. */
   feedbackNote?: string;
+  /** Shown beside the continue button after an incorrect answer. */
+  mistakeAction?: ReactNode;
   /** Called when the student picks a match or a score. */
   onSelectionChange?: () => void;
   /** Called once, when the answer is graded. */
