@@ -13,6 +13,12 @@ const TRANSPILED_PACKAGE_PREFIXES = [
   'react-redux',
   'lucide-react-native',
   'marked',
+  'htmlparser2',
+  'entities',
+  'domhandler',
+  'domutils',
+  'domelementtype',
+  'dom-serializer',
 ];
 
 const sharedConfig = {
