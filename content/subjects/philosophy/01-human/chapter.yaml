@@ -1,0 +1,4 @@
+id: philo-chapter-human
+title: Omul
+schoolYear: 12
+syllabusVariants: []

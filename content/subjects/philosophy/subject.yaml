@@ -1,0 +1,2 @@
+id: philosophy
+isBundled: false
