@@ -1,0 +1,4 @@
+id: philo-chapter-morality
+title: Morala
+schoolYear: 12
+syllabusVariants: []
