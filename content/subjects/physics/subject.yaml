@@ -1,0 +1,2 @@
+id: physics
+isBundled: true
