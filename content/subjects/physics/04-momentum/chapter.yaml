@@ -1,0 +1,4 @@
+id: phys-chapter-momentum
+title: Impulsul
+schoolYear: 9
+syllabusVariants: [mechanics]
