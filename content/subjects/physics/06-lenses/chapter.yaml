@@ -1,0 +1,4 @@
+id: phys-chapter-lenses
+title: Lentile subțiri
+schoolYear: 9
+syllabusVariants: [optics]
