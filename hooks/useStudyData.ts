@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { repairOwnPacks } from '@/store/flashcards/packCreation';
 import { flushWrites, loadStudyData } from '@/store/persistence/persistenceThunks';
 import { type LoadStatus, selectLoadStatus } from '@/store/persistence/storageStatusSlice';
 
@@ -14,6 +15,10 @@ export function useStudyData(): { loadStatus: LoadStatus; retryLoad: () => void 
   useEffect(() => {
     void dispatch(loadStudyData());
   }, [dispatch]);
+
+  useEffect(() => {
+    if (loadStatus === 'loaded') void dispatch(repairOwnPacks());
+  }, [dispatch, loadStatus]);
 
   useAppStateChange(() => {
     // `selectSaveStatus` reports a failure, and the repository retries it.

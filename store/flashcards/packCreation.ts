@@ -14,7 +14,7 @@ import {
   saveRecord,
 } from '@/store/records/recordThunks';
 
-import { refreshPackSummary } from './packSummaries';
+import { listPackIds, refreshPackSummary } from './packSummaries';
 
 const CARDS_PER_WRITE = 500;
 
@@ -35,11 +35,11 @@ export function buildCardFields(
 
 function eraseIncompletePack(packId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { recordRepository }) => {
-    // Synced cards can arrive before their pack, so every other partition is retained.
+    // Lists partitions from storage, so that one whose pack failed to load is retained too.
     const cards = await recordRepository.loadRecords('cards');
     const retainedIds = new Set([
       ...selectRecords(getState(), 'packSummaries').map(({ id }) => id),
-      ...cards.flatMap((card) => ('packId' in card ? String(card.packId) : [])),
+      ...listPackIds(cards),
     ]);
     retainedIds.delete(packId);
     await recordRepository.prunePartitions('cards', [...retainedIds]);

@@ -1,6 +1,8 @@
 import { shallowEqual } from 'react-redux';
 
+import type { BaseRecord } from '@/domain/records/baseRecordSchema';
 import type { CardRecord } from '@/domain/records/cardSchema';
+import { COLLECTIONS, getPartitionId } from '@/domain/records/collections';
 import type { AppThunk, RootState } from '@/store/createAppStore';
 import { loadCollection } from '@/store/persistence/persistenceThunks';
 import { selectCollectionLoadStatus } from '@/store/persistence/storageStatusSlice';
@@ -39,4 +41,9 @@ export function refreshPackSummary(packId: string): AppThunk<Promise<void>> {
     }
     dispatch(updatePackSummary(packId));
   };
+}
+
+/** Returns the distinct `packId` values of `cards`, which may include tombstones. */
+export function listPackIds(cards: readonly BaseRecord[]): string[] {
+  return [...new Set(cards.flatMap((card) => getPartitionId(COLLECTIONS.cards, card) ?? []))];
 }

@@ -1,5 +1,6 @@
 import type { AppThunk } from '@/store/createAppStore';
 import { rebuildExerciseProgress } from '@/store/exercises/attempts';
+import { listPackIds, refreshPackSummary } from '@/store/flashcards/packSummaries';
 import { flushWrites } from '@/store/persistence/persistenceThunks';
 import type { RecordBatch } from '@/store/records/recordsReducer';
 
@@ -10,6 +11,8 @@ export function rebuildProjections(mergedBatches: RecordBatch[]): AppThunk<Promi
     if (batches.some(({ collection }) => collection === 'attempts')) {
       await dispatch(rebuildExerciseProgress());
     }
+    const cards = batches.flatMap((batch) => (batch.collection === 'cards' ? batch.records : []));
+    for (const packId of listPackIds(cards)) await dispatch(refreshPackSummary(packId));
     await dispatch(flushWrites());
   };
 }
