@@ -1,0 +1,4 @@
+id: philo-chapter-knowledge
+title: Cunoașterea
+schoolYear: 12
+syllabusVariants: []
