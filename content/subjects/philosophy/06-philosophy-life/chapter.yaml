@@ -1,0 +1,4 @@
+id: philo-chapter-philosophy-life
+title: Filosofia
+schoolYear: 12
+syllabusVariants: []
