@@ -1,0 +1,4 @@
+id: geo-chapter-vegetation-resources
+title: Vegetație, faună, soluri și resurse
+schoolYear: 12
+syllabusVariants: []
