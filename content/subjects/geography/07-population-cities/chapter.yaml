@@ -1,0 +1,4 @@
+id: geo-chapter-population-cities
+title: Populația și orașele
+schoolYear: 12
+syllabusVariants: []
