@@ -1,0 +1,4 @@
+id: ro-chapter-pasoptism-junimea
+title: Pașoptismul și Junimea
+schoolYear: 11
+syllabusVariants: []
