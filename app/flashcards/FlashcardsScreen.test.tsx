@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { updateProfile } from '@/store/profile/profile';
 import { CARD_IDS, PACK, saveSchedules, SUBJECTS } from '@/test/flashcardFixtures';
+import { pressAfterGuard } from '@/test/pressAfterGuard';
 import { pressButton, pressControl, renderApp } from '@/test/renderApp';
 import { rateCurrentCard } from '@/test/reviewActions';
 
@@ -24,7 +25,7 @@ it('lowers the due count after a review is closed early', async () => {
 
   await pressButton('Începe repetarea');
   await rateCurrentCard(/Bine/);
-  await pressButton('Închide');
+  await pressAfterGuard('Închide');
 
   expect(await screen.findByText('1 de repetat')).toBeOnTheScreen();
 });
@@ -34,7 +35,7 @@ it('offers more new cards once the daily limit is reached', async () => {
   await renderApp({ subjects: SUBJECTS, seed, path });
   await pressButton('Deschide primul pachet');
   await rateCurrentCard(/Bine/);
-  await pressButton('Gata');
+  await pressAfterGuard('Gata');
 
   await pressButton('Încă 10 carduri noi');
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DoubleTapGuard } from '@/components/exercises/DoubleTapGuard';
 import { FlipCard } from '@/components/flashcards/FlipCard';
 import { ReviewActions } from '@/components/flashcards/ReviewActions';
 import { ReviewSummary } from '@/components/flashcards/ReviewSummary';
@@ -14,7 +15,6 @@ import { Screen } from '@/components/ui/Screen';
 import { SlideInView } from '@/components/ui/SlideInView';
 import { SPACING } from '@/constants/theme';
 import { countSteps } from '@/domain/flashcards/reviewSession';
-import { useDoubleTapGuard } from '@/hooks/flashcards/useDoubleTapGuard';
 import { useReviewSession } from '@/hooks/flashcards/useReviewSession';
 import { useAppSelector } from '@/hooks/useStore';
 import type { ReviewQueue } from '@/store/flashcards/reviewQueue';
@@ -27,7 +27,6 @@ export function ReviewPlayer({ queue, onRequestMore, onClose }: Props): ReactEle
   const { t } = useTranslation('flashcards');
   const { session, step, isRevealed, canUndo, revealAnswer, rateStep, undoRating } =
     useReviewSession(queue.cards);
-  const { isLocked, runGuarded } = useDoubleTapGuard();
   const schedule = useAppSelector((state) =>
     step ? selectRecord(state, 'cardSchedules', step.card.id) : undefined,
   );
@@ -44,7 +43,7 @@ export function ReviewPlayer({ queue, onRequestMore, onClose }: Props): ReactEle
           icon={Undo2}
           accessibilityLabel={t('review.undo')}
           isDisabled={!canUndo}
-          onPress={() => runGuarded(undoRating)}
+          onPress={undoRating}
         />
       }
     />
@@ -64,9 +63,8 @@ export function ReviewPlayer({ queue, onRequestMore, onClose }: Props): ReactEle
     </>
   );
 
-  // A collapsable view would be created and removed on each lock, which re-parents its children.
   return (
-    <View collapsable={false} style={[styles.fill, isLocked && styles.locked]}>
+    <DoubleTapGuard stepKey={`${session.stepIndex}:${isRevealed}`}>
       {step ? (
         <Screen header={header} isScrollable={false}>
           <View style={styles.content}>
@@ -75,15 +73,15 @@ export function ReviewPlayer({ queue, onRequestMore, onClose }: Props): ReactEle
                 step={step}
                 isRevealed={isRevealed}
                 hasNextCard={stepNumber < stepCount}
-                onReveal={() => runGuarded(revealAnswer)}
+                onReveal={revealAnswer}
               />
             </SlideInView>
             <ReviewActions
               schedule={schedule}
               isRepeat={step.isRepeat}
               isRevealed={isRevealed}
-              onReveal={() => runGuarded(revealAnswer)}
-              onRate={(rating) => runGuarded(() => rateStep(rating))}
+              onReveal={revealAnswer}
+              onRate={rateStep}
             />
           </View>
         </Screen>
@@ -92,12 +90,11 @@ export function ReviewPlayer({ queue, onRequestMore, onClose }: Props): ReactEle
           <ReviewSummary cardCount={session.cards.length} ratingCounts={session.ratingCounts} />
         </Screen>
       )}
-    </View>
+    </DoubleTapGuard>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  locked: { pointerEvents: 'none', userSelect: 'none' },
   content: { flex: 1, gap: SPACING.xl, padding: SPACING.lg, paddingTop: SPACING.md },
 });

@@ -8,8 +8,9 @@ import { updateProfile } from '@/store/profile/profile';
 import { selectRecords } from '@/store/records/recordSelectors';
 import { TEST_NOW_MS } from '@/test/createTestServices';
 import { CARD_IDS, PACK, saveSchedules, SUBJECTS } from '@/test/flashcardFixtures';
+import { pressAfterGuard } from '@/test/pressAfterGuard';
 import { pressButton, pressControl, renderApp } from '@/test/renderApp';
-import { pressReviewButton, rateCurrentCard } from '@/test/reviewActions';
+import { rateCurrentCard } from '@/test/reviewActions';
 import { startTestStore } from '@/test/startTestStore';
 
 jest.mock('@/services/content/loadSubjectContent');
@@ -78,7 +79,7 @@ it('does not mount the back of the next card', async () => {
 it('announces the revealed answer to screen readers', async () => {
   await renderDueCards(1);
 
-  await pressReviewButton(REVEAL_LABEL);
+  await pressAfterGuard(REVEAL_LABEL);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Soluția 1');
 });
@@ -99,7 +100,7 @@ describe('a double tap', () => {
   it('on the reveal button rates nothing', async () => {
     const services = await renderNewCards(1);
 
-    await pressButton(REVEAL_LABEL);
+    await pressAfterGuard(REVEAL_LABEL);
     await pressButton(/Bine/);
 
     expect(await readStoredSchedules(services)).toEqual([]);
@@ -107,9 +108,9 @@ describe('a double tap', () => {
 
   it('on a rating does not reveal the next card', async () => {
     await renderDueCards(2);
-    await pressReviewButton(REVEAL_LABEL);
+    await pressAfterGuard(REVEAL_LABEL);
 
-    await pressButton(/Bine/);
+    await pressAfterGuard(/Bine/);
     await pressButton(REVEAL_LABEL);
 
     expect(screen.queryByText('Soluția 2')).toBeNull();
@@ -117,9 +118,9 @@ describe('a double tap', () => {
 
   it('on the last rating does not close the summary', async () => {
     await renderDueCards(1);
-    await pressReviewButton(REVEAL_LABEL);
+    await pressAfterGuard(REVEAL_LABEL);
 
-    await pressButton(/Bine/);
+    await pressAfterGuard(/Bine/);
     await pressButton('Gata');
 
     expect(screen.getByText(/Ai parcurs 1 card\./)).toBeOnTheScreen();
@@ -131,7 +132,7 @@ describe('a card rated Again', () => {
     await renderDueCards(1);
 
     await rateCurrentCard(/Din nou/);
-    await pressReviewButton(REVEAL_LABEL);
+    await pressAfterGuard(REVEAL_LABEL);
 
     expect(screen.getByText('Soluția 1')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /\d zi/ })).toBeNull();
@@ -155,8 +156,8 @@ describe('undo', () => {
     await rateCurrentCard(/Bine/);
     await rateCurrentCard(/Din nou/);
 
-    await pressReviewButton(UNDO_LABEL);
-    await pressReviewButton(UNDO_LABEL);
+    await pressAfterGuard(UNDO_LABEL);
+    await pressAfterGuard(UNDO_LABEL);
 
     expect(screen.getByText('Întrebarea 1')).toBeOnTheScreen();
     expect(screen.getByText('1 / 3')).toBeOnTheScreen();
@@ -167,7 +168,7 @@ describe('undo', () => {
     const [schedule] = await readStoredSchedules(services);
     await rateCurrentCard(/Ușor/);
 
-    await pressReviewButton(UNDO_LABEL);
+    await pressAfterGuard(UNDO_LABEL);
 
     const expectedSchedule = { ...schedule, updatedAt: expect.any(Number) };
     expect(await readStoredSchedules(services)).toEqual([expectedSchedule]);
@@ -177,7 +178,7 @@ describe('undo', () => {
     const services = await renderNewCards(2);
     await rateCurrentCard(/Bine/);
 
-    await pressReviewButton(UNDO_LABEL);
+    await pressAfterGuard(UNDO_LABEL);
 
     expect(await readStoredSchedules(services)).toEqual([]);
   });
@@ -187,7 +188,7 @@ describe('undo', () => {
     await rateCurrentCard(/Din nou/);
     await rateCurrentCard('Acum știu');
 
-    await pressReviewButton(UNDO_LABEL);
+    await pressAfterGuard(UNDO_LABEL);
 
     expect(await readStoredSchedules(services)).toMatchObject([{ lapseCount: 1 }]);
   });
@@ -197,7 +198,7 @@ it('continues with more new cards from the summary', async () => {
   await renderNewCards(1);
   await rateCurrentCard(/Bine/);
 
-  await pressButton(/Încă \d+ carduri noi/);
+  await pressAfterGuard(/Încă \d+ carduri noi/);
 
   expect(await screen.findByText('Întrebarea 2')).toBeOnTheScreen();
 });
@@ -205,7 +206,7 @@ it('continues with more new cards from the summary', async () => {
 it('offers more new cards in a pack that is opened past the daily limit', async () => {
   await renderNewCards(0);
 
-  await pressButton(/Încă \d+ carduri noi/);
+  await pressAfterGuard(/Încă \d+ carduri noi/);
 
   expect(await screen.findByText('Întrebarea 1')).toBeOnTheScreen();
 });

@@ -28,5 +28,5 @@ export function DoubleTapGuard({ stepKey, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   guard: { flex: 1 },
-  blocked: { pointerEvents: 'none' },
+  blocked: { pointerEvents: 'none', userSelect: 'none' },
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { ReviewCard } from '@/domain/flashcards/flashcardTypes';
 import {
@@ -35,16 +35,20 @@ export function useReviewSession(cards: readonly ReviewCard[]): ReviewControls {
   const dispatch = useAppDispatch();
   const [history, setHistory] = useState<HistoryNode>({ session: createSession(cards) });
   const [isRevealed, setIsRevealed] = useState(false);
+  // Two presses can arrive before the next render, and only the first may save a rating.
+  const canRateRef = useRef(false);
   const { session, previous } = history;
   const step = getCurrentStep(session);
 
   function revealAnswer(): void {
+    canRateRef.current = true;
     setIsRevealed(true);
     playSelectionHaptic();
   }
 
   function rateStep(rating: Rating): void {
-    if (!step || !isRevealed) return;
+    if (!step || !canRateRef.current) return;
+    canRateRef.current = false;
     const scheduleChange = step.isRepeat ? undefined : dispatch(rateCard(step.card, rating));
     setHistory({ session: advanceSession(session, rating), previous: history, scheduleChange });
     setIsRevealed(false);
