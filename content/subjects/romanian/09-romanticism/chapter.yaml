@@ -1,0 +1,4 @@
+id: ro-chapter-romanticism
+title: Romantismul
+schoolYear: 11
+syllabusVariants: []
