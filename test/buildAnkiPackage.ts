@@ -54,7 +54,9 @@ async function buildCollection(notes: string[][], deckPath: string[], schemaVers
   database.run(`
     create table col (id integer primary key, ver, conf, models, decks);
     create table notes (id integer primary key, guid, mid, mod, usn, tags, flds, sfld);
-    create table cards (id integer primary key, nid, did, ord, mod, due, odid);
+    create table cards (id integer primary key, nid integer, did integer, ord, mod, usn, type,
+      queue, due, ivl, factor, reps, lapses, left, odue, odid, flags, data);
+    create index ix_cards_sched on cards (did, queue, due);
     create index ix_cards_nid on cards (nid);
     begin;
   `);
@@ -76,7 +78,9 @@ async function buildCollection(notes: string[][], deckPath: string[], schemaVers
   const insertNote = database.prepare(
     "insert into notes values (?1, hex(?1), ?2, ?1, -1, '', ?3, ?4)",
   );
-  const insertCard = database.prepare('insert into cards values (?1, ?1, ?2, 0, ?1, ?3, 0)');
+  const insertCard = database.prepare(
+    "insert into cards values (?1, ?1, ?2, 0, ?1, -1, 0, 0, ?3, 0, 0, 0, 0, 0, 0, 0, 0, '')",
+  );
   notes.forEach((fields, index) => {
     const noteId = FIRST_NOTE_ID + index;
     insertNote.run([noteId, NOTE_TYPE_ID, fields.join('\u001F'), fields[0] ?? '']);
@@ -114,4 +118,20 @@ export async function buildAnkiPackage({
     media: '{}',
   };
   return buildZipArchive(entries, compression);
+}
+
+/** Returns equal numbers of plain, HTML, formula and cloze notes. */
+export function buildSampleNotes(noteCount: number): string[][] {
+  return Array.from({ length: noteCount / 4 }).flatMap((_, index) => [
+    [
+      `În ce an a avut loc Mica Unire? (${index})`,
+      'În 1859, prin unirea Moldovei cu Țara Românească.',
+    ],
+    [
+      `Ce rol are <b>mitocondria</b>? (${index})`,
+      `<div>Produce&nbsp;<span style="color: red">ATP</span></div><div>prin respirație celulară</div><img src="${index}.png">`,
+    ],
+    [`Derivata lui \\(x^{${index + 3}}\\)`, `[$]${index + 3}x^{${index + 2}}[/$]`],
+    [`Numărul ${index} este urmat de {{c1::${index + 1}::succesor}}.`, ''],
+  ]);
 }

@@ -2,8 +2,8 @@ import { assertWithinLimit } from '../../domain/anki/importLimits';
 
 /** Accumulates decompressed chunks, and throws as soon as they exceed the collection limit. */
 export class CollectionBuffer {
+  byteLength = 0;
   private readonly chunks: Uint8Array[] = [];
-  private byteLength = 0;
 
   appendChunk(chunk: Uint8Array): void {
     this.byteLength += chunk.length;

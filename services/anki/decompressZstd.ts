@@ -4,7 +4,8 @@ import { assertWithinLimit } from '../../domain/anki/importLimits';
 import { CollectionBuffer } from './CollectionBuffer';
 import type { Checkpoint } from '../createCheckpoint';
 
-const INPUT_CHUNK_BYTES = 16 * 1024;
+/** Small, because repetitive input expands to megabytes between two checkpoints. */
+const INPUT_CHUNK_BYTES = 512;
 
 // The frame header, from section 3.1.1.1 of RFC 8878.
 const MAGIC_NUMBER = 0xfd2fb528;

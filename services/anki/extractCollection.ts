@@ -18,7 +18,11 @@ type ZipEntry = JSZip.JSZipObject & {
 
 type InflatedEntry = { buffer: CollectionBuffer; crc32: number };
 
-function inflateEntry(entry: ZipEntry, checkpoint: Checkpoint): Promise<InflatedEntry> {
+function inflateEntry(
+  entry: ZipEntry,
+  declaredBytes: number | null,
+  checkpoint: Checkpoint,
+): Promise<InflatedEntry> {
   return new Promise((resolve, reject) => {
     const buffer = new CollectionBuffer();
     let crc32 = 0;
@@ -28,6 +32,9 @@ function inflateEntry(entry: ZipEntry, checkpoint: Checkpoint): Promise<Inflated
     async function consumeChunk(chunk: Uint8Array, progress: number): Promise<void> {
       stream.pause();
       buffer.appendChunk(chunk);
+      if (declaredBytes !== null && buffer.byteLength > declaredBytes) {
+        throw new Error(`${entry.name} is longer than declaredBytes ${declaredBytes}`);
+      }
       crc32 = calculateCrc32(chunk, crc32);
       await checkpoint(progress);
       stream.resume();
@@ -54,8 +61,10 @@ export async function extractCollection(
   assertWithinLimit('collectionBytes', header.uncompressedBytes ?? 0);
 
   const isZstd = entry.name === ZSTD_ENTRY_NAME;
-  const { buffer, crc32 } = await inflateEntry(entry as ZipEntry, (progress) =>
-    checkpoint(isZstd ? 0 : progress),
+  const { buffer, crc32 } = await inflateEntry(
+    entry as ZipEntry,
+    header.uncompressedBytes,
+    (progress) => checkpoint(isZstd ? 0 : progress),
   );
   const bytes = buffer.getBytes();
   if (crc32 !== header.crc32) {

@@ -15,35 +15,35 @@ const FIRST_SCHEMA_WITH_DECKS_TABLE = 15;
 const PLACEHOLDER_NOTE_PATTERN =
   /^(?:Please update to the latest Anki version|This file requires a newer version of Anki)/;
 
+type Deck = { id: string; path: string[] };
+
 type ParseOptions = ProgressOptions & {
   /** The source of the title when the decks have no common name. */
   fileName?: string;
 };
 
-function queryRows(database: Database, sql: string): SqlValue[][] {
-  return database.exec(sql)[0]?.values ?? [];
+function queryValue(
+  database: Database,
+  sql: string,
+  parameters?: SqlValue[],
+): SqlValue | undefined {
+  return database.exec(sql, parameters)[0]?.values[0]?.[0];
 }
 
-function queryValue(database: Database, sql: string): SqlValue | undefined {
-  return queryRows(database, sql)[0]?.[0];
-}
-
-/** Returns the path of each deck that holds a card. */
-function readDeckPaths(database: Database): string[][] {
-  // A card in a filtered deck has its home deck in `odid`.
-  const deckRows = queryRows(database, 'select distinct iif(odid, odid, did) from cards');
-  const usedIds = new Set(deckRows.map(([id]) => String(id)));
-
+function readDecks(database: Database): Deck[] {
   if (Number(queryValue(database, 'select ver from col')) >= FIRST_SCHEMA_WITH_DECKS_TABLE) {
     // Filtering or sorting this table in SQL needs Anki's `unicase` collation.
-    return queryRows(database, 'select id, name from decks')
-      .filter(([id]) => usedIds.has(String(id)))
-      .map(([, name]) => String(name).split('\u001F'));
+    const rows = database.exec('select id, name from decks')[0]?.values ?? [];
+    return rows.map(([id, name]) => ({ id: String(id), path: String(name).split('\u001F') }));
   }
   const decksJson = String(queryValue(database, 'select decks from col'));
-  return Object.entries<{ name: string }>(JSON.parse(decksJson))
-    .filter(([id]) => usedIds.has(id))
-    .map(([, { name }]) => name.split('::'));
+  const decksById: Record<string, { name: string }> = JSON.parse(decksJson);
+  return Object.entries(decksById).map(([id, { name }]) => ({ id, path: name.split('::') }));
+}
+
+/** Returns false for an empty deck, and for a filtered one, whose cards have a nonzero `odid`. */
+function hasOwnCards(database: Database, deck: Deck): boolean {
+  return queryValue(database, 'select odid from cards where did = ? limit 1', [deck.id]) === 0;
 }
 
 async function readNotes(
@@ -92,7 +92,10 @@ export async function parseAnkiPackage(
     const notes = await readNotes(database, (progress) =>
       checkpoint(EXTRACTION_PROGRESS_SHARE + progress * (1 - EXTRACTION_PROGRESS_SHARE)),
     );
-    return { title: getPackTitle(readDeckPaths(database), options.fileName), ...notes };
+    const deckPaths = readDecks(database)
+      .filter((deck) => hasOwnCards(database, deck))
+      .map(({ path }) => path);
+    return { title: getPackTitle(deckPaths, options.fileName), ...notes };
   } finally {
     database.close();
   }

@@ -1,5 +1,4 @@
 import type { Database } from 'sql.js';
-// @ts-expect-error -- @types/sql.js declares only the WebAssembly build, which has the same API.
 import initSqlJs from 'sql.js/dist/sql-asm-memory-growth.js';
 
 /** Opens `bytes`, or an empty database, without WebAssembly. The caller must `close()` it. */
