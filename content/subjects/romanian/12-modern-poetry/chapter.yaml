@@ -1,0 +1,4 @@
+id: ro-chapter-modern-poetry
+title: Simbolism, modernism, tradiționalism
+schoolYear: 12
+syllabusVariants: []
