@@ -1,0 +1,4 @@
+id: geo-chapter-states
+title: Opt state europene
+schoolYear: 12
+syllabusVariants: []
