@@ -221,7 +221,7 @@
   type: matching
   difficulty: 2
   points: 4
-  prompt: Asociază fiecare stat de la Marea Baltică cu capitala lui.
+  prompt: Asociază fiecare stat riveran Mării Baltice cu capitala lui.
   pairs:
     - { left: Estonia, right: Tallinn }
     - { left: Letonia, right: Riga }

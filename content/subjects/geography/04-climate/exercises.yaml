@@ -86,7 +86,7 @@
   prompt: |-
     Ce tip de climă arată diagrama?
 
-    ![Temperaturi și precipitații lunare la o stație nenumită. Date de exercițiu](figures/practice-climate-diagram.svg)
+    ![Temperaturi și precipitații lunare într-o țară nenumită. Date de exercițiu](figures/practice-climate-diagram.svg)
   answer: mediteraneeană
   distractors:
     - text: temperat-oceanică

@@ -42,7 +42,7 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: În ce unitate de relief sunt cele mai frecvente alunecările de teren?
+  prompt: În care dintre aceste unități sunt cele mai frecvente alunecările de teren?
   answer: Subcarpații Curburii
   distractors:
     - text: Câmpia Bărăganului
@@ -138,7 +138,7 @@
       feedback: Baltica are maree foarte slabe.
     - text: Nu primește apă de la niciun fluviu mare.
       feedback: Ea primește Neva, Vistula și Odra.
-  explanation: Baltica comunică cu oceanul doar prin strâmtori înguste, așa că substanțele aduse de râuri rămân mult timp în ea.
+  explanation: Marea Baltică este legată de ocean doar prin strâmtori înguste, așa că substanțele aduse de râuri rămân mult timp în ea.
 - id: geo-environment-11
   lessonId: geo-environment
   type: multipleChoice
