@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import type { ReactNode } from 'react';
-
 import type { Exercise, StructuredExercise } from '@/domain/exercises/exerciseSchema';
 import type { ExerciseResult } from '@/domain/exercises/gradeExercise';
 import type { StructuredDraft } from '@/domain/exercises/structuredDraft';
