@@ -1,0 +1,4 @@
+id: ro-chapter-novel
+title: Romanul
+schoolYear: 12
+syllabusVariants: []
