@@ -1,0 +1,4 @@
+id: ro-chapter-contemporary
+title: Literatura contemporană
+schoolYear: 12
+syllabusVariants: []
