@@ -8,10 +8,12 @@ import { Screen } from '@/components/ui/Screen';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { ToastHost } from '@/components/ui/toast';
 import { useSync } from '@/hooks/sync/useSync';
+import { useTakeOverHandler } from '@/hooks/sync/useTakeOverHandler';
 import { useAppearance } from '@/hooks/useAppearance';
 import { useAreFontsSettled } from '@/hooks/useAreFontsSettled';
 import { useStudyData } from '@/hooks/useStudyData';
 
+import { AccountAlerts } from './account/AccountAlerts';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StorageAlerts } from './StorageAlerts';
 
@@ -23,6 +25,7 @@ export function AppContent(): ReactElement | null {
   const { isDark } = useAppearance();
   const isReady = areFontsSettled && (loadStatus === 'loaded' || loadStatus === 'failed');
 
+  useTakeOverHandler();
   useSync(isReady && loadStatus === 'loaded');
 
   useEffect(() => {
@@ -45,6 +48,7 @@ export function AppContent(): ReactElement | null {
         <RootNavigator />
       )}
       <StorageAlerts />
+      <AccountAlerts />
       <ToastHost />
     </ThemeProvider>
   );

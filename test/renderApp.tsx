@@ -2,6 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { App } from '@/app/App';
+import type { Account } from '@/domain/account/accountSchema';
+import { saveStoredOwner } from '@/store/account/storedOwner';
 import type { AppDispatch } from '@/store/createAppStore';
 import { flushWrites } from '@/store/persistence/persistenceThunks';
 import { saveSubjectChoices } from '@/store/subjects/chosenSubjects';
@@ -16,6 +18,8 @@ type RenderOptions = {
   seed?: (dispatch: AppDispatch) => unknown;
   /** The deep link that starts the app, such as `lesson/bio-cell`. */
   path?: string;
+  /** Signed in before the app starts. `subjects` and `seed` then belong to this account. */
+  account?: Account;
   services?: TestServices;
 };
 
@@ -29,10 +33,15 @@ export async function renderApp({
   subjects,
   seed,
   path = '',
+  account,
   services = createTestServices(),
 }: RenderOptions = {}) {
+  if (account) {
+    services.auth.setUserId(account.uid);
+    await saveStoredOwner(services.keyValueStore, { account });
+  }
   if (subjects || seed) {
-    const { dispatch } = await startTestStore(services);
+    const { dispatch } = await startTestStore(services, account?.uid);
     if (subjects) dispatch(saveSubjectChoices(subjects));
     await seed?.(dispatch);
     await dispatch(flushWrites());

@@ -15,6 +15,22 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path: string) => `sporlabac://${path}`,
 }));
+jest.mock('expo-web-browser', () => ({
+  ...jest.requireActual('expo-web-browser'),
+  openAuthSessionAsync: jest.fn(async () => ({ type: 'cancel' })),
+  openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
+}));
+// The preset's mock returns no random values and an empty digest.
+jest.mock('expo-crypto', () => {
+  const { createHash, randomFillSync, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID,
+    getRandomValues: randomFillSync,
+    digestStringAsync: async (algorithm: string, data: string, { encoding = 'hex' } = {}) =>
+      createHash(algorithm).update(data).digest(encoding),
+  };
+});
 
 setUpTests();
 // A cold Babel cache compiles a lazily loaded screen while a query waits for it.

@@ -11,13 +11,16 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { GRADIENTS } from '@/constants/theme';
 
+import { AccountSummary } from './AccountSummary';
 import { AppearanceSettings } from './AppearanceSettings';
+import { DataSettings } from './DataSettings';
 import { StudySettings } from './StudySettings';
 
 export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation('profile');
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
+      <AccountSummary />
       <SectionHeader title={t('studySection')} />
       <StudySettings />
       <SectionHeader title={t('appSection')} />
@@ -30,6 +33,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
           onPress={() => navigation.navigate('About')}
         />
       </Card>
+      <DataSettings />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTheme } from '@/components/ui/theme';
+import { useAccountContext } from '@/hooks/account/useAccountContext';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectChosenSubjects } from '@/store/subjects/chosenSubjects';
 
@@ -19,29 +20,33 @@ const OnboardingScreen = createLazyScreen(
   async () => (await import('../onboarding/OnboardingScreen')).OnboardingScreen,
 );
 
+/** The store listings link to the privacy page, so it opens without any chosen subject. */
+const ONBOARDING_STACK_ROUTES = STACK_ROUTES.filter(({ name }) => name === 'Privacy');
+
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
+  const { session } = useAccountContext();
   const hasSubjects = useAppSelector((state) => selectChosenSubjects(state).length > 0);
+  const stackRoutes = hasSubjects ? STACK_ROUTES : ONBOARDING_STACK_ROUTES;
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
 
   return (
     <NavigationContainer
       linking={LINKING}
+      initialState={session.navigationState}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       documentTitle={{ formatter: () => t('appName') }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {hasSubjects ? (
-          <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            {STACK_ROUTES.map(({ name, component }) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))}
-          </>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
+        {stackRoutes.map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -18,6 +18,8 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   SubjectChoice: undefined;
   About: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
   Chapter: { chapterId: string };
   Lesson: { lessonId: string };
   Summary: { chapterId: string };

@@ -24,6 +24,8 @@ function defineRoute<Name extends StackRouteName>(
 export const STACK_ROUTES: StackRoute[] = [
   defineRoute('SubjectChoice', 'subject-choice', () => import('../onboarding/SubjectChoiceScreen')),
   defineRoute('About', 'about', () => import('../account/AboutScreen')),
+  defineRoute('Privacy', 'privacy', () => import('../account/PrivacyScreen')),
+  defineRoute('DeleteAccount', 'delete-account', () => import('../account/DeleteAccountScreen')),
   defineRoute('Chapter', 'chapter/:chapterId', () => import('../subjects/ChapterScreen')),
   defineRoute('Lesson', 'lesson/:lessonId', () => import('../subjects/LessonScreen')),
   defineRoute('Summary', 'summary/:chapterId', () => import('../subjects/SummaryScreen')),

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FirstSyncGate } from '@/app/account/FirstSyncGate';
+import { OnboardingAccount } from '@/app/account/OnboardingAccount';
 import { SubjectForm } from '@/components/onboarding/SubjectForm';
 import { WelcomeCard } from '@/components/onboarding/WelcomeCard';
 import { convertToChoices } from '@/domain/onboarding/subjectChoices';
@@ -13,12 +15,15 @@ export function OnboardingScreen(): ReactElement {
   const dispatch = useAppDispatch();
 
   return (
-    <SubjectForm
-      initialSelection={{ subjectIds: [], variants: [] }}
-      submitLabel={t('start')}
-      onSubmit={(selection) => dispatch(saveSubjectChoices(convertToChoices(selection)))}
-    >
-      <WelcomeCard />
-    </SubjectForm>
+    <FirstSyncGate>
+      <SubjectForm
+        initialSelection={{ subjectIds: [], variants: [] }}
+        submitLabel={t('start')}
+        onSubmit={(selection) => dispatch(saveSubjectChoices(convertToChoices(selection)))}
+      >
+        <WelcomeCard />
+        <OnboardingAccount />
+      </SubjectForm>
+    </FirstSyncGate>
   );
 }

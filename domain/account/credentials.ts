@@ -1,4 +1,6 @@
-import { z } from 'zod';
+// The sign-in page bundles this module, and zod would make its script five times larger.
+
+const EMAIL_PATTERN = /^[^\s@,;<>]{1,64}@(?:[\p{L}\d-]{1,63}\.){1,8}\p{L}{2,63}$/u;
 
 export const MIN_PASSWORD_LENGTH = 8;
 
@@ -14,7 +16,7 @@ export function normalizeEmail(input: string): string {
 }
 
 export function findEmailError(email: string): 'invalidEmail' | undefined {
-  return z.email().max(254).safeParse(email).success ? undefined : 'invalidEmail';
+  return EMAIL_PATTERN.test(email) ? undefined : 'invalidEmail';
 }
 
 export function findPasswordError(

@@ -1,10 +1,13 @@
 import { FirebaseError, initializeApp } from 'firebase/app';
 import { type Auth, connectAuthEmulator, initializeAuth, inMemoryPersistence } from 'firebase/auth';
 import { getFunctions, httpsCallableFromURL } from 'firebase/functions';
+import type { z } from 'zod';
 
-import { CREATE_SIGN_IN_CODE } from '@/domain/account/accountContracts';
+import type { CREATE_SIGN_IN_CODE } from '@/domain/account/accountContracts';
 import type { SignInRequest } from '@/domain/account/signInRequest';
 import type { signInPage } from '@/locales/ro/signInPage';
+
+type CodeOutput = z.infer<typeof CREATE_SIGN_IN_CODE.outputSchema>;
 
 export type ErrorKey = keyof typeof signInPage.errors;
 
@@ -36,8 +39,15 @@ export function createPageAuth({ apiKey, authEmulatorPort }: DOMStringMap, langu
 }
 
 /** Resolves to the app's address with a one-time code for the signed-in user of `auth`. */
-export async function fetchCallbackUrl(auth: Auth, request: SignInRequest): Promise<string> {
-  const functionUrl = new URL(CREATE_SIGN_IN_CODE.name, location.href).href;
-  const { data } = await httpsCallableFromURL(getFunctions(auth.app), functionUrl)(request);
-  return CREATE_SIGN_IN_CODE.outputSchema.parse(data).callbackUrl;
+export async function fetchCallbackUrl(
+  auth: Auth,
+  functionUrl: string,
+  request: SignInRequest,
+): Promise<string> {
+  const createCode = httpsCallableFromURL<SignInRequest, CodeOutput>(
+    getFunctions(auth.app),
+    functionUrl,
+  );
+  const { data } = await createCode(request);
+  return data.callbackUrl;
 }

@@ -10,7 +10,7 @@ import {
   normalizeEmail,
   type SignInMode,
 } from '@/domain/account/credentials';
-import { signInRequestSchema } from '@/domain/account/signInRequest';
+import type { SignInRequest } from '@/domain/account/signInRequest';
 import { SIGN_IN_PAGE_TEXTS } from '@/locales/signInPageTexts';
 
 import { createPageAuth, type ErrorKey, fetchCallbackUrl, getErrorKey } from './authClient';
@@ -26,7 +26,7 @@ const submitButton = getElement<HTMLButtonElement>('submitButton');
 const returnLink = getElement<HTMLAnchorElement>('returnLink');
 const cancelLink = getElement<HTMLAnchorElement>('cancelLink');
 
-const request = signInRequestSchema.parse(Object.fromEntries(new URLSearchParams(location.search)));
+const request: SignInRequest = JSON.parse(decodeURIComponent(form.dataset.request ?? ''));
 const texts = SIGN_IN_PAGE_TEXTS[request.language];
 const auth = createPageAuth(form.dataset, request.language);
 let mode: SignInMode = 'signIn';
@@ -89,7 +89,7 @@ async function signInAndRedirect(email: string, password: string): Promise<void>
     ? createUserWithEmailAndPassword
     : signInWithEmailAndPassword;
   await authenticateUser(auth, email, password);
-  const callbackUrl = await fetchCallbackUrl(auth, request);
+  const callbackUrl = await fetchCallbackUrl(auth, form.action, request);
 
   // A browser may refuse to open an app without a tap, so the link repeats the redirect.
   returnLink.href = callbackUrl;
@@ -135,4 +135,5 @@ getElement('resetPasswordMode').addEventListener('click', () => setMode('resetPa
 getElement('passwordToggle').addEventListener('click', togglePasswordVisibility);
 // A callback without a code is a cancellation.
 cancelLink.href = `${request.redirectUri}?state=${request.state}`;
-submitButton.disabled = false;
+// The buttons are disabled until their listeners exist.
+form.querySelectorAll('button').forEach((button) => button.removeAttribute('disabled'));

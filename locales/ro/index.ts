@@ -10,3 +10,4 @@ export { exercises } from './exercises';
 export { packs } from './packs';
 export { ankiImport } from './ankiImport';
 export { sync } from './sync';
+export { account } from './account';

@@ -1,10 +1,11 @@
 import { type Colors, DARK_COLORS, GRADIENTS, LIGHT_COLORS, SHADOWS } from '@/constants/theme';
+import { CREATE_SIGN_IN_CODE } from '@/domain/account/accountContracts';
 import type { SignInRequest } from '@/domain/account/signInRequest';
 import { SIGN_IN_PAGE_TEXTS } from '@/locales/signInPageTexts';
 
 import type { SignInSettings } from '../serverServices';
 
-/** Both fields are enums. No other request value reaches the HTML, so nothing needs escaping. */
+/** Both fields are enums, so they need no escaping. */
 type Appearance = Pick<SignInRequest, 'language' | 'themePreference'>;
 
 function formatColorVariables(colors: Colors): string {
@@ -56,17 +57,18 @@ export function renderInvalidRequestPage(language: Appearance['language']): stri
   return renderDocument({ language, themePreference: 'system' }, header);
 }
 
-export function renderSignInPage(appearance: Appearance, settings: SignInSettings): string {
-  const texts = SIGN_IN_PAGE_TEXTS[appearance.language];
+export function renderSignInPage(request: SignInRequest, settings: SignInSettings): string {
+  const texts = SIGN_IN_PAGE_TEXTS[request.language];
   return renderDocument(
-    appearance,
+    request,
     `${renderHeader(texts.modes.signIn)}
-    <form id="form" method="post" novalidate
+    <form id="form" method="post" action="${CREATE_SIGN_IN_CODE.name}" novalidate
+      data-request="${encodeURIComponent(JSON.stringify(request))}"
       data-api-key="${settings.getApiKey()}"
       data-auth-emulator-port="${settings.authEmulatorPort ?? ''}">
       <div id="modeSwitch" class="segments">
-        <button id="signInMode" type="button" aria-pressed="true">${texts.haveAccount}</button>
-        <button id="createAccountMode" type="button" aria-pressed="false">${texts.newAccount}</button>
+        <button id="signInMode" type="button" disabled aria-pressed="true">${texts.haveAccount}</button>
+        <button id="createAccountMode" type="button" disabled aria-pressed="false">${texts.newAccount}</button>
       </div>
       <div class="field">
         <label for="email">${texts.email}</label>
@@ -80,7 +82,7 @@ export function renderSignInPage(appearance: Appearance, settings: SignInSetting
           <input id="password" name="password" type="password" autocomplete="current-password"
             autocapitalize="none" autocorrect="off" spellcheck="false"
             aria-describedby="passwordError passwordHint">
-          <button id="passwordToggle" type="button">${texts.showPassword}</button>
+          <button id="passwordToggle" type="button" disabled>${texts.showPassword}</button>
         </div>
         <p id="passwordError" class="fieldError" role="alert"></p>
         <p id="passwordHint" class="caption"></p>
@@ -88,8 +90,8 @@ export function renderSignInPage(appearance: Appearance, settings: SignInSetting
       <p id="formError" class="notice error" role="alert"></p>
       <p id="formSuccess" class="notice success" role="status"></p>
       <button id="submitButton" class="primary" disabled>${texts.modes.signIn.submit}</button>
-      <button id="resetPasswordMode" type="button">${texts.forgotPassword}</button>
-      <button id="backToSignIn" type="button" hidden>${texts.backToSignIn}</button>
+      <button id="resetPasswordMode" type="button" disabled>${texts.forgotPassword}</button>
+      <button id="backToSignIn" type="button" disabled hidden>${texts.backToSignIn}</button>
     </form>
     <a id="returnLink" class="primary" hidden>${texts.returnToApp}</a>
     <a id="cancelLink">${texts.cancel}</a>

@@ -1,0 +1,55 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Cloud from 'lucide-react-native/icons/cloud';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Timer from 'lucide-react-native/icons/timer';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StackScreenProps } from '@/app/navigation/routeTypes';
+import { InfoSection } from '@/components/account/InfoSection';
+import { AppText } from '@/components/ui/AppText';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SummaryCard } from '@/components/ui/SummaryCard';
+
+const SECTIONS = [
+  { id: 'device', icon: Smartphone },
+  { id: 'account', icon: Cloud },
+  { id: 'simulations', icon: Timer },
+  { id: 'premium', icon: Sparkles },
+  { id: 'competition', icon: Trophy },
+  { id: 'reminders', icon: Bell },
+  { id: 'control', icon: ShieldCheck },
+] as const;
+
+export function PrivacyScreen({ navigation }: StackScreenProps<'Privacy'>): ReactElement {
+  const { t } = useTranslation('account');
+
+  // A link opens this screen before onboarding too, with no screen beneath it.
+  function goBack(): void {
+    if (navigation.canGoBack()) navigation.goBack();
+    else navigation.replace('Onboarding');
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('privacy.title')} onBack={goBack} />}>
+      <SummaryCard>
+        <AppText role="heading" variant="heading" color="onPrimary">
+          {t('privacy.heading')}
+        </AppText>
+        <AppText color="onPrimaryMuted">{t('privacy.summary')}</AppText>
+      </SummaryCard>
+      {SECTIONS.map(({ id, icon }) => (
+        <InfoSection
+          key={id}
+          icon={icon}
+          title={t(`privacy.${id}.title`)}
+          body={t(`privacy.${id}.body`)}
+        />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+/** Opens the system's share sheet. The file stays, because a receiving app may read it later. */
+export async function shareJsonFile(fileName: string, json: string): Promise<void> {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write(json);
+  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+}
+
+export function deleteSharedFile(fileName: string): void {
+  const file = new File(Paths.cache, fileName);
+  if (file.exists) file.delete();
+}

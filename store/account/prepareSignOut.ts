@@ -1,0 +1,18 @@
+import type { AppThunk } from '@/store/createAppStore';
+import { countPendingChanges, syncNow } from '@/store/sync/syncThunks';
+
+const SYNC_TIMEOUT_MS = 8_000;
+
+/** Sends the waiting changes, and counts those that a sign-out would still lose. */
+export function prepareSignOut(): AppThunk<Promise<{ pendingCount: number }>> {
+  return async (dispatch) => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const timeout = new Promise<void>((resolve) => {
+      timer = setTimeout(resolve, SYNC_TIMEOUT_MS);
+    });
+    await Promise.race([dispatch(syncNow()), timeout]);
+    clearTimeout(timer);
+
+    return { pendingCount: await dispatch(countPendingChanges()) };
+  };
+}
