@@ -8,7 +8,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { StackScreenProps } from '@/app/navigation/routeTypes';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -21,6 +20,7 @@ import { StateView } from '@/components/ui/StateView';
 import { GRADIENTS } from '@/constants/theme';
 import { getFailureReason } from '@/domain/backend/BackendError';
 import { useAccountContext } from '@/hooks/account/useAccountContext';
+import { useGoBack } from '@/hooks/account/useGoBack';
 import { useSignedInAction } from '@/hooks/account/useSignedInAction';
 import { useSignIn } from '@/hooks/account/useSignIn';
 
@@ -32,11 +32,10 @@ const CONSEQUENCES = [
   { id: 'subscription', icon: CreditCard, gradient: GRADIENTS.amber },
 ] as const;
 
-export function DeleteAccountScreen({
-  navigation,
-}: StackScreenProps<'DeleteAccount'>): ReactElement {
+export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation('account');
   const { session, sessionManager } = useAccountContext();
+  const goBack = useGoBack();
   const signIn = useSignIn();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const openDialog = useSignedInAction('deleteAccount', () => setIsDialogVisible(true));
@@ -44,7 +43,7 @@ export function DeleteAccountScreen({
     mutationFn: () => sessionManager.deleteAccount(),
     onMutate: () => setIsDialogVisible(false),
   });
-  const header = <ScreenHeader title={t('deletion.title')} onBack={navigation.goBack} />;
+  const header = <ScreenHeader title={t('deletion.title')} onBack={goBack} />;
 
   if (!session.account) {
     return (

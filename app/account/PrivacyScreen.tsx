@@ -8,12 +8,12 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StackScreenProps } from '@/app/navigation/routeTypes';
 import { InfoSection } from '@/components/account/InfoSection';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SummaryCard } from '@/components/ui/SummaryCard';
+import { useGoBack } from '@/hooks/account/useGoBack';
 
 const SECTIONS = [
   { id: 'device', icon: Smartphone },
@@ -25,14 +25,9 @@ const SECTIONS = [
   { id: 'control', icon: ShieldCheck },
 ] as const;
 
-export function PrivacyScreen({ navigation }: StackScreenProps<'Privacy'>): ReactElement {
+export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation('account');
-
-  // A link opens this screen before onboarding too, with no screen beneath it.
-  function goBack(): void {
-    if (navigation.canGoBack()) navigation.goBack();
-    else navigation.replace('Onboarding');
-  }
+  const goBack = useGoBack();
 
   return (
     <Screen header={<ScreenHeader title={t('privacy.title')} onBack={goBack} />}>

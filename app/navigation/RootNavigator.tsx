@@ -20,8 +20,10 @@ const OnboardingScreen = createLazyScreen(
   async () => (await import('../onboarding/OnboardingScreen')).OnboardingScreen,
 );
 
-/** The store listings link to the privacy page, so it opens without any chosen subject. */
-const ONBOARDING_STACK_ROUTES = STACK_ROUTES.filter(({ name }) => name === 'Privacy');
+/** The store listings link to these screens, so they open without any chosen subject. */
+const ONBOARDING_STACK_ROUTES = STACK_ROUTES.filter(
+  ({ name }) => name === 'Privacy' || name === 'DeleteAccount',
+);
 
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
