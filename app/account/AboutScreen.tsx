@@ -1,4 +1,5 @@
 import BookOpenCheck from 'lucide-react-native/icons/book-open-check';
+import Globe from 'lucide-react-native/icons/globe';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
@@ -21,7 +22,7 @@ const SECTIONS = [
 ] as const;
 
 export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactElement {
-  const { t } = useTranslation(['profile', 'common']);
+  const { t } = useTranslation(['profile', 'common', 'geography']);
   return (
     <Screen header={<ScreenHeader title={t('about.title')} onBack={navigation.goBack} />}>
       <View style={styles.identity}>
@@ -39,6 +40,11 @@ export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactEle
           body={t(`about.${id}.body`)}
         />
       ))}
+      <InfoSection
+        icon={Globe}
+        title={t('geography:credits.title')}
+        body={t('geography:credits.body')}
+      />
     </Screen>
   );
 }

@@ -2,16 +2,22 @@ import { type ComponentProps, type ReactElement, useState } from 'react';
 
 import { RecordConflicts } from '@/app/sync/RecordConflicts';
 import { ExerciseCardButton } from '@/app/flashcards/ExerciseCardButton';
+import { createLazyScreen } from '@/app/navigation/createLazyScreen';
 import { ExerciseView } from '@/components/exercises/ExerciseView';
 import { SharedHeaderLayout } from '@/components/exercises/SharedHeaderLayout';
 import { ProgressHeader } from '@/components/ui/ProgressHeader';
+import type { ExerciseResult } from '@/domain/exercises/gradeExercise';
 import type { ExerciseOutcome, OutcomesById } from '@/domain/records/exerciseSessionSchema';
 import { useExerciseAttempt } from '@/hooks/exercises/useExerciseAttempt';
-import type { ExerciseItem } from '@/hooks/exercises/useExerciseItems';
+import type { RunnerItem } from '@/hooks/exercises/useExerciseItems';
 import { playSelectionHaptic } from '@/hooks/haptics';
 
+const RecordedGeographyQuestion = createLazyScreen(
+  async () => (await import('@/app/geography/RecordedGeographyQuestion')).RecordedGeographyQuestion,
+);
+
 type Props = {
-  items: readonly ExerciseItem[];
+  items: readonly RunnerItem[];
   /** The outcomes of a resumed run. Their exercises are not shown again. */
   savedOutcomesById?: OutcomesById;
   onOutcomesChange?: (outcomesById: OutcomesById) => void;
@@ -62,6 +68,10 @@ export function ExerciseRunner({
     onOutcomesChange?.(nextOutcomesById);
   }
 
+  function saveResult({ isCorrect }: ExerciseResult): void {
+    saveOutcome(isCorrect ? 'correct' : 'incorrect');
+  }
+
   function showNextExercise(): void {
     setCurrentId(pendingIds.find((id) => id !== exercise.id));
   }
@@ -76,19 +86,28 @@ export function ExerciseRunner({
         />
       }
     >
-      <RecordedExercise
-        key={exercise.id}
-        exercise={exercise}
-        figuresByPath={figuresByPath}
-        mistakeAction={<ExerciseCardButton exercise={exercise} figuresByPath={figuresByPath} />}
-        onResult={({ isCorrect }) => saveOutcome(isCorrect ? 'correct' : 'incorrect')}
-        onContinue={showNextExercise}
-        onSkip={() => {
-          saveOutcome('skipped');
-          showNextExercise();
-        }}
-        onOpenLesson={onOpenLesson && (() => onOpenLesson(exercise.lessonId))}
-      />
+      {exercise.type === 'map' || exercise.type === 'climogram' ? (
+        <RecordedGeographyQuestion
+          key={exercise.id}
+          question={exercise}
+          onResult={saveResult}
+          onContinue={showNextExercise}
+        />
+      ) : (
+        <RecordedExercise
+          key={exercise.id}
+          exercise={exercise}
+          figuresByPath={figuresByPath}
+          mistakeAction={<ExerciseCardButton exercise={exercise} figuresByPath={figuresByPath} />}
+          onResult={saveResult}
+          onContinue={showNextExercise}
+          onSkip={() => {
+            saveOutcome('skipped');
+            showNextExercise();
+          }}
+          onOpenLesson={onOpenLesson && (() => onOpenLesson(exercise.lessonId))}
+        />
+      )}
     </SharedHeaderLayout>
   );
 }

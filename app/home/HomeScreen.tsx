@@ -16,6 +16,7 @@ import { selectScoreParts } from '@/store/progress/scoreParts';
 import { selectChosenSubjects } from '@/store/subjects/chosenSubjects';
 
 import { ContinueSection } from './ContinueSection';
+import { DailyTestBanner } from './DailyTestBanner';
 import { DueCardsRow } from './DueCardsRow';
 import { MissedExercisesRow } from './MissedExercisesRow';
 
@@ -43,6 +44,7 @@ export function HomeScreen(): ReactElement {
         <DueCardsRow todayStartMs={todayStartMs} />
         <MissedExercisesRow todayStartMs={todayStartMs} />
       </Card>
+      <DailyTestBanner todayStartMs={todayStartMs} />
       <ContinueSection />
     </Screen>
   );

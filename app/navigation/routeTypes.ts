@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { LayerId, QuizMode } from '@/domain/geography/mapLayers';
 import type { SubjectId } from '@/domain/subjects/subjectIds';
 
 // Every parameter is a string, because a route is also a URL. A link can carry any value.
@@ -18,6 +19,13 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   SubjectChoice: undefined;
   About: undefined;
+  Maps: undefined;
+  MapLayer: { layerId: LayerId };
+  MapQuiz: { layerId: LayerId; mode: QuizMode };
+  Climograms: undefined;
+  Station: { stationId: string };
+  ClimogramQuiz: { stationId?: string } | undefined;
+  DailyTest: undefined;
   Privacy: undefined;
   DeleteAccount: undefined;
   Chapter: { chapterId: string };

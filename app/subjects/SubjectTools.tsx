@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import CloudSunRain from 'lucide-react-native/icons/cloud-sun-rain';
+import MapIcon from 'lucide-react-native/icons/map';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +24,28 @@ type SubjectTool = {
 };
 
 /** A row names its own namespace: `t('maps.title', { ns: 'geography' })`. */
-const TOOLS_BY_SUBJECT: Partial<Record<SubjectId, (t: TFunction) => SubjectTool[]>> = {};
+const TOOLS_BY_SUBJECT: Partial<Record<SubjectId, (t: TFunction) => SubjectTool[]>> = {
+  geography: (t) => [
+    {
+      icon: MapIcon,
+      title: t('maps.title', { ns: 'geography' }),
+      subtitle: t('maps.subtitle', { ns: 'geography' }),
+      openTool: (navigation) => navigation.navigate('Maps'),
+    },
+    {
+      icon: CloudSunRain,
+      title: t('climograms.title', { ns: 'geography' }),
+      subtitle: t('climograms.subtitle', { ns: 'geography' }),
+      openTool: (navigation) => navigation.navigate('Climograms'),
+    },
+    {
+      icon: Sunrise,
+      title: t('dailyTest.title', { ns: 'geography' }),
+      subtitle: t('dailyTest.subtitle', { ns: 'geography' }),
+      openTool: (navigation) => navigation.navigate('DailyTest'),
+    },
+  ],
+};
 
 /** The tiles that open a subject's interactive tools. */
 export function SubjectTools({ subjectId }: { subjectId: SubjectId }): ReactElement | null {

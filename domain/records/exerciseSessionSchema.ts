@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 import { baseRecordSchema, idSchema, instantSchema } from './baseRecordSchema';
 
-/** The latest run through an exercise set. `id` is `missed`, `chapter:<id>` or `lesson:<id>`. */
+/**
+ * The latest run through an exercise set. `id` is `missed`, `chapter:<id>`, `lesson:<id>` or
+ * `dailyTest:<date>`.
+ */
 export const exerciseSessionSchema = baseRecordSchema.extend({
   startedAt: instantSchema,
   exerciseIds: z.array(idSchema),

@@ -5,7 +5,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { startOfDay } from 'date-fns/startOfDay';
 
 /** `timeZone` is an IANA name. Without it, the device's time zone applies. */
-function createLocalDate(instantMs: number, timeZone?: string): Date {
+export function createLocalDate(instantMs: number, timeZone?: string): Date {
   return timeZone === undefined ? new Date(instantMs) : new TZDate(instantMs, timeZone);
 }
 

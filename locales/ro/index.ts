@@ -11,3 +11,4 @@ export { packs } from './packs';
 export { ankiImport } from './ankiImport';
 export { sync } from './sync';
 export { account } from './account';
+export { geography } from './geography';

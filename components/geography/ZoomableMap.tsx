@@ -1,0 +1,139 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useTheme } from '@/components/ui/theme';
+import { SPACING } from '@/constants/theme';
+import { getMapColors } from '@/constants/theme/mapColors';
+import { layoutLabels } from '@/domain/geography/layoutLabels';
+import type { MapFeature, MapScene, Point, Size } from '@/domain/geography/mapTypes';
+import { pickFeature } from '@/domain/geography/pickFeature';
+import {
+  FULL_VIEWPORT,
+  getFitScale,
+  getFocusViewport,
+  MAX_ZOOM,
+  zoomViewport,
+} from '@/domain/geography/viewport';
+
+import { type HighlightsById, MapDrawing } from './MapDrawing';
+import { MapLabels } from './MapLabels';
+import { useMapViewport } from './useMapViewport';
+
+const BUTTON_ZOOM_FACTOR = 2;
+
+export type ZoomableMapProps = {
+  scene: MapScene;
+  viewSize: Size;
+  accessibilityLabel: string;
+  highlightsById: HighlightsById;
+  /** In order of precedence. */
+  labeledFeatures: readonly MapFeature[];
+  /** The map moves to these whenever the array changes, so memoize it. */
+  focusedFeatures?: readonly MapFeature[];
+  onFeaturePress?: (feature: MapFeature) => void;
+};
+
+/**
+ * A gesture scales a drawing of the whole map, which blurs it. When the gesture ends, a second
+ * drawing of only the visible part covers it at the screen's resolution.
+ */
+export function ZoomableMap({
+  scene,
+  viewSize,
+  accessibilityLabel,
+  highlightsById,
+  labeledFeatures,
+  focusedFeatures,
+  onFeaturePress,
+}: ZoomableMapProps): ReactElement {
+  const { t } = useTranslation('geography');
+  const mapColors = getMapColors(useTheme().isDark);
+  const frame = { viewSize, mapSize: scene.size };
+
+  function pressFeatureAt(point: Point, pixelsPerUnit: number): void {
+    const feature = pickFeature(scene.features, point, pixelsPerUnit);
+    if (feature) onFeaturePress?.(feature);
+  }
+  const { viewport, gesture, animatedStyle, animateViewport } = useMapViewport(
+    frame,
+    pressFeatureAt,
+  );
+
+  useEffect(() => {
+    if (focusedFeatures) animateViewport(getFocusViewport(focusedFeatures, scene, viewSize));
+  }, [animateViewport, focusedFeatures, scene, viewSize]);
+
+  function changeZoom(factor: number): void {
+    const selectedFeature = scene.features.find(({ id }) => highlightsById[id] === 'selected');
+    const pivot = selectedFeature?.anchor ?? [viewport.x, viewport.y];
+    animateViewport(zoomViewport(viewport, factor, pivot, frame));
+  }
+
+  const drawingProps = { scene, viewSize, highlightsById };
+  const inverseTransform = [
+    { translateX: viewport.x * getFitScale(frame) },
+    { translateY: viewport.y * getFitScale(frame) },
+    { scale: 1 / viewport.zoom },
+  ];
+
+  return (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <GestureDetector gesture={gesture} touchAction={viewport.zoom > 1 ? 'none' : 'pan-y'}>
+        <View
+          accessible
+          role="img"
+          aria-label={accessibilityLabel}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          <Animated.View style={[StyleSheet.absoluteFill, styles.drawing, animatedStyle]}>
+            <MapDrawing {...drawingProps} viewport={FULL_VIEWPORT} />
+            <View style={[StyleSheet.absoluteFill, { transform: inverseTransform }]}>
+              {viewport.zoom > 1 && (
+                <View style={{ backgroundColor: mapColors.sea }}>
+                  <MapDrawing {...drawingProps} viewport={viewport} />
+                </View>
+              )}
+              <MapLabels
+                labels={layoutLabels(labeledFeatures, viewport, frame)}
+                viewSize={viewSize}
+              />
+            </View>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <View style={styles.buttons}>
+        {viewport.zoom > 1 && (
+          <IconButton
+            icon={Minus}
+            accessibilityLabel={t('maps.zoomOut')}
+            onPress={() => changeZoom(1 / BUTTON_ZOOM_FACTOR)}
+          />
+        )}
+        <IconButton
+          icon={Plus}
+          accessibilityLabel={t('maps.zoomIn')}
+          isDisabled={viewport.zoom >= MAX_ZOOM}
+          onPress={() => changeZoom(BUTTON_ZOOM_FACTOR)}
+        />
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { pointerEvents: 'none' },
+  buttons: {
+    position: 'absolute',
+    top: SPACING.sm,
+    right: SPACING.sm,
+    flexDirection: 'row',
+    gap: SPACING.xs,
+  },
+});

@@ -1,0 +1,48 @@
+# The format of counties.yaml, with ISO 3166 codes. The territories of one state are merged.
+# Romania does not recognise Kosovo (XKX), so it is drawn as part of Serbia.
+- { codes: [ALB], name: Albania, city: { name: Tirana } }
+- { codes: [AND], name: Andorra, city: { name: Andorra la Vella } }
+- { codes: [AUT], name: Austria, city: { name: Viena, sourceName: Vienna } }
+- { codes: [BLR], name: Belarus, city: { name: Minsk } }
+- { codes: [BEL], name: Belgia, city: { name: Bruxelles, sourceName: Brussels } }
+- { codes: [BIH], name: Bosnia și Herțegovina, city: { name: Sarajevo } }
+- { codes: [BGR], name: Bulgaria, city: { name: Sofia } }
+- { codes: [CZE], name: Cehia, city: { name: Praga, sourceName: Prague } }
+- { codes: [CYP, CYN], name: Cipru, city: { name: Nicosia } }
+- { codes: [HRV], name: Croația, city: { name: Zagreb } }
+- { codes: [DNK], name: Danemarca, city: { name: Copenhaga, sourceName: Copenhagen } }
+- { codes: [CHE], name: Elveția, city: { name: Berna, sourceName: Bern } }
+- { codes: [EST], name: Estonia, city: { name: Tallinn } }
+- { codes: [FIN, ALA], name: Finlanda, city: { name: Helsinki } }
+- { codes: [FRA], name: Franța, city: { name: Paris } }
+- { codes: [DEU], name: Germania, city: { name: Berlin } }
+- { codes: [GRC], name: Grecia, city: { name: Atena, sourceName: Athens } }
+- { codes: [IRL], name: Irlanda, city: { name: Dublin } }
+- { codes: [ISL], name: Islanda, city: { name: Reykjavík } }
+- { codes: [ITA], name: Italia, city: { name: Roma, sourceName: Rome } }
+- { codes: [LVA], name: Letonia, city: { name: Riga } }
+- { codes: [LIE], name: Liechtenstein, city: { name: Vaduz } }
+- { codes: [LTU], name: Lituania, city: { name: Vilnius } }
+- { codes: [LUX], name: Luxemburg, city: { name: Luxemburg, sourceName: Luxembourg } }
+- { codes: [MKD], name: Macedonia de Nord, city: { name: Skopje } }
+- { codes: [MLT], name: Malta, city: { name: Valletta } }
+- { codes: [MCO], name: Monaco, city: { name: Monaco } }
+- { codes: [MNE], name: Muntenegru, city: { name: Podgorica } }
+- { codes: [NOR], name: Norvegia, city: { name: Oslo } }
+- { codes: [POL], name: Polonia, city: { name: Varșovia, sourceName: Warsaw } }
+- { codes: [PRT], name: Portugalia, city: { name: Lisabona, sourceName: Lisbon } }
+- { codes: [GBR], name: Regatul Unit, city: { name: Londra, sourceName: London } }
+- { codes: [MDA], name: Republica Moldova, city: { name: Chișinău } }
+- { codes: [ROU], name: România, city: { name: București, sourceName: Bucharest } }
+- { codes: [RUS], name: Rusia, city: { name: Moscova, sourceName: Moscow } }
+- { codes: [SMR], name: San Marino, city: { name: San Marino } }
+- { codes: [SRB, XKX], name: Serbia, city: { name: Belgrad, sourceName: Belgrade } }
+- { codes: [SVK], name: Slovacia, city: { name: Bratislava } }
+- { codes: [SVN], name: Slovenia, city: { name: Ljubljana } }
+- { codes: [ESP], name: Spania, city: { name: Madrid } }
+- { codes: [SWE], name: Suedia, city: { name: Stockholm } }
+- { codes: [TUR], name: Turcia, city: { name: Ankara } }
+- { codes: [NLD], name: Țările de Jos, city: { name: Amsterdam } }
+- { codes: [UKR], name: Ucraina, city: { name: Kiev, sourceName: Kyiv } }
+- { codes: [HUN], name: Ungaria, city: { name: Budapesta, sourceName: Budapest } }
+- { codes: [VAT], name: Vatican, city: { name: Vatican, sourceName: Vatican City } }

@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+
+import { createDailyTest } from '@/domain/geography/createDailyTest';
+import { type ExerciseItemsState, useExerciseItems } from '@/hooks/exercises/useExerciseItems';
+import { useSubjectContent } from '@/hooks/subjects/useSubjectContent';
+
+import { useGeographyQuestions } from './useGeographyQuestions';
+
+/** Loads the test of `date`. A started test keeps `savedIds`, even if an update changes the pool. */
+export function useDailyTestItems(
+  date: string,
+  savedIds: string[] | undefined,
+): ExerciseItemsState {
+  const contentQuery = useSubjectContent('geography');
+  const questionsQuery = useGeographyQuestions(true);
+  const content = contentQuery.data;
+  const questions = questionsQuery.data;
+  const dailyTest = useMemo(
+    () =>
+      content &&
+      questions &&
+      createDailyTest(date, [...Object.values(content.exercisesById), ...questions]),
+    [date, content, questions],
+  );
+  const itemsState = useExerciseItems(savedIds ?? dailyTest?.questionIds ?? []);
+
+  const failedQuery = [contentQuery, questionsQuery].find(({ isError }) => isError);
+  if (failedQuery) return { status: 'failed', retry: () => void failedQuery.refetch() };
+  return dailyTest ? itemsState : { status: 'loading' };
+}
