@@ -1,0 +1,2 @@
+id: economics
+isBundled: false
