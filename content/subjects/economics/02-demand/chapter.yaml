@@ -1,0 +1,4 @@
+id: econ-chapter-demand
+title: Cererea
+schoolYear: 11
+syllabusVariants: []
