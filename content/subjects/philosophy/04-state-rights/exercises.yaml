@@ -24,7 +24,7 @@
     - { left: Montesquieu, right: separația puterilor în stat }
     - { left: Hobbes, right: războiul tuturor împotriva tuturor }
     - { left: Popper, right: societatea deschisă }
-  explanation: Ideile apar în _Principele_ lui Machiavelli, _Despre spiritul legilor_ a lui Montesquieu, _Leviathanul_ lui Hobbes și _Societatea deschisă și dușmanii ei_ a lui Popper.
+  explanation: Machiavelli judecă politica după eficiență, Montesquieu împarte puterea, Hobbes descrie starea naturală ca război, iar Popper apără societatea deschisă criticii.
 - id: philo-political-theories-03
   lessonId: philo-political-theories
   type: fillInBlank
