@@ -202,7 +202,7 @@
 
     În primul rând, într-o echipă calitățile oamenilor se completează. Nimeni nu se pricepe la toate, iar împărțirea sarcinilor îi permite fiecăruia să facă ceea ce știe mai bine. De exemplu, autorul textului dat scrie singur numai patru pagini într-o lună, dar termină revista în două săptămâni alături de Irina și de Pavel. Talentul ei la desen și atenția lui la detalii explică de ce rezultatul întrece așteptările inițiale.
 
-    În al doilea rând, grupul ne susține motivația, deoarece ne simțim răspunzători față de ceilalți. Un om singur renunță ușor când obosește, pe când încurajările colegilor îl ajută să continue. Am trăit acest lucru pregătind un spectacol cu trupa liceului. Deși am vrut să mă retrag după câteva repetiții nereușite, gândul că prietenii se bazau pe mine m-a făcut să rămân până la premieră.
+    În al doilea rând, grupul ne susține motivația, deoarece ne simțim răspunzători față de ceilalți. Un om singur renunță ușor când obosește, pe când încurajările colegilor îl ajută să continue. Am trăit acest lucru pregătind un spectacol cu trupa liceului. Deși am vrut să mă retrag după câteva repetiții nereușite, gândul că prietenii se bazau pe mine m-a făcut să rămân până la premieră. Aplauzele din acea seară mi-au arătat că sprijinul celorlalți mă dusese mai departe decât aș fi ajuns singur.
 
     Așadar, munca în echipă sporește șansele de reușită, întrucât reunește talente diferite și ne dă puterea de a duce lucrurile la capăt.
   explanation: Fiecare paragraf din cuprins are un motiv, o explicație și un exemplu. Opinia contrară poate primi același punctaj dacă este susținută la fel de bine.

@@ -399,7 +399,7 @@
 
     Tema poeziei este cunoașterea, înțeleasă ca ocrotire a misterului prin iubire. O primă imagine relevantă este cea a corolei de minuni. Metafora înfățișează universul ca pe o floare ale cărei petale sunt tainele, sugerând deopotrivă perfecțiunea și fragilitatea lui. Cine ar încerca să desfacă această floare pentru a o explica ar distruge-o. De aceea, eul liric se definește de la început printr-un refuz al gesturilor agresive ale rațiunii.
 
-    A doua imagine este cea a lunii, dezvoltată într-o amplă comparație. Lumina ei nu alungă întunericul, ci dă lucrurilor contururi nesigure și face noaptea mai tainică. În același fel, poezia nu oferă răspunsuri definitive, ci descoperă în lume înțelesuri tot mai adânci. Creatorul îmbogățește astfel realitatea pe care o contemplă.
+    A doua imagine este cea a lunii, dezvoltată într-o amplă comparație. Lumina ei nu alungă întunericul, ci dă lucrurilor contururi nesigure și face noaptea mai tainică. În același fel, poezia nu oferă răspunsuri definitive, ci descoperă în lume înțelesuri tot mai adânci. Creatorul îmbogățește astfel realitatea pe care o contemplă. Alegerea lunii este semnificativă, fiindcă lumina ei blândă se deosebește de claritatea soarelui, care nu lasă nimic ascuns. Chiar și ceea ce părea cunoscut redevine, sub privirea poetului, un prilej de uimire, iar cititorul este chemat să privească lumea cu aceeași grijă și cu același respect.
 
     Un element de compoziție semnificativ este relația de opoziție, care organizează întregul discurs. Pronumele „eu”, reluat insistent, este pus în contrast cu mulțimea nedefinită a celorlalți. Verbele întăresc antiteza: lumina altora „sugrumă” vraja ascunsă a lumii, în timp ce poetul spune despre sine „sporesc” și „iubesc”. Prin această construcție, textul devine o declarație de principii, încheiată cu motivul alegerii făcute: numai iubirea se poate apropia de taină fără să o rănească.
 
@@ -484,7 +484,7 @@
     - text: Tinerii resping obiceiurile celor bătrâni.
       feedback: Nepotul reface tocmai gesturile bunicului.
     - text: Iubirea adevărată oprește trecerea timpului.
-      feedback: Bunicii au murit, deși se simțeau veșnici.
+      feedback: Bunicul a murit, iar bunica a îmbătrânit, deși se simțeau veșnici.
     - text: Viața de la oraș distruge sentimentele.
       feedback: Poezia nu critică orașul.
   explanation: Simetria celor două întâlniri arată continuitatea generațiilor.
