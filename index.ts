@@ -4,12 +4,18 @@ import { createElement } from 'react';
 import { App } from '@/app/App';
 import { APP_CONFIG } from '@/config/appConfig';
 import type { AppServices } from '@/services/appServices';
+import { createDeviceBilling } from '@/services/billing/createDeviceBilling';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
+import { createPresignedMediaStore } from '@/services/mediaStore/createPresignedMediaStore';
+
+const firebaseServices = createFirebaseServices(APP_CONFIG.firebase);
 
 const services: AppServices = {
   ...createDeviceServices(),
-  ...createFirebaseServices(APP_CONFIG.firebase),
+  ...firebaseServices,
+  billing: createDeviceBilling(),
+  mediaStore: createPresignedMediaStore(firebaseServices.functionsClient),
 };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -7,18 +7,24 @@ import { createDeviceServices } from '@/services/createDeviceServices';
 import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
 
 import { getEmulatorConfig } from './emulatorConfig';
+import { fakeBilling } from './fakeBilling';
+import { createFakeMediaStore } from './fakeMediaStore';
 import { getBundleHost } from './getBundleHost';
 import { DevMenuHost } from './menu/DevMenuHost';
 import { offsetClock } from './offsetClock';
 import { installSimulatedNetwork } from './simulatedNetwork';
 
 const deviceServices = createDeviceServices();
+const firebaseServices = createFirebaseServices(getEmulatorConfig(getBundleHost()));
+const networkMonitor = installSimulatedNetwork(deviceServices.networkMonitor);
 
 const services: AppServices = {
   ...deviceServices,
-  ...createFirebaseServices(getEmulatorConfig(getBundleHost())),
+  ...firebaseServices,
   clock: offsetClock,
-  networkMonitor: installSimulatedNetwork(deviceServices.networkMonitor),
+  networkMonitor,
+  billing: fakeBilling,
+  mediaStore: createFakeMediaStore({ auth: firebaseServices.auth, networkMonitor }),
 };
 
 registerRootComponent(() => createElement(DevMenuHost, null, createElement(App, { services })));

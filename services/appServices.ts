@@ -1,8 +1,10 @@
 import type { Auth } from './auth/auth';
+import type { Billing } from './billing/billing';
 import type { Clock } from './clock';
 import type { CrashReporter } from './crashReporter/crashReporter';
 import type { FunctionsClient } from './functionsClient/functionsClient';
 import type { KeyValueStore } from './keyValueStore/keyValueStore';
+import type { MediaStore } from './mediaStore/mediaStore';
 import type { NetworkMonitor } from './networkMonitor';
 import type { RemoteStore } from './remoteStore/remoteStore';
 
@@ -15,4 +17,6 @@ export type AppServices = {
   auth: Auth;
   functionsClient: FunctionsClient;
   remoteStore: RemoteStore;
+  billing: Billing;
+  mediaStore: MediaStore;
 };

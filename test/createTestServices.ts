@@ -1,3 +1,4 @@
+import { createFakeBilling, type FakeBilling } from '@/dev/fakeBilling';
 import type { Clock } from '@/services/clock';
 import type { CrashReporter } from '@/services/crashReporter/crashReporter';
 import { createNetworkMonitor, type SettableNetworkMonitor } from '@/services/networkMonitor';
@@ -5,6 +6,7 @@ import { createNetworkMonitor, type SettableNetworkMonitor } from '@/services/ne
 import { FakeAuth } from './fakeAuth';
 import { FakeFunctionsClient } from './fakeFunctionsClient';
 import { MemoryKeyValueStore } from './memoryKeyValueStore';
+import { MemoryMediaStore } from './memoryMediaStore';
 import { MemoryRemoteStore } from './memoryRemoteStore';
 
 /** Monday 15 February 2027, at local noon. */
@@ -20,6 +22,8 @@ export type TestServices = {
   auth: FakeAuth;
   functionsClient: FakeFunctionsClient;
   remoteStore: MemoryRemoteStore;
+  billing: FakeBilling;
+  mediaStore: MemoryMediaStore;
 };
 
 export function createTestServices(overrides: Partial<TestServices> = {}): TestServices {
@@ -46,6 +50,8 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     auth,
     remoteStore: new MemoryRemoteStore(networkMonitor, auth),
     functionsClient: new FakeFunctionsClient(networkMonitor),
+    billing: createFakeBilling({ getNowMs: () => currentMs }),
+    mediaStore: new MemoryMediaStore(networkMonitor, auth),
     ...overrides,
   };
 }

@@ -28,6 +28,8 @@ export type StackParamList = {
   DailyTest: undefined;
   Privacy: undefined;
   DeleteAccount: undefined;
+  /** `usePremiumAction` sets the parameters, to name the action that runs after a purchase. */
+  Paywall: { actionId?: string; argument?: string } | undefined;
   Chapter: { chapterId: string };
   Lesson: { lessonId: string };
   Summary: { chapterId: string };

@@ -4,11 +4,15 @@ import { createAdminServices } from '@/functions/src/platform/createAdminService
 import type { ServerServices } from '@/functions/src/serverServices';
 
 import { devSignInSettings } from './devSignInSettings';
+import { fakeObjectStore } from './fakeObjectStore';
+import { fakeReceiptVerifier } from './fakeReceiptVerifier';
 
 /** The services of the emulated functions and of the emulator tests. */
 export function createDevServerServices(app: App): ServerServices {
   return {
     ...createAdminServices(app),
     signInSettings: devSignInSettings,
+    receiptVerifier: fakeReceiptVerifier,
+    objectStore: fakeObjectStore,
   };
 }

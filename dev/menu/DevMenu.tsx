@@ -2,14 +2,18 @@ import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/ui/Sheet';
 
+import { BillingRows } from './BillingRows';
 import { ClockOffsetRow } from './ClockOffsetRow';
 import { OfflineRow } from './OfflineRow';
+import { UploadFailureRow } from './UploadFailureRow';
 
 export function DevMenu({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Sheet isVisible title="Dev menu" onClose={onClose}>
       <OfflineRow />
       <ClockOffsetRow />
+      <BillingRows />
+      <UploadFailureRow />
     </Sheet>
   );
 }

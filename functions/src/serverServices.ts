@@ -1,6 +1,9 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import type { ObjectStore } from './media/objectStore';
+import type { ReceiptVerifier } from './subscription/receiptVerifier';
+
 export type SignInSettings = {
   /** Returns the project's public web API key. */
   getApiKey(): string;
@@ -15,4 +18,6 @@ export type ServerServices = {
   firestore: Firestore;
   clock: { getNowMs(): number };
   signInSettings: SignInSettings;
+  receiptVerifier: ReceiptVerifier;
+  objectStore: ObjectStore;
 };

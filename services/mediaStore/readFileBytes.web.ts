@@ -1,0 +1,3 @@
+export async function readFileBytes(uri: string): Promise<ArrayBuffer> {
+  return (await fetch(uri)).arrayBuffer();
+}
