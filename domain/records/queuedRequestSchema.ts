@@ -11,6 +11,8 @@ export const queuedRequestSchema = baseRecordSchema.extend({
   /** Absent once the request is completed. */
   input: z.unknown().optional(),
   output: z.unknown().optional(),
+  /** Why the last attempt left the request waiting. */
+  failureReason: z.enum(['offline', 'unauthenticated', 'failed']).optional(),
   refusalCode: z.string().optional(),
 });
 

@@ -36,7 +36,7 @@ export function getTexts(
   return Object.fromEntries(textFields.map((field) => [field, String(record[field] ?? '')]));
 }
 
-export function isBlank(textsByField: TextsByField): boolean {
+function isBlank(textsByField: TextsByField): boolean {
   return Object.values(textsByField).every((text) => text.trim() === '');
 }
 

@@ -14,7 +14,7 @@ export const sync = {
   allSaved: 'Progresul tău e salvat în cont',
   nothingPending: 'Nicio modificare în așteptare',
   syncNow: 'Sincronizează acum',
-  signInAgain: 'Conectează-te din nou',
+  signInAgain: 'Intră din nou în cont',
   conflict: {
     versionCount_one: 'Mai ai o versiune',
     versionCount_few: 'Mai ai {{count}} versiuni',

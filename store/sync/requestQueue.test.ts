@@ -11,7 +11,7 @@ jest.useFakeTimers();
 const contract = {
   name: 'submitAnswer',
   inputSchema: z.object({ answer: z.string() }),
-  outputSchema: z.object({ score: z.number() }),
+  outputSchema: z.object({ score: z.number(), comment: z.string().optional() }),
 };
 
 const handleRequest = jest.fn();
@@ -47,7 +47,7 @@ it('counts an offline request as a waiting change', async () => {
 
   await submitAnswer();
 
-  expect(getRequestState()).toEqual({ status: 'waiting' });
+  expect(getRequestState()).toEqual({ status: 'waiting', failureReason: 'offline' });
   expect(await device.countPendingChanges()).toBe(1);
 });
 
@@ -87,6 +87,14 @@ it('retries after a server failure', async () => {
   expect(getRequestState()?.status).toBe('completed');
 });
 
+it('stops retrying when the response is too long to store', async () => {
+  handleRequest.mockResolvedValue({ score: 7, comment: 'a'.repeat(300_000) });
+
+  await submitAnswer();
+
+  expect(getRequestState()).toEqual({ status: 'refused', refusalCode: 'invalidOutput' });
+});
+
 describe('a refused request', () => {
   beforeEach(async () => {
     handleRequest.mockRejectedValueOnce(new BackendError('refused', { refusalCode: 'weekClosed' }));
@@ -111,7 +119,7 @@ it('keeps a request waiting while another account is signed in', async () => {
 
   await submitAnswer();
 
-  expect(getRequestState()).toEqual({ status: 'waiting' });
+  expect(getRequestState()).toEqual({ status: 'waiting', failureReason: 'unauthenticated' });
 });
 
 it('discards a response that arrives after sign-out', async () => {

@@ -1,20 +1,21 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { BackendError, getFailureReason } from '@/domain/backend/BackendError';
+import { BackendError } from '@/domain/backend/BackendError';
 import type { CallableContract } from '@/domain/backend/callableContract';
 import type { QueuedRequest } from '@/domain/records/queuedRequestSchema';
 import type { AppThunk, RootState } from '@/store/createAppStore';
-import { flushWrites } from '@/store/persistence/persistenceThunks';
 import { selectRecord, selectRecords } from '@/store/records/recordSelectors';
 import { deleteRecord, saveRecord } from '@/store/records/recordThunks';
 
 import { assertSession } from './assertSession';
 
 export type RequestState<Output> =
-  | { status: 'waiting' }
+  | { status: 'waiting'; failureReason: QueuedRequest['failureReason'] }
   | { status: 'refused'; refusalCode: string | undefined }
   | { status: 'completed'; output: Output };
+
+const INVALID_OUTPUT_STATE = { status: 'refused', refusalCode: 'invalidOutput' } as const;
 
 function getRecordId({ name }: CallableContract, requestId: string): string {
   return `${name}:${requestId}`;
@@ -22,11 +23,11 @@ function getRecordId({ name }: CallableContract, requestId: string): string {
 
 const getRequestState = weakMapMemoize(
   (request: QueuedRequest, outputSchema: z.ZodType): RequestState<unknown> => {
-    const { status, refusalCode } = request;
-    if (status === 'waiting') return { status };
+    const { status, failureReason, refusalCode } = request;
+    if (status === 'waiting') return { status, failureReason };
     if (status === 'refused') return { status, refusalCode };
     const result = outputSchema.safeParse(request.output);
-    if (!result.success) return { status: 'refused', refusalCode: 'invalidOutput' };
+    if (!result.success) return INVALID_OUTPUT_STATE;
     return { status, output: result.data };
   },
 );
@@ -90,46 +91,45 @@ export function removeRequest(contract: CallableContract, requestId: string): Ap
   };
 }
 
-function sendRequest(request: QueuedRequest): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { functionsClient }) => {
-    const { id, functionName: name, timeoutSeconds, input } = request;
-    const isCurrent = (): boolean => selectRecord(getState(), 'queuedRequests', id) === request;
-    await dispatch(assertSession());
-    if (!isCurrent()) return;
-
-    let changes: Partial<QueuedRequest>;
+/** Resolves to the fields of `request` that its response or its failure changes. */
+function sendRequest(request: QueuedRequest): AppThunk<Promise<Partial<QueuedRequest>>> {
+  return async (dispatch, _getState, { functionsClient }) => {
+    const { functionName: name, timeoutSeconds, input } = request;
+    const contract = { name, timeoutSeconds, inputSchema: z.unknown(), outputSchema: z.unknown() };
     try {
-      const contract = {
-        name,
-        timeoutSeconds,
-        inputSchema: z.unknown(),
-        outputSchema: z.unknown(),
-      };
+      await dispatch(assertSession());
       const output = await functionsClient.callFunction(contract, input);
-      changes = { status: 'completed', input: undefined, output };
+      return { status: 'completed', input: undefined, output };
     } catch (error) {
-      if (!(error instanceof BackendError) || error.reason !== 'refused') throw error;
-      changes = { status: 'refused', refusalCode: error.refusalCode };
+      if (!(error instanceof BackendError)) return { failureReason: 'failed' };
+      if (error.reason !== 'refused') return { failureReason: error.reason };
+      return { status: 'refused', refusalCode: error.refusalCode };
     }
-    if (isCurrent()) dispatch(saveRecord('queuedRequests', { ...request, ...changes }));
-    await dispatch(flushWrites());
   };
 }
 
 /**
- * Sends the waiting requests in order. A server failure delays only the later calls to the same
- * function. Resolves to false when a request must be retried.
+ * Sends the waiting requests in order. A failure delays only the later calls to the same function.
+ * Resolves to false when a request must be retried.
  */
 export function sendWaitingRequests(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { crashReporter, recordRepository }) => {
+    const isQueued = (request: QueuedRequest): boolean =>
+      !recordRepository.isClosed &&
+      selectRecord(getState(), 'queuedRequests', request.id) === request;
+
     const failedFunctionNames = new Set<string>();
     for (const request of selectWaitingRequests(getState())) {
-      if (failedFunctionNames.has(request.functionName)) continue;
+      const { functionName } = request;
+      if (failedFunctionNames.has(functionName) || !isQueued(request)) continue;
+      const changes = await dispatch(sendRequest(request));
+      if (changes.failureReason) failedFunctionNames.add(functionName);
       try {
-        await dispatch(sendRequest(request));
+        if (isQueued(request)) dispatch(saveRecord('queuedRequests', { ...request, ...changes }));
       } catch (error) {
-        if (getFailureReason(error) === 'unauthenticated') return false;
-        failedFunctionNames.add(request.functionName);
+        // The output is too long to store, and would be so again.
+        crashReporter.reportError(error, { operation: 'sendWaitingRequests', functionName });
+        dispatch(saveRecord('queuedRequests', { ...request, ...INVALID_OUTPUT_STATE }));
       }
     }
     return failedFunctionNames.size === 0;
