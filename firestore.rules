@@ -48,7 +48,8 @@ service cloud.firestore {
 
     match /users/{uid} {
       // A collection without a write rule below is written only by the server: entitlements,
-      // usageCounters, simulationAttempts, corrections, photoPages and tutorMessages.
+      // usageCounters, simulationAttempts, simulationResults, corrections, photoPages and
+      // tutorMessages.
       match /{collection}/{id} {
         allow read: if isOwner(uid);
       }
@@ -140,6 +141,18 @@ service cloud.firestore {
           && getData().textFormat in ['plain', 'markdown']
           && getData().position is number
           && isTextMap(getData().get('figuresByPath', {}), 20, 300000);
+      }
+
+      match /simulationAnswers/{id} {
+        allow create, update: if isRecordWrite(uid, [
+            'attemptId', 'itemId', 'text', 'finalAnswer', 'isOnPaper', 'paperWordCount'
+          ])
+          && isId(getData().attemptId)
+          && isId(getData().itemId)
+          && isText(getData().text, 20000)
+          && isText(getData().finalAnswer, 200)
+          && getData().isOnPaper is bool
+          && (getData().paperWordCount == null || getData().paperWordCount is number);
       }
 
       match /conflictCopies/{id} {

@@ -87,6 +87,7 @@ describe.each([
   ['users/{uid}/entitlements/premium', { isPremium: true }, ['owner']],
   ['users/{uid}/usageCounters/2027-02', { correctionCount: 0 }, ['owner']],
   ['users/{uid}/simulationAttempts/1', { scaleScore: 100 }, ['owner']],
+  ['users/{uid}/simulationResults/1', { itemResults: {} }, ['owner']],
   ['users/{uid}/corrections/1', { status: 'done' }, ['owner']],
   ['users/{uid}/photoPages/1', { storageKey: 'key' }, ['owner']],
   ['users/{uid}/tutorMessages/1', { role: 'tutor' }, ['owner']],

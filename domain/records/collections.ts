@@ -16,6 +16,13 @@ import { packSchema } from './packSchema';
 import { packSummarySchema } from './packSummarySchema';
 import { profileSchema } from './profileSchema';
 import { queuedRequestSchema } from './queuedRequestSchema';
+import {
+  simulationAnswerSchema,
+  simulationAttemptRecordSchema,
+  simulationPaperSchema,
+  simulationResultSchema,
+  simulationSessionSchema,
+} from './simulationSchemas';
 import { studyPositionSchema } from './studyPositionSchema';
 
 export type CollectionDefinition = {
@@ -51,6 +58,26 @@ const DEFINITIONS = {
   draftStates: { schema: draftStateSchema, isDeviceOnly: true },
   conflictCopies: { schema: conflictCopySchema },
   queuedRequests: { schema: queuedRequestSchema, isDeviceOnly: true },
+  simulationAnswers: {
+    schema: simulationAnswerSchema,
+    isLazy: true,
+    partitionField: 'attemptId',
+    textFields: ['text', 'finalAnswer'],
+  },
+  simulationAttempts: { schema: simulationAttemptRecordSchema, isDeviceOnly: true },
+  simulationSessions: { schema: simulationSessionSchema, isDeviceOnly: true },
+  simulationPapers: {
+    schema: simulationPaperSchema,
+    isDeviceOnly: true,
+    isLazy: true,
+    partitionField: 'id',
+  },
+  simulationResults: {
+    schema: simulationResultSchema,
+    isDeviceOnly: true,
+    isLazy: true,
+    partitionField: 'id',
+  },
 } satisfies Record<string, CollectionDefinition>;
 
 export type CollectionName = keyof typeof DEFINITIONS;

@@ -8,6 +8,11 @@ import { exportAccountData } from './account/exportAccountData';
 import { signInPage } from './account/signInPage';
 import type { FunctionDefinition } from './platform/functionDefinition';
 import type { ServerServices } from './serverServices';
+import { assessSimulationItem } from './simulations/assessSimulationItem';
+import { closeAbandonedSimulations } from './simulations/closeAbandonedSimulations';
+import { getSimulation } from './simulations/getSimulation';
+import { startSimulation } from './simulations/startSimulation';
+import { submitSimulation } from './simulations/submitSimulation';
 
 const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   signInPage,
@@ -16,6 +21,11 @@ const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   exportAccountData,
   deleteAccount,
   cleanUpAccounts,
+  startSimulation,
+  getSimulation,
+  submitSimulation,
+  assessSimulationItem,
+  closeAbandonedSimulations,
 ];
 
 /** Returns every Cloud Function by its deployed name. An entry point exports the result. */
