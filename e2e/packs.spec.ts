@@ -2,7 +2,9 @@ import { expect, type Page, test } from '@playwright/test';
 
 import biology from '@/generated/content/biology.json';
 import { recordAttempt } from '@/store/exercises/attempts';
+import { addCards } from '@/store/flashcards/cards';
 import { buildAnkiPackage, buildSampleNotes } from '@/test/buildAnkiPackage';
+import { buildCardContents } from '@/test/flashcardBuilders';
 
 import { pressButton } from './support/appActions';
 import { inspectScreen } from './support/inspectScreen';
@@ -85,6 +87,27 @@ test('a student creates a pack and adds cards without leaving the keyboard', asy
   await inspectScreen(page, 'packs-list');
 });
 
+test('a renamed pack is deleted and restored', async ({ page }) => {
+  const seed = (dispatch) =>
+    dispatch(addCards({ title: 'Formule', source: 'user' }, buildCardContents(2)));
+  await seedRecords(page, { subjects, seed });
+  await page.goto('/flashcards');
+  await pressButton(page, 'Formule, 2 carduri');
+  await pressButton(page, 'Opțiunile pachetului');
+  await page.getByRole('menuitem', { name: 'Redenumește' }).click();
+  await page.getByRole('textbox', { name: 'Numele pachetului' }).fill('Derivate');
+  await pressButton(page, 'Salvează');
+
+  await pressButton(page, 'Opțiunile pachetului');
+  await page.getByRole('menuitem', { name: 'Șterge pachetul' }).click();
+  await inspectScreen(page, 'packs-delete');
+  await pressButton(page, /^Șterge$/);
+  await expect(page.getByText('Niciun pachet încă — creează unul')).toBeVisible();
+  await pressButton(page, 'Anulează');
+
+  await expect(page.getByRole('button', { name: 'Derivate, 2 carduri' })).toBeVisible();
+});
+
 test('a 20,000-card pack imports, scrolls, searches and reviews', async ({ page }) => {
   const bytes = await buildAnkiPackage({ notes: buildSampleNotes(20_000) });
   await openFlashcards(page);
@@ -111,6 +134,8 @@ test('a 20,000-card pack imports, scrolls, searches and reviews', async ({ page 
   await pressButton(page, 'Arată răspunsul');
   await pressButton(page, /^Bine/);
   await expect(page.getByText(/^2 \/ \d+$/)).toBeVisible();
+  await pressButton(page, 'Închide');
+  await expect(page.getByText('19.999')).toBeVisible();
 });
 
 test('a missed exercise becomes a card', async ({ page }) => {

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ComponentProps, type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type TextInput } from 'react-native';
 
@@ -80,16 +80,18 @@ export function CardEditor({ pack, card, onBack }: Props): ReactElement {
     closeScreen();
   }
 
-  function getMainAction(): ComponentProps<typeof Button> {
-    if (card) return { label: t('common:save'), onPress: submitCard };
+  function renderMainButton(): ReactElement {
+    if (card) return <Button label={t('common:save')} onPress={submitCard} />;
     if (content.front !== '' && content.back === '') {
-      return {
-        label: t('editor.writeBack'),
-        icon: ArrowDown,
-        onPress: () => backInputRef.current?.focus(),
-      };
+      return (
+        <Button
+          label={t('editor.writeBack')}
+          icon={ArrowDown}
+          onPress={() => backInputRef.current?.focus()}
+        />
+      );
     }
-    return { label: t('editor.add'), icon: Plus, onPress: submitCard };
+    return <Button label={t('editor.add')} icon={Plus} onPress={submitCard} />;
   }
 
   const trailing = card ? (
@@ -114,7 +116,7 @@ export function CardEditor({ pack, card, onBack }: Props): ReactElement {
           trailing={trailing}
         />
       }
-      footer={<Button {...getMainAction()} />}
+      footer={renderMainButton()}
     >
       <CardFields
         content={content}

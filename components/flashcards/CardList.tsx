@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {
@@ -10,7 +11,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StateView } from '@/components/ui/StateView';
@@ -37,6 +38,16 @@ export function CardList({ cards, header, onOpenCard }: Props): ReactElement {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
   const matches = useMemo(() => searchCards(cards, deferredQuery), [cards, deferredQuery]);
+  // On the web, a covered screen has `display: none`. FlashList would measure each row as 0 high
+  // and render all of them, so it is unmounted there and returns at the opened card.
+  const isListMounted = useIsFocused() || Platform.OS !== 'web';
+  const [openedIndex, setOpenedIndex] = useState(0);
+  const restoredIndex = Math.min(openedIndex, matches.length - 1);
+
+  function openCard(card: CardRecord, index: number): void {
+    setOpenedIndex(index);
+    onOpenCard(card.id);
+  }
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -59,34 +70,44 @@ export function CardList({ cards, header, onOpenCard }: Props): ReactElement {
           style={styles.searchInput}
         />
       </View>
-      <FlashList
-        ref={listRef}
-        data={matches}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <CardRow card={item} onPress={() => onOpenCard(item.id)} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {deferredQuery === '' && header}
-            {matches.length > 0 && (
-              <SectionHeader
-                title={t(deferredQuery === '' ? 'pack.cardCount' : 'search.results')}
-                caption={t('common:cardCount', { count: matches.length })}
-              />
-            )}
-          </View>
-        }
-        ListEmptyComponent={
-          <StateView
-            icon={SearchX}
-            title={t('search.emptyTitle')}
-            message={t('search.emptyMessage')}
-            action={{ label: t('search.clear'), variant: 'secondary', onPress: () => setQuery('') }}
-          />
-        }
-      />
+      {isListMounted && (
+        <FlashList
+          initialScrollIndex={restoredIndex > 0 ? restoredIndex : undefined}
+          onLoad={() => setOpenedIndex(0)}
+          ref={listRef}
+          data={matches}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <CardRow card={item} onPress={() => openCard(item, index)} />
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {deferredQuery === '' && header}
+              {matches.length > 0 && (
+                <SectionHeader
+                  title={t(deferredQuery === '' ? 'pack.cardCount' : 'search.results')}
+                  caption={t('common:cardCount', { count: matches.length })}
+                />
+              )}
+            </View>
+          }
+          ListEmptyComponent={
+            <StateView
+              icon={SearchX}
+              title={t('search.emptyTitle')}
+              message={t('search.emptyMessage')}
+              action={{
+                label: t('search.clear'),
+                variant: 'secondary',
+                onPress: () => setQuery(''),
+              }}
+            />
+          }
+        />
+      )}
     </>
   );
 }
