@@ -174,9 +174,9 @@ a:active {
 
 .segments {
   display: flex;
-  padding: 4px;
+  padding: 3px;
   border-radius: 16px;
-  background: var(--surfaceMuted);
+  background: var(--border);
 }
 
 .segments button {
@@ -186,8 +186,8 @@ a:active {
 }
 
 .segments [aria-pressed='true'] {
-  background: var(--primary);
-  color: var(--onPrimary);
+  background: var(--surface);
+  color: var(--primaryText);
 }
 
 .field {

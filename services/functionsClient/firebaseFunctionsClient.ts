@@ -9,7 +9,10 @@ import type { FunctionsClient } from './functionsClient';
 /** Added to the server's timeout, for a cold start and the transfer. */
 const TIMEOUT_MARGIN_SECONDS = 10;
 
-/** Our functions attach `details` to each error. The SDK's code alone is `internal` both for a server failure and for no response. */
+/**
+ * Our functions attach `details` to each error, because the SDK's code is `internal` both for a
+ * server failure and for no response.
+ */
 const serverErrorSchema = z.object({
   details: z.object({
     reason: z.enum(['unauthenticated', 'refused', 'failed']),
