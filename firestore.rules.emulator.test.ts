@@ -97,6 +97,7 @@ describe.each([
   ['onlineContent/{uid}', { version: 1 }, EVERYONE],
   ['signInCodes/{uid}', { uid: 'ana' }, []],
   ['purchases/{uid}', { uid: 'ana' }, []],
+  ['purchaseAccounts/{uid}', { accountToken: 'token' }, []],
   ['deletedUsers/other-{uid}', { deletedAt: 1 }, []],
   ['roles/{uid}', { role: 'admin' }, []],
 ])("the server's document %s", (pathTemplate, fields, expectedReaders) => {

@@ -7,6 +7,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { ToastHost } from '@/components/ui/toast';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useSync } from '@/hooks/sync/useSync';
 import { useTakeOverHandler } from '@/hooks/sync/useTakeOverHandler';
 import { useAppearance } from '@/hooks/useAppearance';
@@ -16,12 +17,14 @@ import { useStudyData } from '@/hooks/useStudyData';
 import { AccountAlerts } from './account/AccountAlerts';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StorageAlerts } from './StorageAlerts';
+import { SubscriptionRefresh } from './subscription/SubscriptionRefresh';
 
 /** Keeps the splash screen until the fonts and the study data have loaded. */
 export function AppContent(): ReactElement | null {
   const { t } = useTranslation();
   const areFontsSettled = useAreFontsSettled();
   const { loadStatus, retryLoad } = useStudyData();
+  const account = useAccount();
   const { isDark } = useAppearance();
   const isReady = areFontsSettled && (loadStatus === 'loaded' || loadStatus === 'failed');
 
@@ -49,6 +52,7 @@ export function AppContent(): ReactElement | null {
       )}
       <StorageAlerts />
       <AccountAlerts />
+      {account && <SubscriptionRefresh />}
       <ToastHost />
     </ThemeProvider>
   );

@@ -22,17 +22,24 @@ export function createFakeBilling(clock: Clock): FakeBilling {
   const storeState = new ObservableState<BillingStatus['state']>('free');
   const purchaseOutcome = new ObservableState<PurchaseOutcome>('success');
   let accountToken = 'none';
-  let changedAt = clock.getNowMs();
+  let purchasedAt = clock.getNowMs();
   let isPurchasing = false;
   storeState.subscribe(() => {
-    changedAt = clock.getNowMs();
+    if (storeState.getValue() === 'premium') purchasedAt = clock.getNowMs();
   });
 
   async function getStatus(): Promise<BillingStatus> {
     const state = storeState.getValue();
     if (state === 'free' || state === 'pending') return { state };
-    const expiresAt = changedAt + (state === 'premium' ? BILLING_PERIOD_MS : -millisecondsInDay);
-    return { state, receipt: createFakeReceipt({ accountToken, expiresAt }) };
+    const receipt = createFakeReceipt({ accountToken, expiresAt: purchasedAt + BILLING_PERIOD_MS });
+    if (state === 'premium') return { state, receipt };
+
+    const expiresAt = purchasedAt - millisecondsInDay;
+    const replacedPurchaseToken = receipt.purchaseToken;
+    return {
+      state,
+      receipt: createFakeReceipt({ accountToken, expiresAt, replacedPurchaseToken }),
+    };
   }
 
   return {

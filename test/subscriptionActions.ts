@@ -30,7 +30,10 @@ export function mockSubscription(status: EntitlementStatus, services = createTes
   }[status];
 
   functionsClient.setHandler(GET_ENTITLEMENT, () => ({ entitlement }));
-  functionsClient.setHandler(PREPARE_PURCHASE, () => ({ accountToken: ACCOUNT_TOKEN }));
+  functionsClient.setHandler(PREPARE_PURCHASE, () => ({
+    accountToken: ACCOUNT_TOKEN,
+    entitlement,
+  }));
   functionsClient.setHandler(VERIFY_PURCHASE, (receipt) => {
     entitlement = buildEntitlement(parseFakeReceipt(receipt)?.expiresAt ?? 0);
     return { entitlement };

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TabScreenProps } from '@/app/navigation/routeTypes';
+import { SubscriptionRow } from '@/app/subscription/SubscriptionRow';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -21,6 +22,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <AccountSummary />
+      <SubscriptionRow />
       <SectionHeader title={t('studySection')} />
       <StudySettings />
       <SectionHeader title={t('appSection')} />

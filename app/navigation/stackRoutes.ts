@@ -26,6 +26,7 @@ export const STACK_ROUTES: StackRoute[] = [
   defineRoute('About', 'about', () => import('../account/AboutScreen')),
   defineRoute('Privacy', 'privacy', () => import('../account/PrivacyScreen')),
   defineRoute('DeleteAccount', 'delete-account', () => import('../account/DeleteAccountScreen')),
+  defineRoute('Paywall', 'premium', () => import('../subscription/PaywallScreen')),
   defineRoute('Maps', 'maps', () => import('../geography/MapsScreen')),
   defineRoute('MapLayer', 'maps/:layerId', () => import('../geography/MapLayerScreen')),
   defineRoute('MapQuiz', 'maps/:layerId/:mode', () => import('../geography/MapQuizScreen')),

@@ -7,13 +7,7 @@ export const fakeReceiptVerifier: ReceiptVerifier = {
     const purchase = parseFakeReceipt(receipt);
     if (!purchase) return null;
     const isActive = purchase.expiresAt > Date.now();
-    return {
-      ...purchase,
-      purchaseToken: receipt.purchaseToken,
-      isActive,
-      willRenew: isActive,
-      needsAcknowledgement: false,
-    };
+    return { ...purchase, isActive, willRenew: isActive, needsAcknowledgement: false };
   },
   acknowledgePurchase: async () => {},
 };

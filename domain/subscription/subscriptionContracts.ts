@@ -25,7 +25,7 @@ export const GET_ENTITLEMENT = {
 export const PREPARE_PURCHASE = {
   name: 'preparePurchase',
   inputSchema: z.object({}),
-  outputSchema: z.object({ accountToken: z.uuid() }),
+  outputSchema: GET_ENTITLEMENT.outputSchema.extend({ accountToken: z.uuid() }),
 } satisfies CallableContract;
 
 export const VERIFY_PURCHASE = {

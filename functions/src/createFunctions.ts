@@ -6,6 +6,10 @@ import { deleteAccount } from './account/deleteAccount';
 import { exchangeSignInCode } from './account/exchangeSignInCode';
 import { exportAccountData } from './account/exportAccountData';
 import { signInPage } from './account/signInPage';
+import { getAudioUrl } from './media/getAudioUrl';
+import { getPhotoUploadUrl } from './media/getPhotoUploadUrl';
+import { getPhotoUrl } from './media/getPhotoUrl';
+import { removePhoto } from './media/removePhoto';
 import type { FunctionDefinition } from './platform/functionDefinition';
 import type { ServerServices } from './serverServices';
 import { assessSimulationItem } from './simulations/assessSimulationItem';
@@ -13,6 +17,9 @@ import { closeAbandonedSimulations } from './simulations/closeAbandonedSimulatio
 import { getSimulation } from './simulations/getSimulation';
 import { startSimulation } from './simulations/startSimulation';
 import { submitSimulation } from './simulations/submitSimulation';
+import { getEntitlement } from './subscription/getEntitlement';
+import { preparePurchase } from './subscription/preparePurchase';
+import { verifyPurchase } from './subscription/verifyPurchase';
 
 const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   signInPage,
@@ -26,6 +33,13 @@ const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   submitSimulation,
   assessSimulationItem,
   closeAbandonedSimulations,
+  getEntitlement,
+  preparePurchase,
+  verifyPurchase,
+  getPhotoUploadUrl,
+  getPhotoUrl,
+  removePhoto,
+  getAudioUrl,
 ];
 
 /** Returns every Cloud Function by its deployed name. An entry point exports the result. */

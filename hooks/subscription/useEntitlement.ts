@@ -23,7 +23,7 @@ type EntitlementState = {
 };
 
 /** Returns the account's subscription. Offline, it returns the last result from the server. */
-export function useEntitlement(): EntitlementState {
+export function useEntitlement({ staleTimeMs = STALE_TIME_MS } = {}): EntitlementState {
   const { functionsClient } = useServices();
   const isSignedIn = useAccount() !== null;
   const { data, isLoading, refetch } = usePersistedQuery({
@@ -31,7 +31,7 @@ export function useEntitlement(): EntitlementState {
     schema: GET_ENTITLEMENT.outputSchema,
     queryFn: () => functionsClient.callFunction(GET_ENTITLEMENT, {}),
     enabled: isSignedIn,
-    staleTime: STALE_TIME_MS,
+    staleTime: staleTimeMs,
   });
   const entitlement = data?.entitlement ?? null;
   const status = useClockValue((nowMs) => getEntitlementStatus(entitlement, nowMs));

@@ -1,4 +1,4 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useSignedInAction } from '@/hooks/account/useSignedInAction';
@@ -15,6 +15,7 @@ export function usePremiumAction<Argument extends string | void = void>(
   action: (argument: Argument) => void,
 ): (argument: Argument) => void {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { isPremium } = useEntitlement();
   const runSignedIn = useSignedInAction(name, action);
   const actionId = `${useRoute().key}/${name}`;
@@ -26,7 +27,9 @@ export function usePremiumAction<Argument extends string | void = void>(
     runSignedIn(argument as Argument);
   });
 
-  useEffect(() => navigation.addListener('focus', () => runUnlockedAction()), [navigation]);
+  useEffect(() => {
+    if (isFocused) runUnlockedAction();
+  }, [isFocused]);
 
   return (argument) => {
     if (isPremium) {

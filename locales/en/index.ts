@@ -12,3 +12,4 @@ export { ankiImport } from './ankiImport';
 export { sync } from './sync';
 export { account } from './account';
 export { geography } from './geography';
+export { subscription } from './subscription';

@@ -1,5 +1,7 @@
+import { deleteUserPhotos } from '../media/userPhotos';
 import { deleteDocuments } from '../platform/deleteDocuments';
 import type { ServerServices } from '../serverServices';
+import { releasePurchases } from '../subscription/purchases';
 import { getSignInCodes } from './signInCodes';
 
 /** Must be idempotent: `cleanUpAccounts` repeats every step. */
@@ -16,7 +18,12 @@ function deleteSignInCodes(uid: string, { firestore }: ServerServices): Promise<
 }
 
 /** One step for each kind of a student's data outside `users/{uid}`. They run concurrently. */
-const DELETION_STEPS: DeletionStep[] = [deleteAuthUser, deleteSignInCodes];
+const DELETION_STEPS: DeletionStep[] = [
+  deleteAuthUser,
+  deleteSignInCodes,
+  releasePurchases,
+  deleteUserPhotos,
+];
 
 /** Deletes `users/{uid}` only after every step succeeded, because a step may need to read it. */
 export async function deleteUserData(uid: string, services: ServerServices): Promise<void> {

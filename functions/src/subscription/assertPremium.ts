@@ -1,4 +1,3 @@
-import { getEntitlementStatus } from '@/domain/subscription/entitlement';
 import { PREMIUM_REQUIRED_CODE } from '@/domain/subscription/subscriptionContracts';
 
 import { RefusalError } from '../platform/errors';
@@ -8,7 +7,5 @@ import { loadEntitlement } from './loadEntitlement';
 /** Every paid function calls this first. */
 export async function assertPremium(uid: string, services: ServerServices): Promise<void> {
   const entitlement = await loadEntitlement(uid, services);
-  if (getEntitlementStatus(entitlement, services.clock.getNowMs()) !== 'premium') {
-    throw new RefusalError(PREMIUM_REQUIRED_CODE);
-  }
+  if (!entitlement?.isPremium) throw new RefusalError(PREMIUM_REQUIRED_CODE);
 }

@@ -19,6 +19,8 @@ export type Purchase = Receipt & {
   expiresAt: number;
   willRenew: boolean;
   checkedAt: number;
+  /** A later Google Play purchase continues this one, which then grants nothing. */
+  isReplaced?: boolean;
 };
 
 function getPurchases(firestore: Firestore): CollectionReference<Purchase> {
@@ -33,8 +35,8 @@ export function getPurchaseReference(
   return getPurchases(firestore).doc(`${storeId}-${tokenHash}`);
 }
 
-export function queryUserPurchases(firestore: Firestore, uid: string): Query<Purchase> {
-  return getPurchases(firestore).where('uid', '==', uid);
+export function queryUserPurchases(firestore: Firestore, uids: string[]): Query<Purchase> {
+  return getPurchases(firestore).where('uid', 'in', uids);
 }
 
 /** Holds `{ accountToken }` under the uid of each account that has started a purchase. */
@@ -44,6 +46,6 @@ export function getPurchaseAccounts(firestore: Firestore): CollectionReference {
 
 /** Lets another account restore the subscriptions of `uid`. */
 export async function releasePurchases(uid: string, { firestore }: ServerServices): Promise<void> {
-  await deleteDocuments(queryUserPurchases(firestore, uid));
+  await deleteDocuments(queryUserPurchases(firestore, [uid]));
   await getPurchaseAccounts(firestore).doc(uid).delete();
 }

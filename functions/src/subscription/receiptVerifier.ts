@@ -1,9 +1,8 @@
+import type { StoreId } from '@/domain/subscription/entitlement';
 import type { Receipt } from '@/domain/subscription/subscriptionContracts';
 
 /** A store's current record of a Premium subscription. */
 export type StoreSubscription = {
-  /** The same for every receipt and renewal of the subscription. */
-  purchaseToken: string;
   isActive: boolean;
   /** The end of the paid period, or of the store's grace period. */
   expiresAt: number;
@@ -21,3 +20,11 @@ export type ReceiptVerifier = {
   getSubscription(receipt: Receipt): Promise<StoreSubscription | null>;
   acknowledgePurchase(receipt: Receipt): Promise<void>;
 };
+
+/** Returns a verifier that passes each receipt to the verifier of its store. */
+export function combineVerifiers(verifiers: Record<StoreId, ReceiptVerifier>): ReceiptVerifier {
+  return {
+    getSubscription: (receipt) => verifiers[receipt.storeId].getSubscription(receipt),
+    acknowledgePurchase: (receipt) => verifiers[receipt.storeId].acknowledgePurchase(receipt),
+  };
+}
