@@ -1,24 +1,14 @@
-import { hideAsync } from 'expo-splash-screen';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { useColorScheme } from 'react-native';
 
 import { ErrorState } from '@/components/ui/ErrorState';
-import { Screen } from '@/components/ui/Screen';
-import { ThemeProvider } from '@/components/ui/ThemeProvider';
+
+import { FallbackScreen } from './FallbackScreen';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
-  const colorScheme = useColorScheme();
-
-  useEffect(() => {
-    void hideAsync();
-  }, []);
-
   return (
-    <ThemeProvider isDark={colorScheme === 'dark'}>
-      <Screen>
-        <ErrorState onRetry={resetErrorBoundary} />
-      </Screen>
-    </ThemeProvider>
+    <FallbackScreen>
+      <ErrorState onRetry={resetErrorBoundary} />
+    </FallbackScreen>
   );
 }

@@ -61,7 +61,7 @@ export const account = {
   },
   signOut: {
     title: 'Sign out',
-    subtitle: 'Removes your data from this device only',
+    subtitle: 'Synced work stays in your account',
     question: 'Sign out?',
     message: 'The account’s data is removed from this device. It returns when you sign in again.',
     confirm: 'Sign out',

@@ -55,7 +55,7 @@ export const account = {
   },
   signOut: {
     title: 'Ieși din cont',
-    subtitle: 'Șterge datele doar de pe acest dispozitiv',
+    subtitle: 'Ce e sincronizat rămâne în cont',
     question: 'Ieși din cont?',
     message:
       'Datele contului se șterg de pe acest dispozitiv. Le găsești la loc când intri din nou.',
