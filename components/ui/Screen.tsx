@@ -28,6 +28,8 @@ type Props = {
   children: ReactNode;
   /** Fixed above the content. */
   header?: ReactNode;
+  /** Drawn behind `header`, at the full width of the screen. */
+  headerBackdrop?: ReactNode;
   /** Fixed below the content and above the keyboard: the screen's main actions. */
   footer?: ReactNode;
   footerColor?: ColorToken;
@@ -41,6 +43,7 @@ type Props = {
 export function Screen({
   children,
   header,
+  headerBackdrop,
   footer,
   footerColor = 'surface',
   isScrollable = true,
@@ -67,7 +70,12 @@ export function Screen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      {header && <View style={[columnStyle, styles.header]}>{header}</View>}
+      {header && (
+        <View>
+          {headerBackdrop}
+          <View style={[columnStyle, styles.header]}>{header}</View>
+        </View>
+      )}
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={(footer ? footerHeight : 0) + SPACING.xxl}

@@ -14,17 +14,32 @@ type Props = {
   /** Omitted on a tab, whose title is larger. */
   onBack?: () => void;
   trailing?: ReactNode;
+  isOnGradient?: boolean;
 };
 
-export function ScreenHeader({ title, subtitle, onBack, trailing }: Props): ReactElement {
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  trailing,
+  isOnGradient = false,
+}: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      {onBack && <IconButton icon={ChevronLeft} accessibilityLabel={t('back')} onPress={onBack} />}
+      {onBack && (
+        <IconButton
+          icon={ChevronLeft}
+          variant={isOnGradient ? 'onGradient' : 'surface'}
+          accessibilityLabel={t('back')}
+          onPress={onBack}
+        />
+      )}
       <View style={styles.texts}>
         <AppText
           role="heading"
           variant={onBack ? 'subheading' : 'title'}
+          color={isOnGradient ? 'onPrimary' : 'textPrimary'}
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
         >
@@ -33,7 +48,7 @@ export function ScreenHeader({ title, subtitle, onBack, trailing }: Props): Reac
         {subtitle !== undefined && (
           <AppText
             variant="caption"
-            color="textSecondary"
+            color={isOnGradient ? 'onPrimaryMuted' : 'textSecondary'}
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
           >

@@ -24,7 +24,7 @@ export function isWordThresholdMet(
 }
 
 /** Returns the distinct word thresholds of `rubric`, in its order. */
-export function listWordThresholds(rubric: Rubric): WordThreshold[] {
+export function listWordThresholds(rubric: readonly WordThreshold[]): WordThreshold[] {
   const thresholdsByRange = new Map<string, WordThreshold>();
   for (const { minWordCount, maxWordCount } of rubric) {
     if (minWordCount === undefined && maxWordCount === undefined) continue;

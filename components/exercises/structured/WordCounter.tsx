@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { SPACING } from '@/constants/theme';
-import type { Rubric } from '@/domain/exercises/rubricSchema';
-import { listWordThresholds } from '@/domain/exercises/selfAssessment';
+import { listWordThresholds, type WordThreshold } from '@/domain/exercises/selfAssessment';
 
 import { WordThresholdBadge } from './WordThresholdBadge';
 
-type Props = { rubric: Rubric; wordCount: number };
+type Props = { rubric: readonly WordThreshold[]; wordCount: number };
 
 /** The length of an answer, against each word threshold of `rubric`. */
 export function WordCounter({ rubric, wordCount }: Props): ReactElement {
