@@ -1,0 +1,5 @@
+id: chem-chapter-atom
+title: Atomul și tabelul periodic
+schoolYear: 9
+syllabusVariants:
+- inorganic
