@@ -1,0 +1,5 @@
+id: chem-chapter-bonds
+title: Legături chimice
+schoolYear: 9
+syllabusVariants:
+- inorganic
