@@ -1,0 +1,5 @@
+id: chem-chapter-redox
+title: Reacții redox și aplicațiile lor
+schoolYear: 9
+syllabusVariants:
+- inorganic
