@@ -1,0 +1,5 @@
+id: chem-chapter-thermochemistry-kinetics
+title: Termochimie și cinetică chimică
+schoolYear: 12
+syllabusVariants:
+- inorganic
