@@ -16,6 +16,7 @@ import { useStudyData } from '@/hooks/useStudyData';
 
 import { AccountAlerts } from './account/AccountAlerts';
 import { RootNavigator } from './navigation/RootNavigator';
+import { SimulationWatcher } from './simulations/SimulationWatcher';
 import { StorageAlerts } from './StorageAlerts';
 import { SubscriptionRefresh } from './subscription/SubscriptionRefresh';
 
@@ -53,6 +54,7 @@ export function AppContent(): ReactElement | null {
       <StorageAlerts />
       <AccountAlerts />
       {account && <SubscriptionRefresh />}
+      {account && loadStatus === 'loaded' && <SimulationWatcher />}
       <ToastHost />
     </ThemeProvider>
   );

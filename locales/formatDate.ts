@@ -4,6 +4,7 @@ const DATE_FORMATS = {
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
   dayMonthTime: { day: 'numeric', month: 'long', hour: '2-digit', minute: '2-digit' },
   dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  numericDayMonth: { day: '2-digit', month: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 /** Formats `instantMs` in the app's language and the device's time zone, with an initial capital. */

@@ -15,6 +15,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectScoreParts } from '@/store/progress/scoreParts';
 import { selectChosenSubjects } from '@/store/subjects/chosenSubjects';
 
+import { RunningAttempts } from '../simulations/RunningAttempts';
 import { ContinueSection } from './ContinueSection';
 import { DailyTestBanner } from './DailyTestBanner';
 import { DueCardsRow } from './DueCardsRow';
@@ -38,6 +39,7 @@ export function HomeScreen(): ReactElement {
           message={t('exam.finishedMessage')}
         />
       )}
+      <RunningAttempts />
       <ScoreCard parts={scoreParts} />
       <SectionHeader title={t('today.title')} />
       <Card>

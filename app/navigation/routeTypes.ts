@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { LayerId, QuizMode } from '@/domain/geography/mapLayers';
+import type { SimulationTrack } from '@/domain/simulations/paper';
 import type { SubjectId } from '@/domain/subjects/subjectIds';
 
 // Every parameter is a string, because a route is also a URL. A link can carry any value.
@@ -11,6 +12,7 @@ export type TabParamList = {
   Home: undefined;
   Subjects: { subjectId?: SubjectId } | undefined;
   Flashcards: undefined;
+  Simulations: { track?: SimulationTrack } | undefined;
   Profile: undefined;
 };
 
@@ -40,6 +42,10 @@ export type StackParamList = {
   /** Without `cardId`, adds new cards. */
   CardEditor: { packId: string; cardId?: string };
   AnkiImport: undefined;
+  /** The runner, and then the result. */
+  Simulation: { attemptId: string };
+  SimulationItem: { attemptId: string; itemId: string };
+  PastPapers: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -54,4 +54,15 @@ export const STACK_ROUTES: StackRoute[] = [
     () => import('../flashcards/CardEditorScreen'),
   ),
   defineRoute('AnkiImport', 'anki-import', () => import('../flashcards/AnkiImportScreen')),
+  defineRoute(
+    'Simulation',
+    'simulation/:attemptId',
+    () => import('../simulations/SimulationScreen'),
+  ),
+  defineRoute(
+    'SimulationItem',
+    'simulation/:attemptId/item/:itemId',
+    () => import('../simulations/SimulationItemScreen'),
+  ),
+  defineRoute('PastPapers', 'past-papers', () => import('../pastPapers/PastPapersScreen')),
 ];

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import LibraryBig from 'lucide-react-native/icons/library-big';
+import Timer from 'lucide-react-native/icons/timer';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentType } from 'react';
 
@@ -38,6 +39,14 @@ export const TAB_ROUTES: TabRoute[] = [
     'flashcards',
     Layers,
     createLazyScreen(async () => (await import('../flashcards/FlashcardsScreen')).FlashcardsScreen),
+  ),
+  defineTab(
+    'Simulations',
+    'simulations',
+    Timer,
+    createLazyScreen(
+      async () => (await import('../simulations/SimulationsScreen')).SimulationsScreen,
+    ),
   ),
   defineTab(
     'Profile',

@@ -6,6 +6,9 @@ import type { SimulationTrack } from './paper';
 /** Keeps the 18 answers of a Mathematics paper within the size limit of one queued request. */
 const MAX_WORKING_LENGTH = 7_000;
 
+/** Where the latest answers of an attempt are stored. */
+export type AnswerSaveState = 'empty' | 'device' | 'server' | 'failed';
+
 export const EMPTY_ANSWER: AnswerContent = {
   text: '',
   finalAnswer: '',

@@ -25,7 +25,7 @@ export const assessmentSchema = z.object({
   /** By requirement index. Null: not assessed yet. */
   requirementPoints: z.array(z.number().nullable()).max(50),
   /** The length of an answer on paper. Overrides the count that was declared in the runner. */
-  wordCount: z.int().nonnegative().optional(),
+  wordCount: z.int().nonnegative().nullish(),
   assessedAt: instantSchema,
 });
 

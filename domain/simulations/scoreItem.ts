@@ -1,5 +1,6 @@
 import type { Requirement, Rubric } from '../exercises/rubricSchema';
 import {
+  type ClaimedPoints,
   isWordThresholdMet,
   listWordThresholds,
   scoreRequirement,
@@ -25,7 +26,7 @@ export function isAssessable(result: ItemResult | undefined): boolean {
 
 /** Returns null while the length of an answer on paper is unknown. */
 export function getWordCount({ answer, assessment }: ItemResult): number | null {
-  return assessment?.wordCount ?? countAnswerWords(answer);
+  return assessment?.wordCount === undefined ? countAnswerWords(answer) : assessment.wordCount;
 }
 
 function removeFullScore(requirement: Requirement): Requirement {
@@ -40,6 +41,14 @@ export function getAttainableRubric({ rubric }: PaperItem, { verdict }: ItemResu
   return rubric.map((requirement, index) =>
     index === rubric.length - 1 ? removeFullScore(requirement) : requirement,
   );
+}
+
+/** Returns the unclamped points by requirement. A correct final answer claims each in full. */
+export function getClaimedPoints({ rubric }: PaperItem, result: ItemResult): ClaimedPoints {
+  return rubric.map(({ maxPoints }, index) => {
+    const checkedPoints = result.verdict === 'correct' ? maxPoints : null;
+    return result.assessment?.requirementPoints[index] ?? checkedPoints;
+  });
 }
 
 function resolvePoints(
@@ -68,12 +77,11 @@ export function scoreItem(item: PaperItem, result: ItemResult | undefined): Item
   }
 
   const wordCount = getWordCount(result);
+  const claimedPoints = getClaimedPoints(item, result);
   const source = getSource(result);
   const score: ItemScore = { source, requirementPoints: [], awardedPoints: 0, openPoints: 0 };
   getAttainableRubric(item, result).forEach((requirement, index) => {
-    const checkedPoints = result.verdict === 'correct' ? requirement.maxPoints : null;
-    const claimedPoints = result.assessment?.requirementPoints[index] ?? checkedPoints;
-    const points = resolvePoints(requirement, claimedPoints, wordCount);
+    const points = resolvePoints(requirement, claimedPoints[index] ?? null, wordCount);
     score.requirementPoints.push(points);
     if (points === null) score.openPoints += requirement.maxPoints;
     else score.awardedPoints += points;

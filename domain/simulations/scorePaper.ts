@@ -12,6 +12,12 @@ export type PaperScore = {
 
 export type FinalAttempt = SimulationAttempt & { scaleScore: number };
 
+const POINTS_PER_GRADE = 10;
+
+export function getGrade(scaleScore: number): number {
+  return scaleScore / POINTS_PER_GRADE;
+}
+
 export function getLostPoints({ maxPoints, awardedPoints, openPoints }: ChapterScore): number {
   return maxPoints - awardedPoints - openPoints;
 }

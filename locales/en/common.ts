@@ -26,7 +26,13 @@ export const common = {
     message: 'Free up some storage and keep the app open. Saving is retried automatically.',
   },
   damagedData: 'Some of your saved data could not be read. The rest of your progress is intact.',
-  tabs: { Home: 'Home', Subjects: 'Subjects', Flashcards: 'Flashcards', Profile: 'Profile' },
+  tabs: {
+    Home: 'Home',
+    Subjects: 'Subjects',
+    Flashcards: 'Flashcards',
+    Simulations: 'Simulations',
+    Profile: 'Profile',
+  },
   subjects: {
     romanian: 'Romanian',
     mathematics: 'Mathematics',

@@ -26,7 +26,13 @@ export const common = {
     message: 'Eliberează spațiu pe dispozitiv și nu închide aplicația. Reîncerc automat.',
   },
   damagedData: 'O parte din datele salvate nu a putut fi citită. Restul progresului este intact.',
-  tabs: { Home: 'Acasă', Subjects: 'Materii', Flashcards: 'Carduri', Profile: 'Profil' },
+  tabs: {
+    Home: 'Acasă',
+    Subjects: 'Materii',
+    Flashcards: 'Carduri',
+    Simulations: 'Simulări',
+    Profile: 'Profil',
+  },
   subjects: {
     romanian: 'Română',
     mathematics: 'Matematică',

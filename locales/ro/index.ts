@@ -13,3 +13,5 @@ export { sync } from './sync';
 export { account } from './account';
 export { geography } from './geography';
 export { subscription } from './subscription';
+export { simulations } from './simulations';
+export { pastPapers } from './pastPapers';

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { Markdown } from '@/components/markdown/Markdown';
+import { GuidedAssessment } from '@/components/simulations/GuidedAssessment';
+import { ItemSolution } from '@/components/simulations/ItemSolution';
+import { PassageButton } from '@/components/simulations/PassageButton';
+import { PointsBadge } from '@/components/simulations/PointsBadge';
+import { RubricScores } from '@/components/simulations/RubricScores';
+import { usePaperTitle } from '@/components/simulations/usePaperTitle';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import type { ClaimedPoints } from '@/domain/exercises/selfAssessment';
+import { findNextItem, type ItemLocation } from '@/domain/simulations/itemLocations';
+import { listPaperItems, type PaperItem } from '@/domain/simulations/paper';
+import { isAssessable, scoreItem } from '@/domain/simulations/scoreItem';
+import { listOpenItems } from '@/domain/simulations/scorePaper';
+import { playSelectionHaptic } from '@/hooks/haptics';
+import type { GradedAttempt } from '@/hooks/simulations/useAttempt';
+import { useAppDispatch } from '@/hooks/useStore';
+import { assessItem } from '@/store/simulations/assessments';
+
+type Props = GradedAttempt & {
+  location: ItemLocation<PaperItem>;
+  onOpenItem: (itemId: string) => void;
+};
+
+/** One graded item: its solution, and the self-assessment of its points. */
+export function ItemReview({
+  attempt,
+  itemResults,
+  solutions,
+  location: { item, passage },
+  onOpenItem,
+}: Props): ReactElement {
+  const { t } = useTranslation('simulations');
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const paperTitle = usePaperTitle(attempt);
+  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  const isScrollPendingRef = useRef(false);
+
+  const result = itemResults[item.id];
+  const score = scoreItem(item, result);
+  // An item that awaited assessment leads to the next such item, and any other to its successor.
+  const [wasOpen] = useState(score.openPoints > 0);
+  const nextItem = findNextItem(
+    solutions,
+    item.id,
+    wasOpen ? listOpenItems(solutions, itemResults) : listPaperItems(solutions),
+  );
+  const nextLabel = t(wasOpen ? 'review.nextOpen' : 'runner.next');
+
+  function claimPoints(points: ClaimedPoints): void {
+    playSelectionHaptic();
+    isScrollPendingRef.current = true;
+    dispatch(assessItem(attempt.id, item.id, { requirementPoints: [...points] }));
+  }
+
+  function scrollToNewRequirement(): void {
+    if (isScrollPendingRef.current) scrollViewRef.current?.scrollToEnd();
+    isScrollPendingRef.current = false;
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('itemTitle', { label: item.label })}
+          subtitle={paperTitle}
+          trailing={<PointsBadge {...score} maxPoints={item.points} />}
+          onBack={navigation.goBack}
+        />
+      }
+      scrollViewProps={{ ref: scrollViewRef, onContentSizeChange: scrollToNewRequirement }}
+      footer={
+        <Button
+          variant={score.openPoints > 0 ? 'secondary' : 'primary'}
+          label={nextItem ? nextLabel : t('review.finish')}
+          onPress={nextItem ? () => onOpenItem(nextItem.id) : navigation.goBack}
+        />
+      }
+    >
+      {passage !== undefined && attempt.track === 'ro' && (
+        <PassageButton passage={passage} track={attempt.track} appearance="card" />
+      )}
+      <Card>
+        {passage !== undefined && attempt.track !== 'ro' && <Markdown source={passage} />}
+        <Markdown source={item.prompt} />
+      </Card>
+      <ItemSolution item={item} result={result} />
+      {result && isAssessable(result) && score.source !== 'correction' ? (
+        <GuidedAssessment
+          item={item}
+          result={result}
+          onPointsChange={claimPoints}
+          onWordCountChange={(wordCount) =>
+            dispatch(assessItem(attempt.id, item.id, { wordCount }))
+          }
+        />
+      ) : (
+        <RubricScores rubric={item.rubric} requirementPoints={score.requirementPoints} />
+      )}
+    </Screen>
+  );
+}

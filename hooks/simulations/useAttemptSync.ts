@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+
+import { useAppStateChange } from '@/hooks/useAppStateChange';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { refreshAttempts } from '@/store/simulations/fetchAttempts';
+import { runInBackground } from '@/store/simulations/runInBackground';
+import { selectCompletedRequests, storeQueuedResponses } from '@/store/simulations/storeResponses';
+
+/** Stores queued responses, and refreshes the attempts at start, on foreground and on reconnect. */
+export function useAttemptSync(): void {
+  const dispatch = useAppDispatch();
+  const { auth, networkMonitor } = useServices();
+  const completedRequests = useAppSelector(selectCompletedRequests);
+
+  useEffect(() => {
+    if (completedRequests.length > 0) dispatch(runInBackground(storeQueuedResponses()));
+  }, [completedRequests, dispatch]);
+
+  useEffect(
+    () => auth.onUserChange(() => dispatch(runInBackground(refreshAttempts()))),
+    [auth, dispatch],
+  );
+
+  useEffect(
+    () =>
+      networkMonitor.onChange((isOnline) => {
+        if (isOnline) dispatch(runInBackground(refreshAttempts()));
+      }),
+    [dispatch, networkMonitor],
+  );
+
+  useAppStateChange((isActive) => {
+    if (isActive) dispatch(runInBackground(refreshAttempts()));
+  });
+}
