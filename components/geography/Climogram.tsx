@@ -56,7 +56,12 @@ export const Climogram = memo(function Climogram({
     fontSize: TYPOGRAPHY.caption.fontSize / fontScale,
   };
   const { barHeights, lineHeights } = getPlotHeights(station, precipitationStepMm);
-  const bars = barHeights.map((value, index) => ({ value, label: MONTH_NUMERALS[index] }));
+  const bars = barHeights.map((value, index) => ({
+    value,
+    label: MONTH_NUMERALS[index],
+    // The line's canvas starts under the axis labels, so it needs this room to reach December.
+    spacing: index === barHeights.length - 1 ? AXIS_LABEL_WIDTH : BAR_GAP,
+  }));
   const spokenValues = listMonthlyValues(station)
     .map(({ month, temperature, precipitation }) => `${month}: ${temperature}, ${precipitation}`)
     .join('; ');

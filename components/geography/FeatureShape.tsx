@@ -21,40 +21,40 @@ export const FeatureShape = memo(function FeatureShape({
   const { colors, isDark } = useTheme();
   const mapColors = getMapColors(isDark);
   const sizes = highlight ? HIGHLIGHTED_SIZES_PX : PLAIN_SIZES_PX;
-
-  if (feature.hasMarker) {
-    const center = { cx: feature.anchor[0], cy: feature.anchor[1] };
-    return (
-      <G fill={mapColors[highlight ?? 'marker']}>
-        {highlight && (
-          <Circle {...center} r={MARKER_HALO_RADIUS_PX * unitsPerPixel} opacity={0.3} />
-        )}
-        <Circle
-          {...center}
-          r={sizes.marker * unitsPerPixel}
-          stroke={colors.surface}
-          strokeWidth={unitsPerPixel}
-        />
-      </G>
-    );
-  }
-  if (feature.kind === 'river') {
-    return (
-      <Path
-        d={feature.svgPath}
-        fill="none"
-        stroke={mapColors[highlight ?? 'river']}
-        strokeWidth={sizes.river * unitsPerPixel}
-      />
-    );
-  }
   const borderColor = mapColors[feature.landform ? 'reliefBorder' : 'areaBorder'];
+  const center = { cx: feature.anchor[0], cy: feature.anchor[1] };
+
   return (
-    <Path
-      d={feature.svgPath}
-      fill={mapColors[highlight ?? feature.landform ?? 'area']}
-      stroke={highlight ? colors.surface : borderColor}
-      strokeWidth={sizes.border * unitsPerPixel}
-    />
+    <>
+      {feature.geometry.type === 'MultiPolygon' && (
+        <Path
+          d={feature.svgPath}
+          fill={mapColors[highlight ?? feature.landform ?? 'area']}
+          stroke={highlight ? colors.surface : borderColor}
+          strokeWidth={sizes.border * unitsPerPixel}
+        />
+      )}
+      {feature.geometry.type === 'MultiLineString' && (
+        <Path
+          d={feature.svgPath}
+          fill="none"
+          stroke={mapColors[highlight ?? 'river']}
+          strokeWidth={sizes.river * unitsPerPixel}
+        />
+      )}
+      {feature.hasMarker && (
+        <G fill={mapColors[highlight ?? 'marker']}>
+          {highlight && (
+            <Circle {...center} r={MARKER_HALO_RADIUS_PX * unitsPerPixel} opacity={0.3} />
+          )}
+          <Circle
+            {...center}
+            r={sizes.marker * unitsPerPixel}
+            stroke={colors.surface}
+            strokeWidth={unitsPerPixel}
+          />
+        </G>
+      )}
+    </>
   );
 });

@@ -15,10 +15,11 @@ export type HighlightsById = Partial<Record<string, Highlight>>;
 type BackdropProps = { scene: MapScene; unitsPerPixel: number };
 
 const Backdrop = memo(function Backdrop({ scene, unitsPerPixel }: BackdropProps): ReactElement {
-  const { outerLand, base, baseBorder } = getMapColors(useTheme().isDark);
+  const { outerLand, outerBorder, base, baseBorder } = getMapColors(useTheme().isDark);
   return (
     <>
       <Path d={scene.landPath} fill={outerLand} />
+      <Path d={scene.borderPath} fill="none" stroke={outerBorder} strokeWidth={unitsPerPixel} />
       <Path
         d={scene.basePath}
         fill={base}

@@ -5,6 +5,7 @@ import { OptionButton } from '@/components/exercises/OptionButton';
 import { QuestionActions } from '@/components/exercises/QuestionActions';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { MAP_LAYERS } from '@/domain/geography/mapLayers';
 import {
   getFeature,
   getFeatureLocation,
@@ -42,14 +43,19 @@ export function MapQuestionView({
   const hasOptions = isNameMode || isListRequested;
   const options = (isNameMode ? listNameOptions : listLocationOptions)(scene, target, attemptCount);
 
-  const namedFeatures = useMemo(() => (isNameMode ? [target] : undefined), [isNameMode, target]);
+  // Most of Europe's features are too small to recognise on the whole map.
+  const isZoomedAtStart = isNameMode && MAP_LAYERS[question.layerId].regionId === 'europe';
+  const initialFeatures = useMemo(
+    () => (isZoomedAtStart ? [target] : undefined),
+    [isZoomedAtStart, target],
+  );
   const revealedFeatures = useMemo(
     () => (isAnswered ? [...new Set([target, chosenFeature ?? target])] : undefined),
     [isAnswered, target, chosenFeature],
   );
 
   function getHighlights(): HighlightsById {
-    const markedFeature = chosenFeature ?? namedFeatures?.[0];
+    const markedFeature = chosenFeature ?? (isNameMode ? target : undefined);
     if (!markedFeature) return {};
     if (!isAnswered) return { [markedFeature.id]: 'selected' };
     return { [markedFeature.id]: 'incorrect', [target.id]: 'correct' };
@@ -112,7 +118,7 @@ export function MapQuestionView({
         }
         highlightsById={getHighlights()}
         labeledFeatures={revealedFeatures ?? []}
-        focusedFeatures={revealedFeatures ?? namedFeatures}
+        focusedFeatures={revealedFeatures ?? initialFeatures}
         onFeaturePress={hasOptions || isAnswered ? undefined : selectFeature}
       />
       {hasOptions &&

@@ -109,6 +109,12 @@ export function ZoomableMap({
         </View>
       </GestureDetector>
       <View style={styles.buttons}>
+        <IconButton
+          icon={Plus}
+          accessibilityLabel={t('maps.zoomIn')}
+          isDisabled={viewport.zoom >= MAX_ZOOM}
+          onPress={() => changeZoom(BUTTON_ZOOM_FACTOR)}
+        />
         {viewport.zoom > 1 && (
           <IconButton
             icon={Minus}
@@ -116,12 +122,6 @@ export function ZoomableMap({
             onPress={() => changeZoom(1 / BUTTON_ZOOM_FACTOR)}
           />
         )}
-        <IconButton
-          icon={Plus}
-          accessibilityLabel={t('maps.zoomIn')}
-          isDisabled={viewport.zoom >= MAX_ZOOM}
-          onPress={() => changeZoom(BUTTON_ZOOM_FACTOR)}
-        />
       </View>
     </GestureHandlerRootView>
   );
@@ -129,11 +129,5 @@ export function ZoomableMap({
 
 const styles = StyleSheet.create({
   drawing: { pointerEvents: 'none' },
-  buttons: {
-    position: 'absolute',
-    top: SPACING.sm,
-    right: SPACING.sm,
-    flexDirection: 'row',
-    gap: SPACING.xs,
-  },
+  buttons: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, gap: SPACING.xs },
 });

@@ -1,6 +1,7 @@
 const LIGHT_MAP_COLORS = {
   sea: '#DCEBFB',
-  outerLand: '#F4F4F8',
+  outerLand: '#FFFFFF',
+  outerBorder: '#D5D5E2',
   area: '#A9E2D5',
   areaBorder: '#3F9485',
   base: '#D3F0E8',
@@ -26,6 +27,7 @@ type MapColors = typeof LIGHT_MAP_COLORS;
 const DARK_MAP_COLORS: MapColors = {
   sea: '#15213D',
   outerLand: '#26233B',
+  outerBorder: '#454063',
   area: '#1D5C57',
   areaBorder: '#62B8AA',
   base: '#1C4446',

@@ -32,6 +32,7 @@ const COMPARED_STATION_IDS = [
   ['londra-heathrow', 'moscova'],
   ['berlin-dahlem', 'kiev'],
   ['viena', 'valentia'],
+  ['brest', 'miercurea-ciuc'],
 ];
 
 function formatStationName({ name, country }: Station): string {

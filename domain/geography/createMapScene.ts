@@ -4,7 +4,7 @@ import { getBox, listLines, transformGeometry } from './geometry';
 import type { RegionId } from './mapLayers';
 import type { GeoJsonFeature, MapFeature, MapGeometry, MapScene, Point } from './mapTypes';
 
-type Region = Pick<MapScene, 'size' | 'maxFocusZoom'> & {
+type Region = Pick<MapScene, 'size' | 'maxFocusZoom' | 'centralBox'> & {
   /** The longitude and latitude that the projection is centred on. */
   center: Point;
   /** Where `center` falls, in map units. */
@@ -16,7 +16,8 @@ type Region = Pick<MapScene, 'size' | 'maxFocusZoom'> & {
 const REGIONS: Record<RegionId, Region> = {
   romania: {
     size: { width: 1020, height: 770 },
-    maxFocusZoom: 1,
+    maxFocusZoom: 2,
+    centralBox: [-135, -100, 135, 100],
     center: [24.95, 45.98],
     offset: [0, 0],
     scale: 8250,
@@ -24,6 +25,7 @@ const REGIONS: Record<RegionId, Region> = {
   europe: {
     size: { width: 1020, height: 880 },
     maxFocusZoom: 2.5,
+    centralBox: [-175, -30, 100, 172],
     center: [17, 54],
     offset: [-35, -5],
     scale: 1260,
@@ -67,6 +69,14 @@ export function createMapScene(
   regionId: RegionId,
   { land, base, features }: Record<'land' | 'base' | 'features', MapFeature[]>,
 ): MapScene {
-  const { size, maxFocusZoom } = REGIONS[regionId];
-  return { size, maxFocusZoom, landPath: joinPaths(land), basePath: joinPaths(base), features };
+  const { size, maxFocusZoom, centralBox } = REGIONS[regionId];
+  return {
+    size,
+    maxFocusZoom,
+    centralBox,
+    landPath: joinPaths(land.filter(({ kind }) => kind === 'land')),
+    borderPath: joinPaths(land.filter(({ kind }) => kind === 'border')),
+    basePath: joinPaths(base),
+    features,
+  };
 }

@@ -3,8 +3,6 @@ import type { MapFeature, MapScene } from './mapTypes';
 
 const DISTRACTOR_COUNT = 3;
 const LANDMARK_COUNT = 2;
-/** The central column and row each cover this share of the map. */
-const CENTER_BAND_RATIO = 0.26;
 
 const ZONES = {
   start: { start: 'northWest', middle: 'north', end: 'northEast' },
@@ -27,13 +25,14 @@ function listNeighbors(scene: MapScene, feature: MapFeature): MapFeature[] {
   return feature.neighborIds.map((id) => getFeature(scene, id));
 }
 
-function getBand(coordinate: number, extent: number): Band {
-  if (Math.abs(coordinate) <= (extent * CENTER_BAND_RATIO) / 2) return 'middle';
-  return coordinate < 0 ? 'start' : 'end';
+function getBand(coordinate: number, min: number, max: number): Band {
+  if (coordinate < min) return 'start';
+  return coordinate > max ? 'end' : 'middle';
 }
 
-function getZone({ size }: MapScene, { anchor }: MapFeature): FeatureLocation['zone'] {
-  return ZONES[getBand(anchor[1], size.height)][getBand(anchor[0], size.width)];
+function getZone({ centralBox }: MapScene, { anchor }: MapFeature): FeatureLocation['zone'] {
+  const [left, top, right, bottom] = centralBox;
+  return ZONES[getBand(anchor[1], top, bottom)][getBand(anchor[0], left, right)];
 }
 
 /** No member of `options` serves as a landmark, since naming it would rule it out. */

@@ -12,7 +12,7 @@ export const LANDFORMS = ['mountains', 'hills', 'plateau', 'plain'] as const;
 
 export type FeatureProperties = {
   id: string;
-  kind: 'county' | 'seat' | 'river' | 'relief' | 'state' | 'capital' | 'land';
+  kind: 'county' | 'seat' | 'river' | 'relief' | 'state' | 'capital' | 'land' | 'border';
   name: string;
   description: string;
   /** A point on the feature, for its label and its marker. */
@@ -39,8 +39,12 @@ export type MapScene = {
   size: Size;
   /** The most that the map zooms by itself to show a feature. */
   maxFocusZoom: number;
+  /** Descriptions call this part the centre, and name the eight zones around it. */
+  centralBox: Box;
   /** The land around the region. */
   landPath: string;
+  /** The borders between the region's neighbours. */
+  borderPath: string;
   /** The counties or states beneath a layer of points or rivers. */
   basePath: string;
   features: MapFeature[];

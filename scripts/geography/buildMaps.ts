@@ -4,37 +4,35 @@ import path from 'node:path';
 import type { FeatureCollection, Polygon } from 'geojson';
 import polygonClipping, { type MultiPolygon } from 'polygon-clipping';
 import { read as readShapefile } from 'shapefile';
-import { merge } from 'topojson-client';
 
-import { isInBox } from '@/domain/geography/geometry';
 import type { Box, Point } from '@/domain/geography/mapTypes';
 
 import { buildRelief } from './buildRelief';
 import { buildRivers } from './buildRivers';
 import { buildTerritories, type City, readTerritories } from './buildTerritories';
 import { createFeatureId, createFeatures, type FeatureDraft } from './createFeatures';
-import { clipToBox, createRectangle, findLargestPolygon, simplifyArea } from './shapes';
+import {
+  clipToBox,
+  createRectangle,
+  findLargestPolygon,
+  simplifyArea,
+  simplifyLine,
+} from './shapes';
 import { CONTENT_DIRECTORY } from './sourceFiles';
+import { listBorders, mergeCountries, type World } from './world';
 
 const ROMANIA_TOLERANCE_DEGREES = 0.003;
 const EUROPE_TOLERANCE_DEGREES = 0.025;
 const OUTER_LAND_TOLERANCE_DEGREES = 0.12;
 const COORDINATE_DECIMAL_COUNT = 3;
 
-/** Larger than the regions, so that a tall or a wide screen shows no cut edge. */
-const ROMANIA_LAND_BOX: Box = [12, 39, 38, 53];
-const EUROPE_LAND_BOX: Box = [-75, 5, 125, 84];
+/** Larger than Romania, so that a tall or a wide screen shows no cut edge. */
+const ROMANIA_LAND_BOX: Box = [12, 37, 38, 55];
 const BLACK_SEA_BOX: Box = [27.4, 41.3, 38, 47.4];
 /** A state's islands outside this box count as outer land. */
 const EUROPE_STATES_BOX: Box = [-25, 34, 70, 72];
 /** Selects the land masses around Europe: Greenland is one, the Americas are not. */
 const OUTER_LAND_BOX: Box = [-32, 25, 80, 84];
-
-type Topology = Parameters<typeof merge>[0];
-type Country = Extract<Parameters<typeof merge>[1], unknown[]>[number] & {
-  properties: { a3: string };
-};
-type World = Topology & { objects: { countries: { geometries: Country[] } } };
 
 function readJson<Value>(sourceDirectory: string, fileName: string): Value {
   return JSON.parse(readFileSync(path.join(sourceDirectory, fileName), 'utf8'));
@@ -52,28 +50,27 @@ function writeLayer(name: string, drafts: FeatureDraft[]): void {
   console.log(`${name}.geojson: ${drafts.length} features, ${Buffer.byteLength(text)} bytes`);
 }
 
-function writeLand(name: string, polygons: MultiPolygon, toleranceDegrees: number): void {
-  const geometry = simplifyArea(polygons, toleranceDegrees);
-  writeLayer(name, [{ kind: 'land', name, description: '', geometry }]);
-}
-
-/** Chukotka crosses the antimeridian, which planar clipping would read as a line around the world. */
-function unwrapLongitude([longitude, latitude]: Point): Point {
-  return [longitude < -160 ? longitude + 360 : longitude, latitude];
-}
-
-/** Returns the merged polygons of the matching countries that reach into `box`. */
-function mergeCountries(
-  world: World,
-  box: Box,
-  isIncluded: (code: string) => boolean,
-): MultiPolygon {
-  const countries: Country[] = world.objects.countries.geometries;
-  const includedCountries = countries.filter(({ properties }) => isIncluded(properties.a3));
-  const polygons = (merge(world, includedCountries).coordinates as MultiPolygon)
-    .filter((polygon) => polygon.flat().some((point) => isInBox(point, box)))
-    .map((polygon) => polygon.map((ring) => ring.map(unwrapLongitude)));
-  return clipToBox(polygons, EUROPE_LAND_BOX);
+function writeLand(
+  name: string,
+  polygons: MultiPolygon,
+  borders: Point[][],
+  toleranceDegrees: number,
+): void {
+  const coordinates = borders.map((line) => simplifyLine(line, toleranceDegrees));
+  writeLayer(name, [
+    {
+      kind: 'land',
+      name: 'Uscat',
+      description: '',
+      geometry: simplifyArea(polygons, toleranceDegrees),
+    },
+    {
+      kind: 'border',
+      name: 'Granițe',
+      description: '',
+      geometry: { type: 'MultiLineString', coordinates },
+    },
+  ]);
 }
 
 function writeRomania(
@@ -105,8 +102,14 @@ function writeRomania(
     romania,
   );
   const blackSea = findLargestPolygon(waters);
-  const land = polygonClipping.difference(createRectangle(ROMANIA_LAND_BOX), blackSea);
-  writeLand('romania-land', land, ROMANIA_TOLERANCE_DEGREES);
+  const allCountries = mergeCountries(world, ROMANIA_LAND_BOX, () => true);
+  const land = polygonClipping.difference(clipToBox(allCountries, ROMANIA_LAND_BOX), blackSea);
+  writeLand(
+    'romania-land',
+    land,
+    listBorders(world, ROMANIA_LAND_BOX, ['ROU']),
+    ROMANIA_TOLERANCE_DEGREES,
+  );
 }
 
 function writeEurope(world: World, cities: City[]): void {
@@ -123,7 +126,12 @@ function writeEurope(world: World, cities: City[]): void {
   const stateCodes = readTerritories('states').flatMap(({ codes }) => codes);
   const allLand = mergeCountries(world, OUTER_LAND_BOX, () => true);
   const outerLand = polygonClipping.difference(allLand, mergeStates(stateCodes));
-  writeLand('europe-land', outerLand, OUTER_LAND_TOLERANCE_DEGREES);
+  writeLand(
+    'europe-land',
+    outerLand,
+    listBorders(world, OUTER_LAND_BOX, stateCodes),
+    OUTER_LAND_TOLERANCE_DEGREES,
+  );
 }
 
 async function buildMaps(sourceDirectory: string | undefined): Promise<void> {
