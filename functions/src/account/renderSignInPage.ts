@@ -1,47 +1,30 @@
-import { type Colors, DARK_COLORS, GRADIENTS, LIGHT_COLORS, SHADOWS } from '@/constants/theme';
 import { CREATE_SIGN_IN_CODE } from '@/domain/account/accountContracts';
 import type { SignInRequest } from '@/domain/account/signInRequest';
 import { SIGN_IN_PAGE_TEXTS } from '@/locales/signInPageTexts';
 
 import type { SignInSettings } from '../serverServices';
+import type { InlineAssets } from './signInPageAssets';
 
 /** Both fields are enums, so they need no escaping. */
 type Appearance = Pick<SignInRequest, 'language' | 'themePreference'>;
 
-function formatColorVariables(colors: Colors): string {
-  return Object.entries(colors)
-    .map(([token, color]) => `--${token}: ${color};`)
-    .join(' ');
-}
-
-const DARK_DECLARATIONS = `color-scheme: dark; ${formatColorVariables(DARK_COLORS)}`;
-
-export const THEME_CSS = `
-  :root {
-    ${formatColorVariables(LIGHT_COLORS)}
-    --summaryGradient: linear-gradient(135deg, ${GRADIENTS.summary.join()});
-    --primaryGradient: linear-gradient(135deg, ${GRADIENTS.primary.join()});
-    --cardShadow: ${SHADOWS.card};
-    --raisedShadow: ${SHADOWS.raised};
-  }
-  :root[data-theme='dark'] { ${DARK_DECLARATIONS} }
-  @media (prefers-color-scheme: dark) { :root[data-theme='system'] { ${DARK_DECLARATIONS} } }
-`;
-
-function renderDocument({ language, themePreference }: Appearance, content: string): string {
+function renderDocument(
+  { language, themePreference }: Appearance,
+  assets: InlineAssets,
+  content: string,
+): string {
   return `<!doctype html>
     <html lang="${language}" data-theme="${themePreference}">
       <head>
         <meta charset="utf-8">
         <meta name="viewport" content="width=device-width, initial-scale=1">
         <title>Spor la Bac</title>
-        <link rel="icon" href="?asset=logo.png">
-        <link rel="stylesheet" href="?asset=styles.css">
-        <style>${THEME_CSS}</style>
+        <link rel="icon" href="${assets.logoUrl}">
+        <style>${assets.styleSheet}</style>
       </head>
       <body>
         <main>
-          <p class="wordmark"><img src="?asset=logo.png" alt="">Spor la Bac</p>
+          <p class="wordmark"><img src="${assets.logoUrl}" alt="">Spor la Bac</p>
           ${content}
         </main>
       </body>
@@ -52,15 +35,23 @@ function renderHeader({ title, message }: { title: string; message: string }): s
   return `<header><h1 id="title" tabindex="-1">${title}</h1><p id="message">${message}</p></header>`;
 }
 
-export function renderInvalidRequestPage(language: Appearance['language']): string {
+export function renderInvalidRequestPage(
+  language: Appearance['language'],
+  assets: InlineAssets,
+): string {
   const header = renderHeader(SIGN_IN_PAGE_TEXTS[language].invalidRequest);
-  return renderDocument({ language, themePreference: 'system' }, header);
+  return renderDocument({ language, themePreference: 'system' }, assets, header);
 }
 
-export function renderSignInPage(request: SignInRequest, settings: SignInSettings): string {
+export function renderSignInPage(
+  request: SignInRequest,
+  settings: SignInSettings,
+  assets: InlineAssets,
+): string {
   const texts = SIGN_IN_PAGE_TEXTS[request.language];
   return renderDocument(
     request,
+    assets,
     `${renderHeader(texts.modes.signIn)}
     <form id="form" method="post" action="${CREATE_SIGN_IN_CODE.name}" novalidate
       data-request="${encodeURIComponent(JSON.stringify(request))}"
@@ -96,6 +87,6 @@ export function renderSignInPage(request: SignInRequest, settings: SignInSetting
     <a id="returnLink" class="primary" hidden>${texts.returnToApp}</a>
     <a id="cancelLink">${texts.cancel}</a>
     <p class="caption footnote">${texts.privacy}</p>
-    <script src="?asset=main.js"></script>`,
+    <script>${assets.script}</script>`,
   );
 }

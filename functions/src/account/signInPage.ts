@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import path from 'node:path';
 
 import { onRequest } from 'firebase-functions/https';
 
@@ -8,21 +7,27 @@ import { FUNCTIONS_REGION } from '@/domain/backend/callableContract';
 
 import type { FunctionDefinition } from '../platform/functionDefinition';
 import type { SignInSettings } from '../serverServices';
-import { renderInvalidRequestPage, renderSignInPage, THEME_CSS } from './renderSignInPage';
+import { renderInvalidRequestPage, renderSignInPage } from './renderSignInPage';
+import { ASSET_DIRECTORY, type InlineAssets, readInlineAssets } from './signInPageAssets';
 
-/** The build writes the page's script, style sheet, fonts and logo beside the server bundle. */
-const ASSET_OPTIONS = { root: path.join(__dirname, 'public'), maxAge: '10m' };
+function formatHashSource(text: string): string {
+  return `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
+}
 
-function getPageHeaders({ authEmulatorPort }: SignInSettings): Record<string, string> {
+function getPageHeaders(
+  { authEmulatorPort }: SignInSettings,
+  assets: InlineAssets,
+): Record<string, string> {
   const authOrigin = authEmulatorPort
     ? `http://*:${authEmulatorPort}`
     : 'https://identitytoolkit.googleapis.com';
-  const themeHash = createHash('sha256').update(THEME_CSS).digest('base64');
 
   return {
     'Content-Security-Policy': [
       "default-src 'self'",
-      `style-src 'self' 'sha256-${themeHash}'`,
+      `script-src ${formatHashSource(assets.script)}`,
+      `style-src ${formatHashSource(assets.styleSheet)}`,
+      'img-src data:',
       `connect-src 'self' ${authOrigin}`,
       "base-uri 'none'",
       "form-action 'none'",
@@ -44,18 +49,19 @@ export const signInPage: FunctionDefinition = {
         return;
       }
       if (typeof query.asset === 'string') {
-        response.sendFile(query.asset, ASSET_OPTIONS, () => {
+        response.sendFile(query.asset, { root: ASSET_DIRECTORY, maxAge: '30d' }, () => {
           if (!response.headersSent) response.sendStatus(404);
         });
         return;
       }
 
-      response.set(getPageHeaders(signInSettings));
+      const assets = readInlineAssets();
+      response.set(getPageHeaders(signInSettings, assets));
       const request = signInRequestSchema.safeParse(query).data;
       if (request && signInSettings.isRedirectAllowed(request.redirectUri)) {
-        response.send(renderSignInPage(request, signInSettings));
+        response.send(renderSignInPage(request, signInSettings, assets));
       } else {
-        response.status(400).send(renderInvalidRequestPage(request?.language ?? 'ro'));
+        response.status(400).send(renderInvalidRequestPage(request?.language ?? 'ro', assets));
       }
     }),
 };
