@@ -1,0 +1,5 @@
+id: chem-chapter-alkenes-alkynes
+title: Alchene și alchine
+schoolYear: 10
+syllabusVariants:
+- organic
