@@ -1,0 +1,5 @@
+id: chem-chapter-arenes
+title: Arene
+schoolYear: 10
+syllabusVariants:
+- organic
