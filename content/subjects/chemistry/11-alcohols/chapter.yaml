@@ -1,0 +1,5 @@
+id: chem-chapter-alcohols
+title: Alcooli
+schoolYear: 10
+syllabusVariants:
+- organic
