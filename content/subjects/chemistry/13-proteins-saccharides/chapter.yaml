@@ -1,0 +1,5 @@
+id: chem-chapter-proteins-saccharides
+title: Aminoacizi, proteine și zaharide
+schoolYear: 11
+syllabusVariants:
+- organic
