@@ -27,6 +27,15 @@ it('clears the local data once the server has recorded the deletion', async () =
   expect(keyValueStore.findKeys('ana/')).toEqual([]);
 });
 
+it('opens onboarding after the deletion', async () => {
+  const { functionsClient } = await renderScreen();
+  functionsClient.setHandler(DELETE_ACCOUNT, () => ({}));
+
+  await confirmDeletion();
+
+  expect(await screen.findByText('Am deja cont')).toBeOnTheScreen();
+});
+
 it('clears the local data when an earlier request already deleted the account', async () => {
   const { functionsClient } = await renderScreen();
   functionsClient.setHandler(DELETE_ACCOUNT, () => {

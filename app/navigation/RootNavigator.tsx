@@ -25,6 +25,9 @@ const ONBOARDING_STACK_ROUTES = STACK_ROUTES.filter(
   ({ name }) => name === 'Privacy' || name === 'DeleteAccount',
 );
 
+/** Without an initial state, a change of owner would open the previous owner's link again. */
+const FIRST_SCREEN_STATE = { routes: [{ name: 'Tabs' }] };
+
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
@@ -36,7 +39,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer
       linking={LINKING}
-      initialState={session.navigationState}
+      initialState={session.navigationState ?? (session.change && FIRST_SCREEN_STATE)}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       documentTitle={{ formatter: () => t('appName') }}
     >
