@@ -21,6 +21,10 @@ export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   SubjectChoice: undefined;
   About: undefined;
+  Syllogism: { conclusion?: string } | undefined;
+  Conversion: { sentence?: string } | undefined;
+  Opposition: { sentence?: string } | undefined;
+  SentenceBuilder: { unparsedSentence?: string } | undefined;
   Maps: undefined;
   MapLayer: { layerId: LayerId };
   MapQuiz: { layerId: LayerId; mode: QuizMode };

@@ -24,6 +24,10 @@ function defineRoute<Name extends StackRouteName>(
 export const STACK_ROUTES: StackRoute[] = [
   defineRoute('SubjectChoice', 'subject-choice', () => import('../onboarding/SubjectChoiceScreen')),
   defineRoute('About', 'about', () => import('../account/AboutScreen')),
+  defineRoute('Syllogism', 'logic/syllogism', () => import('../logic/SyllogismScreen')),
+  defineRoute('Conversion', 'logic/conversion', () => import('../logic/ConversionScreen')),
+  defineRoute('Opposition', 'logic/square', () => import('../logic/OppositionScreen')),
+  defineRoute('SentenceBuilder', 'logic/builder', () => import('../logic/SentenceBuilderScreen')),
   defineRoute('Privacy', 'privacy', () => import('../account/PrivacyScreen')),
   defineRoute('DeleteAccount', 'delete-account', () => import('../account/DeleteAccountScreen')),
   defineRoute('Paywall', 'premium', () => import('../subscription/PaywallScreen')),

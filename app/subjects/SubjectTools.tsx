@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Blend from 'lucide-react-native/icons/blend';
+import Blocks from 'lucide-react-native/icons/blocks';
 import CloudSunRain from 'lucide-react-native/icons/cloud-sun-rain';
 import MapIcon from 'lucide-react-native/icons/map';
+import SquareX from 'lucide-react-native/icons/square-x';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +29,32 @@ type SubjectTool = {
 
 /** A row names its own namespace: `t('maps.title', { ns: 'geography' })`. */
 const TOOLS_BY_SUBJECT: Partial<Record<SubjectId, (t: TFunction) => SubjectTool[]>> = {
+  logic: (t) => [
+    {
+      icon: Blend,
+      title: t('syllogism.title', { ns: 'logic' }),
+      subtitle: t('syllogism.subtitle', { ns: 'logic' }),
+      openTool: (navigation) => navigation.navigate('Syllogism'),
+    },
+    {
+      icon: ArrowLeftRight,
+      title: t('inference.title', { ns: 'logic' }),
+      subtitle: t('inference.subtitle', { ns: 'logic' }),
+      openTool: (navigation) => navigation.navigate('Conversion'),
+    },
+    {
+      icon: SquareX,
+      title: t('square.title', { ns: 'logic' }),
+      subtitle: t('square.subtitle', { ns: 'logic' }),
+      openTool: (navigation) => navigation.navigate('Opposition'),
+    },
+    {
+      icon: Blocks,
+      title: t('builder.title', { ns: 'logic' }),
+      subtitle: t('builder.subtitle', { ns: 'logic' }),
+      openTool: (navigation) => navigation.navigate('SentenceBuilder'),
+    },
+  ],
   geography: (t) => [
     {
       icon: MapIcon,

@@ -15,3 +15,4 @@ export { geography } from './geography';
 export { subscription } from './subscription';
 export { simulations } from './simulations';
 export { pastPapers } from './pastPapers';
+export { logic } from './logic';
