@@ -165,7 +165,7 @@
   - text: $\mathrm{X_3Y_2}$
     feedback: Ai scris sarcina fiecărui ion drept propriul său indice.
   - text: $\mathrm{XY_3}$
-    feedback: Atomul Y acceptă doi electroni și nu doar unul.
+    feedback: Atomul Y acceptă doi electroni, nu doar unul.
   - text: $\mathrm{X_2Y}$
     feedback: Atomul X cedează toți cei trei electroni de valență.
   explanation: Se formează ionii $\mathrm{X^{3+}}$ și $\mathrm{Y^{2-}}$. Doi cationi compensează sarcina a trei anioni.

@@ -162,7 +162,7 @@
   answer: '14 : 1'
   distractors:
   - text: '1 : 14'
-    feedback: Presiunea crește cu numărul de moli și nu cu masa molară.
+    feedback: Presiunea crește cu numărul de moli, nu cu masa molară.
   - text: '1 : 1'
     feedback: Mase egale nu înseamnă numere egale de molecule.
   - text: '28 : 1'
@@ -319,7 +319,7 @@
   answer: 7,5 mol
   distractors:
   - text: 6 mol
-    feedback: Aceasta este cantitatea necesară fără exces.
+    feedback: Aceasta este cantitatea necesară, fără exces.
   - text: 8 mol
     feedback: Ai raportat excesul la cantitatea introdusă.
   - text: 1,5 mol
@@ -336,7 +336,7 @@
   - text: 12 mol
     feedback: Ai ignorat randamentul.
   - text: 4,8 mol
-    feedback: Ai înmulțit cu randamentul deși cauți reactantul.
+    feedback: Ai înmulțit cu randamentul, deși cauți reactantul.
   - text: 20 mol
     feedback: Ai omis raportul coeficienților.
   explanation: Trei moli de hidrogen dau doi de amoniac. Se consumă 12 mol, deci se introduc $12/0{,}4=30$ mol.

@@ -334,9 +334,9 @@
   answer: '3'
   distractors:
   - text: '2'
-    feedback: Volumul crește de o sută de ori și nu de zece ori.
+    feedback: Volumul crește de o sută de ori, nu de zece ori.
   - text: '1'
-    feedback: Molii de acid se păstrează însă concentrația scade.
+    feedback: Molii de acid se păstrează, însă concentrația scade.
   - text: '4'
     feedback: Ai făcut media dintre pH-ul acidului și cel al apei.
   explanation: Concentrația scade de 100 de ori, de la $10^{-1}$ la $10^{-3}$ mol/L.

@@ -131,7 +131,7 @@
   answer: $\mathrm{H_2S}$
   distractors:
   - text: $\mathrm{SO_2}$
-    feedback: De la $+4$ sulful poate și să urce și să coboare.
+    feedback: De la $+4$, sulful poate și să urce, și să coboare.
   - text: $\mathrm{SO_3}$
     feedback: La $+6$ sulful se poate doar reduce.
   - text: $\mathrm{S_8}$

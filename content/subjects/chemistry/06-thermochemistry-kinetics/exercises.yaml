@@ -310,7 +310,7 @@
   - text: Mărirea volumului vasului
     feedback: Volumul influențează doar concentrațiile.
   - text: Prelungirea reacției
-    feedback: În timp se schimbă concentrațiile și nu constanta.
+    feedback: În timp se schimbă concentrațiile, nu constanta.
   explanation: Pentru o reacție dată, constanta depinde de temperatură și de catalizator.
 - id: chem-kinetics-10
   lessonId: chem-kinetics

@@ -49,7 +49,7 @@
   - text: '2 : 2 : 1'
     feedback: Și carbonul din ramificație este primar.
   - text: '1 : 1 : 3'
-    feedback: Ai clasificat atomii după numărul de hidrogeni.
+    feedback: Ai numărat legăturile cu hidrogenul, nu pe cele cu carbonul.
   explanation: Cele trei grupe metil au carbon primar, grupa $\mathrm{CH_2}$ are carbon secundar, iar $\mathrm{CH}$, carbon terțiar.
 - id: chem-structure-05
   lessonId: chem-structure
@@ -196,7 +196,7 @@
   - text: Carbonil
     feedback: Grupa carbonil este divalentă.
   - text: Amino
-    feedback: Deși azotul este trivalent grupa înlocuiește un singur hidrogen.
+    feedback: Deși azotul este trivalent, grupa înlocuiește un singur hidrogen.
   - text: Hidroxil
     feedback: Grupa hidroxil este monovalentă.
   explanation: Carbonul carboxilului formează trei covalențe cu atomi de oxigen.

@@ -373,7 +373,7 @@
   - requirement: Obține 403,2 L de aer.
     maxPoints: 1
   modelAnswer: |-
-    $$\mathrm{2C_8H_{18} + 25O_2 \to  16CO_2 + 18H_2O}$$
+    $$\begin{aligned}&\mathrm{2C_8H_{18} + 25O_2}\\&\quad\mathrm{{}\to  16CO_2 + 18H_2O}\end{aligned}$$
     $$\mathrm{C_7H_{16} + 11O_2 \to  7CO_2 + 8H_2O}$$
     Cei $22{,}8/114=0{,}2$ mol de izooctan consumă 2,5 mol de oxigen, iar $10/100=0{,}1$ mol de heptan consumă 1,1 mol.
     Oxigenul ocupă $3{,}6\cdot22{,}4=80{,}64$ L, iar aerul, $80{,}64/0{,}2=403{,}2$ L.

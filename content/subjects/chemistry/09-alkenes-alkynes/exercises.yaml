@@ -372,7 +372,7 @@
   - requirement: Obține 160 g de carbid.
     maxPoints: 1
   modelAnswer: |-
-    $$\mathrm{CaC_2 + 2H_2O \to  C_2H_2 + Ca(OH)_2}$$
+    $$\begin{aligned}&\mathrm{CaC_2 + 2H_2O}\\&\quad\mathrm{{}\to  C_2H_2 + Ca(OH)_2}\end{aligned}$$
     $$\mathrm{HC{\equiv}CH + HCl \to  CH_2{=}CHCl}$$
     Pentru $125/62{,}5=2$ mol de clorură de vinil sunt necesari 2 mol de carbură, adică 128 g.
     Carbidul cântărește $128/0{,}8=160$ g.

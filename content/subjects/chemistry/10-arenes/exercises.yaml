@@ -204,7 +204,7 @@
     maxPoints: 1
   modelAnswer: |-
     $$\mathrm{C_6H_6 + Cl_2 \to  C_6H_5Cl + HCl}$$
-    $$\mathrm{C_6H_6 + 2Cl_2 \to  C_6H_4Cl_2 + 2HCl}$$
+    $$\begin{aligned}&\mathrm{C_6H_6 + 2Cl_2}\\&\quad\mathrm{{}\to  C_6H_4Cl_2 + 2HCl}\end{aligned}$$
     Sunt $337{,}5/112{,}5=3$ mol de clorobenzen, deci 0,5 mol de diclorobenzen și 0,5 mol de benzen nereacționat.
     S-au introdus 4 mol de benzen, adică $4\cdot78=312$ g.
   explanation: Fiecare nucleu aromatic din amestecul final provine dintr-o moleculă de benzen introdusă.

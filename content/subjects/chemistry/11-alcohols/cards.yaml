@@ -17,7 +17,7 @@
 - id: chem-alcohols-card-05
   lessonId: chem-alcohols
   front: Care este ecuația fermentației acetice?
-  back: $$\mathrm{C_2H_5OH + O_2 \to  CH_3COOH + H_2O}$$
+  back: $$\begin{aligned}&\mathrm{C_2H_5OH + O_2}\\&\quad\mathrm{{}\to  CH_3COOH + H_2O}\end{aligned}$$
 - id: chem-alcohols-card-06
   lessonId: chem-alcohols
   front: Ce efecte are ingerarea metanolului?

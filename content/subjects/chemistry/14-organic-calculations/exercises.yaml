@@ -184,7 +184,7 @@
   - requirement: Obține 224 m³.
     maxPoints: 1
   modelAnswer: |-
-    $$\mathrm{n\,CH_2{=}CH_2 \to  ({-}CH_2{-}CH_2{-})_{n}}$$
+    $$\begin{aligned}&\mathrm{n\,CH_2{=}CH_2}\\&\quad\mathrm{{}\to  ({-}CH_2{-}CH_2{-})_{n}}\end{aligned}$$
     Polimerizează 252 kg de etenă, adică $252/28=9$ kmol.
     Se introduc $9/0{,}9=10$ kmol, care ocupă $10\cdot22{,}4=224$ m³.
   explanation: La polimerizare nu se elimină nimic, așa că nu ai nevoie de gradul de polimerizare.
