@@ -22,7 +22,7 @@
   answer: $\mathrm{C_{10}H_8}$
   distractors:
   - text: $\mathrm{C_{12}H_{10}}$
-    feedback: Acesta este bifenilul cu nuclee izolate.
+    feedback: Acesta este bifenilul, cu nuclee izolate.
   - text: $\mathrm{C_{10}H_{10}}$
     feedback: Atomii de carbon comuni nu poartă hidrogen.
   - text: $\mathrm{C_8H_{10}}$

@@ -166,7 +166,7 @@
   - text: 1 mol
     feedback: Ai presupus că tot acidul a reacționat.
   - text: 0,75 mol
-    feedback: Reactanții se consumă în cantități egale și nu în procente egale.
+    feedback: Reactanții se consumă în cantități egale, nu în procente egale.
   explanation: Au reacționat 1,5 mol de acid cu 1,5 mol de etanol, deci rămân $3-1{,}5=1{,}5$ mol de alcool.
 - id: chem-carboxylic-13
   lessonId: chem-carboxylic
@@ -268,7 +268,7 @@
   - text: Se transformă din nou în trigliceride
     feedback: Pentru aceasta ar fi necesară o esterificare cu glicerină.
   - text: Este oxidat de sărurile dizolvate în apă
-    feedback: Are loc un schimb de ioni și nu o reacție redox.
+    feedback: Are loc un schimb de ioni, nu o reacție redox.
   - text: Formează săruri insolubile de potasiu
     feedback: Săpunurile de potasiu sunt solubile.
   explanation: Ionii de calciu și de magneziu precipită anionii acizilor grași și îi scot din soluție.

@@ -311,7 +311,7 @@
   - text: 16 g
     feedback: Ai folosit oxidul de cupru(II).
   - text: 25,6 g
-    feedback: Precipitatul este un oxid și nu cupru metalic.
+    feedback: Precipitatul este un oxid, nu cupru metalic.
   explanation: Din 0,2 mol de glucoză rezultă 0,2 mol de $\mathrm{Cu_2O}$, adică $0{,}2\cdot144=28{,}8$ g.
 - id: chem-saccharides-10
   lessonId: chem-saccharides
