@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routeTypes';
-import { ErrorState } from '@/components/ui/ErrorState';
+import { ContentFailure } from '@/components/subjects/ContentFailure';
 import { NotFoundState } from '@/components/ui/NotFoundState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -46,7 +46,9 @@ function SessionPlayer({ navigation, route }: Props): ReactElement {
   return (
     <Screen header={<ScreenHeader title={t('title')} onBack={navigation.goBack} />}>
       {content.status === 'loading' && <Skeleton layout="question" />}
-      {content.status === 'failed' && <ErrorState onRetry={content.retry} />}
+      {content.status === 'failed' && (
+        <ContentFailure error={content.error} onRetry={content.retry} />
+      )}
       {content.status === 'loaded' && (
         <StateView
           icon={CheckCheck}

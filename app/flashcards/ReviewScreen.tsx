@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routeTypes';
 import { NothingDueState } from '@/components/flashcards/NothingDueState';
-import { ErrorState } from '@/components/ui/ErrorState';
+import { ContentFailure } from '@/components/subjects/ContentFailure';
 import { NotFoundState } from '@/components/ui/NotFoundState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -18,7 +18,7 @@ import { ReviewPlayer } from './ReviewPlayer';
 export function ReviewScreen({ navigation, route }: StackScreenProps<'Review'>): ReactElement {
   const { t } = useTranslation('flashcards');
   const { packId, mode } = route.params ?? {};
-  const { data: queue, isError, refetch } = useReviewQueue({ packId, mode });
+  const { data: queue, error, refetch } = useReviewQueue({ packId, mode });
   const packTitle = useAppSelector((state) => packId && selectPack(state, packId)?.title);
   const requestMore = (): void => navigation.replace('Review', { ...route.params, mode: 'extra' });
   const failedPackCount = queue?.failedPackCount ?? 0;
@@ -33,7 +33,7 @@ export function ReviewScreen({ navigation, route }: StackScreenProps<'Review'>):
   }
 
   function renderState(): ReactElement {
-    if (isError) return <ErrorState onRetry={() => void refetch()} />;
+    if (error) return <ContentFailure error={error} onRetry={() => void refetch()} />;
     if (queue === undefined) return <Skeleton layout="card" />;
     if (queue === null) return <NotFoundState onBack={navigation.goBack} />;
     return (

@@ -18,6 +18,7 @@ import { selectStudiedIds } from '@/store/progress/coverage';
 import { selectChosenSubjects } from '@/store/subjects/chosenSubjects';
 import { selectSyllabus } from '@/store/subjects/syllabus';
 
+import { DownloadStatus } from './DownloadStatus';
 import { SubjectTools } from './SubjectTools';
 
 export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>): ReactElement {
@@ -26,7 +27,8 @@ export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>
   const subject =
     chosenSubjects.find(({ id }) => id === route.params?.subjectId) ?? chosenSubjects[0];
   const syllabus = useAppSelector(selectSyllabus);
-  const chapters = syllabus.find(({ id }) => id === subject?.id)?.chapters ?? [];
+  const outline = syllabus.find(({ id }) => id === subject?.id);
+  const chapters = outline?.chapters ?? [];
   const lessons = chapters.flatMap((chapter) => chapter.lessons);
   const studiedIds = useFocusedSelector(selectStudiedIds);
   const missedExerciseIds = useMissedExerciseIds();
@@ -53,6 +55,7 @@ export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>
             )}
             coverage={calculateCoverage(lessons, studiedIds)}
           />
+          {!outline?.isBundled && <DownloadStatus subjectId={subject.id} />}
           <SubjectTools subjectId={subject.id} />
           <ChapterList
             subjectId={subject.id}

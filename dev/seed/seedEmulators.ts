@@ -1,4 +1,5 @@
 import { createAdminServices } from '@/functions/src/platform/createAdminServices';
+import { publishDocuments } from '@/scripts/publish/publishDocuments';
 
 import { createEmulatorAdminApp } from '../functions/createEmulatorAdminApp';
 import { seedTestLogin, TEST_PASSWORD, type TestLogin } from './testLogins';
@@ -10,6 +11,7 @@ const TEST_LOGINS: TestLogin[] = [
 
 async function seedEmulators(): Promise<void> {
   const services = createAdminServices(createEmulatorAdminApp());
+  console.log(`Published ${await publishDocuments(services.firestore)} content documents`);
   for (const login of TEST_LOGINS) {
     await seedTestLogin(login, services);
     console.log(`Test login: ${login.email}, password ${TEST_PASSWORD}`);

@@ -15,7 +15,7 @@ export type RunnerItem = Omit<ExerciseItem, 'exercise'> & {
 
 export type ExerciseItemsState =
   | { status: 'loading' }
-  | { status: 'failed'; retry: () => void }
+  | { status: 'failed'; error?: unknown; retry: () => void }
   | { status: 'loaded'; items: RunnerItem[] };
 
 /** Loads exercises of any subjects, in the given order. Omits ids outside the student's syllabus. */
@@ -29,8 +29,13 @@ export function useExerciseItems(exerciseIds: readonly string[]): ExerciseItemsS
   const geographyQuery = useGeographyQuestions(hasGeographyQuestion);
   const queries = hasGeographyQuestion ? [...contentQueries, geographyQuery] : contentQueries;
 
-  if (queries.some((query) => query.isError)) {
-    return { status: 'failed', retry: () => queries.forEach((query) => void query.refetch()) };
+  const error = queries.find((query) => query.isError)?.error;
+  if (error) {
+    return {
+      status: 'failed',
+      error,
+      retry: () => queries.forEach((query) => void query.refetch()),
+    };
   }
   if (queries.some((query) => query.isPending)) return { status: 'loading' };
 

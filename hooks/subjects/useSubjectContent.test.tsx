@@ -1,15 +1,20 @@
 import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { renderHook, waitFor } from '@testing-library/react-native';
 
+import { ServicesContext } from '@/hooks/useServices';
 import { loadSubjectContent } from '@/services/content/loadSubjectContent';
+import { createTestServices } from '@/test/createTestServices';
 
 import { useSubjectContent, useSubjectContents } from './useSubjectContent';
 
 function renderQueryHook(useHook) {
   const client = new QueryClient();
+  const services = createTestServices();
   return renderHook(useHook, {
     wrapper: ({ children }) => (
-      <QueryClientProvider client={client}>{children}</QueryClientProvider>
+      <ServicesContext value={services}>
+        <QueryClientProvider client={client}>{children}</QueryClientProvider>
+      </ServicesContext>
     ),
   });
 }

@@ -7,12 +7,17 @@ import {
 
 import type { SubjectContent } from '@/domain/content/contentTypes';
 import type { SubjectId } from '@/domain/subjects/subjectIds';
+import { useServices } from '@/hooks/useServices';
+import type { AppServices } from '@/services/appServices';
 import { loadSubjectContent } from '@/services/content/loadSubjectContent';
 
-function getSubjectContentQuery(subjectId: SubjectId): UseQueryOptions<SubjectContent> {
+function getSubjectContentQuery(
+  subjectId: SubjectId,
+  services: AppServices,
+): UseQueryOptions<SubjectContent> {
   return {
     queryKey: ['subjectContent', subjectId],
-    queryFn: () => loadSubjectContent(subjectId),
+    queryFn: () => loadSubjectContent(subjectId, services),
     // The default mode pauses a query while the device is offline.
     networkMode: 'always',
     staleTime: Infinity,
@@ -23,12 +28,13 @@ function getSubjectContentQuery(subjectId: SubjectId): UseQueryOptions<SubjectCo
 }
 
 export function useSubjectContent(subjectId: SubjectId): UseQueryResult<SubjectContent> {
-  return useQuery(getSubjectContentQuery(subjectId));
+  return useQuery(getSubjectContentQuery(subjectId, useServices()));
 }
 
 /** Returns one query result per id, in the order of `subjectIds`. */
 export function useSubjectContents(
   subjectIds: readonly SubjectId[],
 ): UseQueryResult<SubjectContent>[] {
-  return useQueries({ queries: subjectIds.map(getSubjectContentQuery) });
+  const services = useServices();
+  return useQueries({ queries: subjectIds.map((id) => getSubjectContentQuery(id, services)) });
 }

@@ -9,6 +9,11 @@ export const subjects = {
   attemptedExercises_other: '{{attemptedCount}} of {{count}} exercises',
   missedExercises_one: '{{count}} mistake to retry',
   missedExercises_other: '{{count}} mistakes to retry',
+  download: {
+    pending: 'Downloading the subject…',
+    finished: 'Downloaded: works offline too',
+    offline: 'Connect once to download this subject. It then stays on your device.',
+  },
   empty: {
     title: 'No chapters here',
     message: 'This subject has no chapters for the syllabus you chose.',

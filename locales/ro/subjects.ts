@@ -17,6 +17,11 @@ export const subjects = {
   missedExercises_one: '{{count}} greșeală de reluat',
   missedExercises_few: '{{count}} greșeli de reluat',
   missedExercises_other: '{{count}} de greșeli de reluat',
+  download: {
+    pending: 'Materia se descarcă…',
+    finished: 'Descărcată: merge și fără internet',
+    offline: 'Conectează-te o dată ca să descarci materia. Apoi rămâne pe dispozitiv.',
+  },
   empty: {
     title: 'Niciun capitol aici',
     message: 'Această materie nu are capitole pentru programa aleasă de tine.',

@@ -42,7 +42,7 @@ export function selectPack(state: RootState, packId: string): PackOutline | unde
 
 /** Resolves to the cards of a pack from `selectPacks`, in study order. */
 export function loadPackCards(pack: PackOutline): AppThunk<Promise<ReviewCard[]>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, services) => {
     if (pack.source !== 'bundled') {
       await dispatch(refreshPackSummary(pack.id));
       return selectPackCards(getState(), pack.id).map((card) => ({ ...card, pack }));
@@ -51,7 +51,7 @@ export function loadPackCards(pack: PackOutline): AppThunk<Promise<ReviewCard[]>
     const location = selectSyllabusChapter(getState(), pack.id);
     if (!location) throw new RangeError(`pack.id ${pack.id} is not a syllabus chapter`);
 
-    const { cardsById, figuresByPath } = await loadSubjectContent(location.subject.id);
+    const { cardsById, figuresByPath } = await loadSubjectContent(location.subject.id, services);
     return location.chapter.lessons
       .flatMap(({ cardIds }) => cardIds)
       .flatMap((id) => cardsById[id] ?? [])

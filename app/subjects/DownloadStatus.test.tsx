@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+
+import { getSubjectOutline } from '@/services/content/contentIndex';
+import { createPublishedServices } from '@/test/createPublishedServices';
+import { pressButton, renderApp } from '@/test/renderApp';
+
+const [chapter] = getSubjectOutline('philosophy').chapters;
+
+function renderOffline(path) {
+  const services = createPublishedServices();
+  services.networkMonitor.setIsOnline(false);
+  return renderApp({ subjects: [{ id: 'philosophy', syllabusVariants: [] }], services, path });
+}
+
+it.each([
+  'subjects',
+  `lesson/${chapter.lessons[0].id}`,
+  `exercises/chapter/${chapter.id}`,
+  `review/${chapter.id}`,
+])('shows "available online" at %s before the subject is downloaded', async (path) => {
+  await renderOffline(path);
+
+  expect(await screen.findByText('Disponibil online')).toBeOnTheScreen();
+});
+
+it('downloads the subject on a retry', async () => {
+  const { networkMonitor } = await renderOffline('subjects');
+  await screen.findByText('Disponibil online');
+
+  networkMonitor.setIsOnline(true);
+  await pressButton('Încearcă din nou');
+
+  expect(await screen.findByText(/merge și fără internet/)).toBeOnTheScreen();
+});

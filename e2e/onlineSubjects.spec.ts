@@ -1,0 +1,22 @@
+import { expect, test } from '@playwright/test';
+
+import { completeOnboarding, goOffline, openTab, pressButton } from './support/appActions';
+import { inspectScreen } from './support/inspectScreen';
+
+test('a guest downloads Philosophy once and then reads it offline', async ({ page, context }) => {
+  await completeOnboarding(page, ['Filosofie']);
+  await goOffline(page);
+  await openTab(page, 'Materii');
+  await expect(page.getByText('Disponibil online')).toBeVisible();
+  await inspectScreen(page, 'subjects-available-online');
+
+  await context.setOffline(false);
+  await pressButton(page, 'Încearcă din nou');
+  await expect(page.getByText('merge și fără internet')).toBeVisible();
+  await inspectScreen(page, 'subjects-downloaded');
+  await context.setOffline(true);
+  await page.goto('/');
+  await pressButton(page, /Filosofie · lecție/);
+
+  await expect(page.getByText('Aici se pierd puncte').first()).toBeAttached();
+});
