@@ -1,8 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, type Page, test } from '@playwright/test';
+import { millisecondsInWeek } from 'date-fns/constants';
 
 import { listPaperItems } from '@/domain/simulations/paper';
 import { PAPERS } from '@/generated/server/papers';
-import { createTestUser } from '@/test/emulator/testUsers';
+import { adminServices, createTestUser } from '@/test/emulator/testUsers';
+import { gradeAnswers, ROMANIAN_PAPER } from '@/test/simulationFixtures';
 
 import { submitSignInPage } from './support/accountActions';
 import { completeOnboarding, openTab, pressButton } from './support/appActions';
@@ -23,8 +27,20 @@ async function openArchive(page: Page, subjectName: string, variantNames: string
   await openTab(page, 'Simulări');
 }
 
-async function startFirstPaper(page: Page) {
+async function seedRomanianScores(uid: string, scores: number[]) {
+  const { attempt } = gradeAnswers(ROMANIAN_PAPER, []);
+  for (const [index, scaleScore] of scores.entries()) {
+    const id = randomUUID();
+    const startedAt = Date.now() - (scores.length - index) * millisecondsInWeek;
+    await adminServices.firestore
+      .doc(`users/${uid}/simulationAttempts/${id}`)
+      .set({ ...attempt, id, startedAt, scaleScore });
+  }
+}
+
+async function startFirstPaper(page: Page, earlierRomanianScores: number[] = []) {
   const user = await createTestUser();
+  await seedRomanianScores(user.uid, earlierRomanianScores);
   await pressButton(page, /^Începe: Simularea 1 /);
   await submitSignInPage(page, user);
   await expect(page.getByRole('button', { name: 'Predă lucrarea' })).toBeVisible(
@@ -108,11 +124,14 @@ test('acceptance 4: at 0 the attempt is submitted, then graded with a score and 
   await expect(page.getByLabel('Punctaj: 15 din 100')).toBeVisible(FUNCTION_WAIT_OPTIONS);
   await expect(page.getByRole('progressbar')).toHaveCount(4);
   await inspectScreen(page, 'simulations-result-provisional');
+  await pressButton(page, `Exercițiul ${NUMBER_ITEM.label} Rezultat corect`);
+  await expect(page.getByText('Răspuns model')).toBeVisible();
+  await inspectScreen(page, 'simulations-solution');
 });
 
 test('a Romanian paper is written, self-assessed and added to the archive', async ({ page }) => {
   await openArchive(page, 'Română');
-  await startFirstPaper(page);
+  await startFirstPaper(page, [54, 67, 81]);
   await page.getByRole('button', { name: 'Citește textul', exact: true }).click();
   await inspectScreen(page, 'simulations-passage');
   await pressButton(page, 'Închide');
@@ -133,7 +152,8 @@ test('a Romanian paper is written, self-assessed and added to the archive', asyn
 
   await pressButton(page, 'Punctează-te după barem');
   const progress = page.getByText(/^Cerința \d+ din \d+$/);
-  await progress.scrollIntoViewIfNeeded();
+  await pressButton(page, 'La barem');
+  await expect(progress).toBeInViewport();
   await inspectScreen(page, 'simulations-assessment');
   while (await progress.isVisible()) {
     await page.getByRole('radiogroup').last().getByRole('radio').first().click();
@@ -143,7 +163,7 @@ test('a Romanian paper is written, self-assessed and added to the archive', asyn
   await expect(page.getByText('Nota 1,60 după barem')).toBeVisible();
   await inspectScreen(page, 'simulations-result');
   await pressButton(page, 'Înapoi');
-  await expect(page.getByLabel('Punctajele tale în timp: 16')).toBeVisible();
+  await expect(page.getByLabel('Punctajele tale în timp: 54, 67, 81, 16')).toBeVisible();
   await inspectScreen(page, 'simulations-archive');
 });
 

@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { openURL } from 'expo-linking';
 
 import { createTestServices } from '@/test/createTestServices';
 import { pressControl, renderApp } from '@/test/renderApp';
 
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  openURL: jest.fn(async () => true),
-}));
+const openURL = jest.spyOn(jest.requireMock('expo-linking'), 'openURL').mockResolvedValue(true);
 
 const PAGE_URL = 'https://subiecte.edu.ro/2030/';
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -11,6 +12,7 @@ import { PointsBadge } from '@/components/simulations/PointsBadge';
 import { RubricScores } from '@/components/simulations/RubricScores';
 import { usePaperTitle } from '@/components/simulations/usePaperTitle';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -55,6 +57,11 @@ export function ItemReview({
   );
   const nextLabel = t(wasOpen ? 'review.nextOpen' : 'runner.next');
 
+  function leaveItem(): void {
+    if (nextItem) onOpenItem(nextItem.id);
+    else navigation.goBack();
+  }
+
   function claimPoints(points: ClaimedPoints): void {
     playSelectionHaptic();
     isScrollPendingRef.current = true;
@@ -78,11 +85,18 @@ export function ItemReview({
       }
       scrollViewProps={{ ref: scrollViewRef, onContentSizeChange: scrollToNewRequirement }}
       footer={
-        <Button
-          variant={score.openPoints > 0 ? 'secondary' : 'primary'}
-          label={nextItem ? nextLabel : t('review.finish')}
-          onPress={nextItem ? () => onOpenItem(nextItem.id) : navigation.goBack}
-        />
+        score.openPoints > 0 ? (
+          <ButtonRow>
+            <Button variant="secondary" label={t('review.skip')} onPress={leaveItem} />
+            <Button
+              label={t('review.openRubric')}
+              trailingIcon={ArrowDown}
+              onPress={() => scrollViewRef.current?.scrollToEnd()}
+            />
+          </ButtonRow>
+        ) : (
+          <Button label={nextItem ? nextLabel : t('review.finish')} onPress={leaveItem} />
+        )
       }
     >
       {passage !== undefined && attempt.track === 'ro' && (

@@ -46,10 +46,12 @@ export function RunningAttempts(): ReactElement[] {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
     alignItems: 'center',
     gap: SPACING.sm,
     padding: SPACING.lg,
     borderRadius: RADII.card,
   },
-  texts: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { millisecondsInSecond } from 'date-fns/constants';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { splitDuration } from '@/domain/simulations/countdown';
+import { formatDuration } from '@/domain/simulations/countdown';
 import { listPaperItems, type PaperItem } from '@/domain/simulations/paper';
 import { listOpenItems, scorePaper } from '@/domain/simulations/scorePaper';
 import type { GradedAttempt } from '@/hooks/simulations/useAttempt';
@@ -32,8 +31,6 @@ export function SimulationResult({ attempt, itemResults, solutions }: GradedAtte
   const score = scorePaper(solutions, itemResults);
   const [firstOpenItem] = listOpenItems(solutions, itemResults);
   const durationMs = (attempt.submittedAt ?? attempt.deadlineAt) - attempt.startedAt;
-  const { hours, minutes } = splitDuration(durationMs / millisecondsInSecond);
-  const duration = t(hours > 0 ? 'result.duration' : 'result.shortDuration', { hours, minutes });
 
   function openItem(item: PaperItem | undefined): void {
     if (item) navigation.navigate('SimulationItem', { attemptId: attempt.id, itemId: item.id });
@@ -45,7 +42,7 @@ export function SimulationResult({ attempt, itemResults, solutions }: GradedAtte
         <ScreenHeader
           isOnGradient
           title={t('result.title')}
-          subtitle={`${t(`tracks.${attempt.track}`)} · ${duration}`}
+          subtitle={`${t(`tracks.${attempt.track}`)} · ${formatDuration(durationMs)}`}
           onBack={navigation.goBack}
         />
       }

@@ -146,8 +146,9 @@ it('counts the unanswered items before submitting', async () => {
 
 it('shows a bookmark in the item navigator', async () => {
   await startSimulation();
-
   await pressControl('checkbox', 'Marchează de revăzut');
+
+  await pressButton('Toate exercițiile');
 
   expect(screen.getByLabelText('Exercițiul I.1, fără răspuns, de revăzut')).toBeOnTheScreen();
 });

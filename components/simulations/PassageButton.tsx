@@ -31,7 +31,7 @@ export function PassageButton({ passage, track, appearance }: Props): ReactEleme
       ) : (
         <LinkCard
           title={label}
-          subtitle={title}
+          subtitle={t('runner.passageHint')}
           leading={<IconTile icon={BookOpen} />}
           onPress={openSheet}
         />

@@ -53,6 +53,7 @@ export function ScoreHistoryChart({ attempts }: { attempts: FinalAttempt[] }): R
             height={CHART_HEIGHT}
             maxValue={SCALE_MAX}
             noOfSections={4}
+            showFractionalValues={false}
             initialSpacing={EDGE_SPACING}
             endSpacing={0}
             spacing={(plotWidth - 2 * EDGE_SPACING) / Math.max(1, points.length - 1)}

@@ -1,11 +1,16 @@
-import { millisecondsInSecond, secondsInHour, secondsInMinute } from 'date-fns/constants';
+import {
+  millisecondsInMinute,
+  millisecondsInSecond,
+  secondsInHour,
+  secondsInMinute,
+} from 'date-fns/constants';
 
 /** Returns the whole seconds from `nowMs` to `deadlineAt`, rounded up, or 0 after the deadline. */
 export function getRemainingSeconds(deadlineAt: number, nowMs: number): number {
   return Math.max(0, Math.ceil((deadlineAt - nowMs) / millisecondsInSecond));
 }
 
-export function splitDuration(totalSeconds: number): {
+function splitDuration(totalSeconds: number): {
   hours: number;
   minutes: number;
   seconds: number;
@@ -21,4 +26,11 @@ export function splitDuration(totalSeconds: number): {
 export function formatCountdown(totalSeconds: number): string {
   const { hours, minutes, seconds } = splitDuration(totalSeconds);
   return `${hours}:${String(minutes).padStart(2, '0')}:${String(seconds).padStart(2, '0')}`;
+}
+
+/** Formats `durationMs` as `2 h 41 min`, rounded up to at least one minute. */
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.max(1, Math.ceil(durationMs / millisecondsInMinute));
+  const { hours, minutes } = splitDuration(totalMinutes * secondsInMinute);
+  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
 }
