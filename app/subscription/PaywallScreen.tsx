@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateView } from '@/components/ui/StateView';
+import { getExpiryReason } from '@/domain/subscription/entitlement';
 import { useEntitlement } from '@/hooks/subscription/useEntitlement';
 import { usePurchaseFlow } from '@/hooks/subscription/usePurchaseFlow';
 import { unlockedAction } from '@/store/subscription/unlockedAction';
@@ -19,7 +20,7 @@ import { PremiumOffer } from './PremiumOffer';
 export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>): ReactElement {
   const { t } = useTranslation('subscription');
   const { actionId, argument } = route.params ?? {};
-  const { entitlement, status, isPremium, isLoading } = useEntitlement({ staleTimeMs: 0 });
+  const { entitlement, isPremium, isLoading } = useEntitlement({ staleTimeMs: 0 });
   const flow = usePurchaseFlow();
   const header = <ScreenHeader title={t('title')} onBack={navigation.goBack} />;
 
@@ -35,7 +36,8 @@ export function PaywallScreen({ navigation, route }: StackScreenProps<'Paywall'>
     );
   }
   if (!entitlement || !isPremium) {
-    return <PremiumOffer header={header} flow={flow} isExpired={status === 'expired'} />;
+    const expiryReason = entitlement && getExpiryReason(entitlement);
+    return <PremiumOffer header={header} flow={flow} expiryReason={expiryReason} />;
   }
   if (!actionId && !flow.hasStarted) {
     return <ActiveSubscription header={header} entitlement={entitlement} />;

@@ -11,20 +11,21 @@ import { PlanCard } from '@/components/subscription/PlanCard';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { STORES } from '@/constants/stores';
+import type { ExpiryReason } from '@/domain/subscription/entitlement';
 import { usePremiumPrice } from '@/hooks/subscription/usePremiumPrice';
 import type { PurchaseFlow } from '@/hooks/subscription/usePurchaseFlow';
 
 import { PurchaseActions } from './PurchaseActions';
 
-type Props = { header: ReactNode; flow: PurchaseFlow; isExpired: boolean };
+type Props = { header: ReactNode; flow: PurchaseFlow; expiryReason: ExpiryReason | null };
 
-export function PremiumOffer({ header, flow, isExpired }: Props): ReactElement {
+export function PremiumOffer({ header, flow, expiryReason }: Props): ReactElement {
   const { t } = useTranslation('subscription');
   const navigation = useNavigation();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const price = usePremiumPrice();
   const store = price.storeId && STORES[price.storeId];
-  const noticeKind = flow.outcome ?? price.failure ?? (isExpired ? 'expired' : undefined);
+  const noticeKind = flow.outcome ?? price.failure ?? expiryReason;
   const restoreProps = {
     isLoading: flow.runningStep === 'restore',
     isDisabled: flow.runningStep === 'purchase',

@@ -20,6 +20,7 @@ const APPEARANCES = {
   noSubscription: { tone: 'info', icon: Info },
   storeUnavailable: { tone: 'error', icon: CircleAlert },
   expired: { tone: 'warning', icon: CalendarX },
+  renewalUnknown: { tone: 'info', icon: Hourglass },
   noStore: { tone: 'primary', icon: Smartphone },
 } as const;
 

@@ -39,3 +39,10 @@ export function isStoreCheckDue(entitlement: Entitlement, nowMs: number): boolea
   const isExpired = getEntitlementStatus(entitlement, nowMs) === 'expired';
   return isExpired || nowMs - entitlement.checkedAt >= millisecondsInDay;
 }
+
+export type ExpiryReason = 'expired' | 'renewalUnknown';
+
+/** Explains an `expired` status. Until the next check, a period that ended may have been renewed. */
+export function getExpiryReason({ isPremium, willRenew }: Entitlement): ExpiryReason {
+  return isPremium && willRenew ? 'renewalUnknown' : 'expired';
+}

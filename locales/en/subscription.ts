@@ -7,6 +7,7 @@ export const subscription = {
   statuses: {
     free: 'Graded corrections and a tutor',
     expired: 'The subscription has expired',
+    renewalUnknown: 'The renewal is not confirmed yet',
     renews: 'Renews on {{date}}',
     ends: 'Valid until {{date}}',
   },
@@ -77,6 +78,11 @@ export const subscription = {
     expired: {
       title: 'Your subscription has expired',
       message: 'Your past corrections stay yours. Subscribe again to get new ones.',
+    },
+    renewalUnknown: {
+      title: 'Checking the renewal',
+      message:
+        'If the subscription renewed, Premium returns once we reach the store. You do not pay twice.',
     },
     noStore: {
       title: 'Subscribe on your phone',

@@ -7,6 +7,7 @@ export const subscription = {
   statuses: {
     free: 'Corectări pe barem și un tutore',
     expired: 'Abonamentul a expirat',
+    renewalUnknown: 'Reînnoirea nu este confirmată încă',
     renews: 'Se reînnoiește pe {{date}}',
     ends: 'Valabil până pe {{date}}',
   },
@@ -81,6 +82,11 @@ export const subscription = {
     expired: {
       title: 'Abonamentul tău a expirat',
       message: 'Corectările de până acum rămân ale tale. Pentru altele noi, abonează-te din nou.',
+    },
+    renewalUnknown: {
+      title: 'Verificăm reînnoirea',
+      message:
+        'Dacă abonamentul s-a reînnoit, Premium revine când ajungem la magazin. Nu plătești de două ori.',
     },
     noStore: {
       title: 'Te abonezi de pe telefon',
