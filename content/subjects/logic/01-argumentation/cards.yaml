@@ -1,0 +1,9 @@
+- { id: logic-argumentation-card-01, lessonId: logic-argumentation, front: 'Ce este argumentarea, în logică?', back: 'Susținerea unei idei prin temeiuri, pentru a o dovedi sau pentru a convinge.' }
+- { id: logic-argumentation-card-02, lessonId: logic-argumentation, front: 'Care sunt cele două componente ale unui argument?', back: Teza (concluzia) și temeiurile (premisele). }
+- { id: logic-argumentation-card-03, lessonId: logic-argumentation, front: 'Ce introduc, într-un argument, „deoarece” și „întrucât”?', back: O premisă. }
+- { id: logic-argumentation-card-04, lessonId: logic-argumentation, front: 'Ce introduc, într-un argument, „deci” și „așadar”?', back: Concluzia. }
+- { id: logic-argumentation-card-05, lessonId: logic-argumentation, front: 'Care sunt cele trei forme logice fundamentale?', back: 'Termenul, propoziția și raționamentul.' }
+- { id: logic-argumentation-card-06, lessonId: logic-argumentation, front: 'Ce cere principiul identității?', back: Un termen să își păstreze înțelesul în toată argumentarea. }
+- { id: logic-argumentation-card-07, lessonId: logic-argumentation, front: 'Ce spune principiul noncontradicției?', back: 'O propoziție și negația ei nu pot fi ambele adevărate, în același timp și sub același raport.' }
+- { id: logic-argumentation-card-08, lessonId: logic-argumentation, front: 'Ce cere principiul rațiunii suficiente?', back: Să nu accepți și să nu respingi o propoziție fără un temei suficient. }
+- { id: logic-argumentation-card-09, lessonId: logic-argumentation, front: 'Ce este contraargumentarea?', back: Aducerea de temeiuri pentru respingerea unei teze. }

@@ -1,0 +1,4 @@
+id: logic-chapter-argumentation
+title: Argumentarea
+schoolYear: 9
+syllabusVariants: []

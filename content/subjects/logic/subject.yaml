@@ -1,0 +1,2 @@
+id: logic
+isBundled: true
