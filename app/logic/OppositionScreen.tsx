@@ -53,7 +53,10 @@ export function OppositionScreen({
           />
           <SegmentedControl
             accessibilityLabel={t('square.truthValue')}
-            options={GIVEN_VALUES.map((value) => ({ value, label: t(`square.values.${value}`) }))}
+            options={GIVEN_VALUES.map((value) => ({
+              value,
+              label: t(`square.givenValues.${value}`),
+            }))}
             selectedValue={givenValue}
             onSelect={setGivenValue}
           />

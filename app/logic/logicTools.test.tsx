@@ -95,7 +95,7 @@ describe('conversion and obversion', () => {
 it('leaves the contrary of a false proposition undetermined', async () => {
   await renderTool('logic/square');
 
-  await pressControl('radio', 'falsă');
+  await pressControl('radio', 'Falsă');
 
   expect(screen.getByText('SeP · nedeterminată')).toBeOnTheScreen();
 });

@@ -133,6 +133,7 @@ export const logic = {
     assumption: 'If “{{sentence}}” is:',
     truthValue: 'Truth value',
     consequences: 'What follows',
+    givenValues: { true: 'True', false: 'False' },
     values: { true: 'true', false: 'false', undetermined: 'undetermined' },
     edges: {
       contrariety: 'contraries',

@@ -136,6 +136,7 @@ export const logic = {
     assumption: 'Dacă „{{sentence}}” este:',
     truthValue: 'Valoarea de adevăr',
     consequences: 'Ce rezultă',
+    givenValues: { true: 'Adevărată', false: 'Falsă' },
     values: { true: 'adevărată', false: 'falsă', undetermined: 'nedeterminată' },
     edges: {
       contrariety: 'contrarietate',
