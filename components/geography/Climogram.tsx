@@ -50,7 +50,7 @@ export const Climogram = memo(function Climogram({
   const [width, setWidth] = useState(0);
   const plotWidth = width - 2 * AXIS_LABEL_WIDTH;
 
-  // The axes have no room for enlarged text, so this size cancels the system's scale.
+  // The axes have no room for enlarged text, and `allowFontScaling` misses the month labels.
   const axisFont = {
     fontFamily: FONT_FAMILIES.regular,
     fontSize: TYPOGRAPHY.caption.fontSize / fontScale,

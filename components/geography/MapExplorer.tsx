@@ -21,8 +21,7 @@ type Props = { layerId: LayerId; scene: MapScene; onSelectionChange: () => void 
 export function MapExplorer({ layerId, scene, onSelectionChange }: Props): ReactElement {
   const { t } = useTranslation('geography');
   const [selectedFeature, setSelectedFeature] = useState<MapFeature>();
-  const [focusedFeatures, setFocusedFeatures] = useState<MapFeature[]>();
-  const otherFeatures = scene.features.filter((feature) => feature !== selectedFeature);
+  const [focusedFeature, setFocusedFeature] = useState<MapFeature>();
   const nameOptions = scene.features
     .map(({ id, name }) => ({ value: id, label: name }))
     .sort((first, second) => (first.value < second.value ? -1 : 1));
@@ -36,7 +35,7 @@ export function MapExplorer({ layerId, scene, onSelectionChange }: Props): React
   function focusFeature(featureId: string): void {
     const feature = getFeature(scene, featureId);
     selectFeature(feature);
-    setFocusedFeatures([feature]);
+    setFocusedFeature(feature);
   }
 
   return (
@@ -45,8 +44,8 @@ export function MapExplorer({ layerId, scene, onSelectionChange }: Props): React
         layerId={layerId}
         scene={scene}
         highlightsById={selectedFeature ? { [selectedFeature.id]: 'selected' } : {}}
-        labeledFeatures={selectedFeature ? [selectedFeature, ...otherFeatures] : otherFeatures}
-        focusedFeatures={focusedFeatures}
+        labeledFeatures={scene.features}
+        focusedFeature={focusedFeature}
         onFeaturePress={selectFeature}
       />
       <ChipGroup

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionButton } from '@/components/exercises/OptionButton';
@@ -45,14 +45,6 @@ export function MapQuestionView({
 
   // Most of Europe's features are too small to recognise on the whole map.
   const isZoomedAtStart = isNameMode && MAP_LAYERS[question.layerId].regionId === 'europe';
-  const initialFeatures = useMemo(
-    () => (isZoomedAtStart ? [target] : undefined),
-    [isZoomedAtStart, target],
-  );
-  const revealedFeatures = useMemo(
-    () => (isAnswered ? [...new Set([target, chosenFeature ?? target])] : undefined),
-    [isAnswered, target, chosenFeature],
-  );
 
   function getHighlights(): HighlightsById {
     const markedFeature = chosenFeature ?? (isNameMode ? target : undefined);
@@ -117,8 +109,8 @@ export function MapQuestionView({
           isNameMode ? t('maps.markedLocation', { location: describeLocation(target) }) : undefined
         }
         highlightsById={getHighlights()}
-        labeledFeatures={revealedFeatures ?? []}
-        focusedFeatures={revealedFeatures ?? initialFeatures}
+        labeledFeatures={isAnswered ? [...new Set([target, chosenFeature ?? target])] : []}
+        focusedFeature={isZoomedAtStart ? target : undefined}
         onFeaturePress={hasOptions || isAnswered ? undefined : selectFeature}
       />
       {hasOptions &&

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useTheme } from '@/components/ui/theme';
 import { SPACING } from '@/constants/theme';
 import { getMapColors } from '@/constants/theme/mapColors';
+import { isInBox } from '@/domain/geography/geometry';
 import { layoutLabels } from '@/domain/geography/layoutLabels';
 import type { MapFeature, MapScene, Point, Size } from '@/domain/geography/mapTypes';
 import { pickFeature } from '@/domain/geography/pickFeature';
@@ -17,6 +18,7 @@ import {
   FULL_VIEWPORT,
   getFitScale,
   getFocusViewport,
+  getPixel,
   MAX_ZOOM,
   zoomViewport,
 } from '@/domain/geography/viewport';
@@ -32,10 +34,9 @@ export type ZoomableMapProps = {
   viewSize: Size;
   accessibilityLabel: string;
   highlightsById: HighlightsById;
-  /** In order of precedence. */
   labeledFeatures: readonly MapFeature[];
-  /** The map moves to these whenever the array changes, so memoize it. */
-  focusedFeatures?: readonly MapFeature[];
+  /** The map moves to this feature whenever it changes. */
+  focusedFeature?: MapFeature;
   onFeaturePress?: (feature: MapFeature) => void;
 };
 
@@ -49,7 +50,7 @@ export function ZoomableMap({
   accessibilityLabel,
   highlightsById,
   labeledFeatures,
-  focusedFeatures,
+  focusedFeature,
   onFeaturePress,
 }: ZoomableMapProps): ReactElement {
   const { t } = useTranslation('geography');
@@ -65,9 +66,27 @@ export function ZoomableMap({
     pressFeatureAt,
   );
 
+  const focusFeature = useEffectEvent((feature: MapFeature) =>
+    animateViewport(getFocusViewport(feature, scene, viewSize)),
+  );
   useEffect(() => {
-    if (focusedFeatures) animateViewport(getFocusViewport(focusedFeatures, scene, viewSize));
-  }, [animateViewport, focusedFeatures, scene, viewSize]);
+    if (focusedFeature) focusFeature(focusedFeature);
+  }, [focusedFeature]);
+
+  // The whole map is already drawn, so zooming out to it renders no feature again.
+  const revealHighlights = useEffectEvent(() => {
+    const isAnyHidden = scene.features
+      .filter(({ id }) => highlightsById[id])
+      .some(
+        ({ anchor }) =>
+          !isInBox(getPixel(anchor, viewport, frame), [0, 0, viewSize.width, viewSize.height]),
+      );
+    if (isAnyHidden) animateViewport(FULL_VIEWPORT);
+  });
+  const isAnswerShown = Object.values(highlightsById).includes('correct');
+  useEffect(() => {
+    if (isAnswerShown) revealHighlights();
+  }, [isAnswerShown, viewSize]);
 
   function changeZoom(factor: number): void {
     const selectedFeature = scene.features.find(({ id }) => highlightsById[id] === 'selected');
@@ -101,7 +120,7 @@ export function ZoomableMap({
                 </View>
               )}
               <MapLabels
-                labels={layoutLabels(labeledFeatures, viewport, frame)}
+                labels={layoutLabels(labeledFeatures, Object.keys(highlightsById), viewport, frame)}
                 viewSize={viewSize}
               />
             </View>

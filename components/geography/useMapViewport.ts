@@ -58,6 +58,7 @@ export function useMapViewport(
       const point = getMapPoint([x, y], liveViewport.get(), frame);
       scheduleOnRN(onTap, point, fitScale * liveViewport.get().zoom);
     });
+  const gesture = Gesture.Race(Gesture.Simultaneous(pinch, pan), tap);
 
   const animatedStyle = useAnimatedStyle<ViewStyle>(() => {
     const { x, y, zoom } = liveViewport.get();
@@ -68,12 +69,11 @@ export function useMapViewport(
 
   const animateViewport = useCallback(
     (nextViewport: Viewport): void => {
-      liveViewport.set(withTiming({ ...nextViewport }, { duration: DURATIONS_MS.slow }));
+      liveViewport.set(withTiming(nextViewport, { duration: DURATIONS_MS.slow }));
       setViewport(nextViewport);
     },
     [liveViewport],
   );
 
-  const gesture = Gesture.Race(Gesture.Simultaneous(pinch, pan), tap);
   return { viewport, gesture, animatedStyle, animateViewport };
 }

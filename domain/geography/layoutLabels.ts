@@ -1,46 +1,74 @@
-import { areBoxesOverlapping, isInBox } from './geometry';
+import { areBoxesOverlapping, getDistance, isInBox } from './geometry';
 import type { Box, MapFeature, Point } from './mapTypes';
-import { getFitScale, type MapFrame, type Viewport } from './viewport';
+import { getFitScale, getPixel, type MapFrame, type Viewport } from './viewport';
 
 export const LABEL_LINE_HEIGHT_PX = 14;
 /** The mean width of a Poppins character at the caption size. */
-const CHARACTER_WIDTH_PX = 6.6;
-const MARKER_CLEARANCE_PX = 6;
+const CHARACTER_WIDTH_PX = 7;
+const ANCHOR_CLEARANCE_PX = 5;
+/** A label on a feature lower than this would hide its highlight. */
+const MIN_COVERABLE_HEIGHT_PX = 48;
 /** Up to 12 characters that end with a word or a hyphen, or else one long word. */
 const LINE_PATTERN = /\S.{0,11}(?:-|(?= |$))|\S+/g;
 
 /** `box` is in pixels from the view's top left corner. */
 export type MapLabel = { featureId: string; lines: string[]; box: Box };
 
-/** Returns the labels that fit in the view without overlapping. Earlier features take precedence. */
+/** Returns the positions to try: on the anchor, or above and below it. */
+function listLabelBoxes(
+  lines: string[],
+  anchor: Point,
+  isBeside: boolean,
+  viewWidth: number,
+): Box[] {
+  const halfWidth = (Math.max(...lines.map((line) => line.length)) * CHARACTER_WIDTH_PX) / 2;
+  const halfHeight = (lines.length * LABEL_LINE_HEIGHT_PX) / 2;
+  const x = Math.min(viewWidth - halfWidth, Math.max(halfWidth, anchor[0]));
+  const offset = halfHeight + ANCHOR_CLEARANCE_PX;
+  const yValues = isBeside ? [anchor[1] - offset, anchor[1] + offset] : [anchor[1]];
+  return yValues.map((y) => [x - halfWidth, y - halfHeight, x + halfWidth, y + halfHeight]);
+}
+
+/** A label that covers another anchor, or is nearer to one, reads as that feature's name. */
+function isMisleading(box: Box, ownAnchor: Point, anchors: Point[]): boolean {
+  const center: Point = [(box[0] + box[2]) / 2, (box[1] + box[3]) / 2];
+  const ownDistance = getDistance(center, ownAnchor);
+  return anchors
+    .filter((anchor) => anchor !== ownAnchor)
+    .some(
+      (anchor) =>
+        isInBox(anchor, box) || getDistance(center, anchor) < ownDistance + ANCHOR_CLEARANCE_PX,
+    );
+}
+
+/** Labels the highlighted features, then every other whose label is free and unambiguous. */
 export function layoutLabels(
   features: readonly MapFeature[],
+  highlightedIds: readonly string[],
   viewport: Viewport,
   frame: MapFrame,
 ): MapLabel[] {
   const { width, height } = frame.viewSize;
   const pixelsPerUnit = getFitScale(frame) * viewport.zoom;
+  const candidates = features
+    .map((feature) => ({
+      feature,
+      isHighlighted: highlightedIds.includes(feature.id),
+      anchor: getPixel(feature.anchor, viewport, frame),
+    }))
+    .filter(({ anchor }) => isInBox(anchor, [0, 0, width, height]))
+    .sort((first, second) => Number(second.isHighlighted) - Number(first.isHighlighted));
+  const anchors = candidates.map(({ anchor }) => anchor);
   const labels: MapLabel[] = [];
 
-  for (const { id, name, anchor, hasMarker, kind } of features) {
-    const pixel: Point = [
-      width / 2 + (anchor[0] - viewport.x) * pixelsPerUnit,
-      height / 2 + (anchor[1] - viewport.y) * pixelsPerUnit,
-    ];
-    if (!isInBox(pixel, [0, 0, width, height])) continue;
-
-    const lines = name.match(LINE_PATTERN) ?? [];
-    const halfWidth = (Math.max(...lines.map((line) => line.length)) * CHARACTER_WIDTH_PX) / 2;
-    const halfHeight = (lines.length * LABEL_LINE_HEIGHT_PX) / 2;
-    const x = Math.min(width - halfWidth, Math.max(halfWidth, pixel[0]));
-    const besideOffsets = [-halfHeight - MARKER_CLEARANCE_PX, halfHeight + MARKER_CLEARANCE_PX];
-    const insideOffsets = [0, -LABEL_LINE_HEIGHT_PX / 2, LABEL_LINE_HEIGHT_PX / 2];
-
-    const box = (hasMarker || kind === 'river' ? besideOffsets : insideOffsets)
-      .map((offset) => pixel[1] + offset)
-      .map((y): Box => [x - halfWidth, y - halfHeight, x + halfWidth, y + halfHeight])
+  for (const { feature, isHighlighted, anchor } of candidates) {
+    const lines = feature.name.match(LINE_PATTERN) ?? [];
+    const isLow = (feature.box[3] - feature.box[1]) * pixelsPerUnit < MIN_COVERABLE_HEIGHT_PX;
+    const isBeside = feature.hasMarker || (isHighlighted && isLow);
+    const box = listLabelBoxes(lines, anchor, isBeside, width)
+      .filter((candidate) => isHighlighted || !isMisleading(candidate, anchor, anchors))
       .find((candidate) => !labels.some((label) => areBoxesOverlapping(label.box, candidate)));
-    if (box) labels.push({ featureId: id, lines, box });
+    if (box) labels.push({ featureId: feature.id, lines, box });
   }
   return labels;
 }

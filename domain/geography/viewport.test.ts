@@ -39,7 +39,7 @@ it.each(LAYER_IDS)('keeps a focused feature of %s in view', (layerId) => {
   const frame = { ...FRAME, mapSize: scene.size };
 
   const hiddenFeatures = scene.features.filter((feature) => {
-    const viewport = getFocusViewport([feature], scene, frame.viewSize);
+    const viewport = getFocusViewport(feature, scene, frame.viewSize);
     const visibleBox = [
       ...getMapPoint([0, 0], viewport, frame),
       ...getMapPoint([400, 300], viewport, frame),

@@ -1,4 +1,3 @@
-import { getBox } from './geometry';
 import type { MapFeature, MapScene, Point, Size } from './mapTypes';
 
 /** `x` and `y` are the map point at the centre of the view. At `zoom` 1 the whole map fits. */
@@ -10,7 +9,7 @@ export type MapFrame = { viewSize: Size; mapSize: Size };
 export const FULL_VIEWPORT: Viewport = { x: 0, y: 0, zoom: 1 };
 export const MAX_ZOOM = 8;
 
-/** Focused features fill at most this share of the view, which leaves their surroundings visible. */
+/** A focused feature fills at most this share of the view. */
 const FOCUS_FILL_RATIO = 0.55;
 
 // The 'worklet' directive lets a gesture call these functions on the UI thread.
@@ -44,6 +43,15 @@ export function getMapPoint(pixel: Point, viewport: Viewport, frame: MapFrame): 
   ];
 }
 
+/** The inverse of `getMapPoint`. */
+export function getPixel(point: Point, viewport: Viewport, frame: MapFrame): Point {
+  const pixelsPerUnit = getFitScale(frame) * viewport.zoom;
+  return [
+    frame.viewSize.width / 2 + (point[0] - viewport.x) * pixelsPerUnit,
+    frame.viewSize.height / 2 + (point[1] - viewport.y) * pixelsPerUnit,
+  ];
+}
+
 export function panViewport(viewport: Viewport, deltaPx: Point, frame: MapFrame): Viewport {
   'worklet';
   const pixelsPerUnit = getFitScale(frame) * viewport.zoom;
@@ -66,19 +74,10 @@ export function zoomViewport(
   return clampViewport({ x, y, zoom }, frame);
 }
 
-/** Returns a viewport that shows all of `features`. */
-export function getFocusViewport(
-  features: readonly MapFeature[],
-  scene: MapScene,
-  viewSize: Size,
-): Viewport {
+/** Returns a viewport that shows `feature` and its surroundings. */
+export function getFocusViewport(feature: MapFeature, scene: MapScene, viewSize: Size): Viewport {
   const frame = { viewSize, mapSize: scene.size };
-  const [left, top, right, bottom] = getBox(
-    features.flatMap(({ box }): Point[] => [
-      [box[0], box[1]],
-      [box[2], box[3]],
-    ]),
-  );
+  const [left, top, right, bottom] = feature.box;
   const boxScale = getFitScale({
     viewSize,
     mapSize: { width: right - left, height: bottom - top },

@@ -14,7 +14,9 @@ type Country = Extract<Parameters<typeof merge>[1], unknown[]>[number] & {
   properties: { a3: string };
 };
 
-export type World = Topology & { objects: { countries: { geometries: Country[] } } };
+export type World = Topology & {
+  objects: { countries: { type: 'GeometryCollection'; geometries: Country[] } };
+};
 
 /** Chukotka crosses the antimeridian, which planar clipping would read as a line around the world. */
 function unwrapLongitude([longitude, latitude]: Point): Point {

@@ -45,4 +45,5 @@
 - { codes: [NLD], name: Țările de Jos, city: { name: Amsterdam } }
 - { codes: [UKR], name: Ucraina, city: { name: Kiev, sourceName: Kyiv } }
 - { codes: [HUN], name: Ungaria, city: { name: Budapesta, sourceName: Budapest } }
-- { codes: [VAT], name: Vatican, city: { name: Vatican, sourceName: Vatican City } }
+# On a map of capitals, its point could not be told from Rome's.
+- { codes: [VAT], name: Vatican, description: Cel mai mic stat din lume. Se află în interiorul Romei. }
