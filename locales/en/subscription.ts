@@ -99,7 +99,7 @@ export const subscription = {
     renewal: {
       question: 'How do I cancel?',
       answer:
-        'In the App Store or Google Play, at least 24 hours before the renewal. You keep Premium until the end of the paid month, and can read your corrections afterwards too.',
+        'In your app store, at least 24 hours before the renewal. You keep Premium until the end of the paid month, and can read your corrections afterwards too.',
     },
     grading: {
       question: 'Who corrects my work?',

@@ -40,7 +40,7 @@ export const subscription = {
   success: {
     title: 'Ai Premium. Spor la scris!',
     message:
-      'Corectările, tutorele, transcrierea și cardurile din notițe te așteaptă pe toate dispozitivele tale.',
+      'Corectările, tutorele, transcrierea și cardurile din notițe te așteaptă pe orice dispozitiv.',
     action: 'Continuă cu Premium',
   },
   notices: {
@@ -102,7 +102,7 @@ export const subscription = {
     renewal: {
       question: 'Cum anulez?',
       answer:
-        'Din App Store sau Google Play, cu cel puțin 24 de ore înainte de reînnoire. Ai Premium până la sfârșitul lunii plătite, iar corectările primite le poți citi și după.',
+        'Din magazinul de aplicații, cu cel puțin 24 de ore înainte de reînnoire. Ai Premium până la sfârșitul lunii plătite, iar corectările primite le poți citi și după.',
     },
     grading: {
       question: 'Cine îmi corectează lucrarea?',
