@@ -22,6 +22,14 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    // The system photo picker needs none of these.
+    blockedPermissions: [
+      'android.permission.READ_MEDIA_AUDIO',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.READ_MEDIA_VIDEO',
+      'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      'android.permission.RECORD_AUDIO',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -32,6 +40,15 @@ module.exports = {
   plugins: [
     '@sentry/react-native/expo',
     './plugins/withAsyncStorageSize',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Folosim camera ca să fotografiezi paginile pe care le trimiți la corectat.',
+        photosPermission: 'Deschidem galeria ca să alegi paginile pe care le trimiți la corectat.',
+        microphonePermission: false,
+      },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/adaptive-icon.png', imageWidth: 240, backgroundColor: BRAND_COLOR },

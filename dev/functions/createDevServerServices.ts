@@ -4,6 +4,7 @@ import { createAdminServices } from '@/functions/src/platform/createAdminService
 import type { ServerServices } from '@/functions/src/serverServices';
 
 import { devSignInSettings } from './devSignInSettings';
+import { fakeLanguageModel } from './fakeLanguageModel';
 import { fakeObjectStore } from './fakeObjectStore';
 import { fakeReceiptVerifier } from './fakeReceiptVerifier';
 
@@ -14,5 +15,6 @@ export function createDevServerServices(app: App): ServerServices {
     signInSettings: devSignInSettings,
     receiptVerifier: fakeReceiptVerifier,
     objectStore: fakeObjectStore,
+    languageModel: fakeLanguageModel,
   };
 }

@@ -2,10 +2,12 @@ import type { z } from 'zod';
 
 import { attemptSchema } from './attemptSchema';
 import type { BaseRecord, WithoutMetadata } from './baseRecordSchema';
+import { cardGenerationSchema } from './cardGenerationSchema';
 import { cardScheduleSchema } from './cardScheduleSchema';
 import { cardSchema } from './cardSchema';
 import { chosenSubjectSchema } from './chosenSubjectSchema';
 import { conflictCopySchema } from './conflictCopySchema';
+import { correctionDraftSchema, tutorDraftSchema } from './correctionDraftSchemas';
 import { draftSchema } from './draftSchema';
 import { draftStateSchema } from './draftStateSchema';
 import { exerciseProgressSchema } from './exerciseProgressSchema';
@@ -56,6 +58,9 @@ const DEFINITIONS = {
   exerciseProgress: { schema: exerciseProgressSchema, isDeviceOnly: true },
   exerciseSessions: { schema: exerciseSessionSchema, isDeviceOnly: true },
   draftStates: { schema: draftStateSchema, isDeviceOnly: true },
+  correctionDrafts: { schema: correctionDraftSchema, isDeviceOnly: true },
+  tutorDrafts: { schema: tutorDraftSchema, isDeviceOnly: true },
+  cardGenerations: { schema: cardGenerationSchema, isDeviceOnly: true },
   conflictCopies: { schema: conflictCopySchema },
   queuedRequests: { schema: queuedRequestSchema, isDeviceOnly: true },
   simulationAnswers: {

@@ -6,6 +6,11 @@ import { deleteAccount } from './account/deleteAccount';
 import { exchangeSignInCode } from './account/exchangeSignInCode';
 import { exportAccountData } from './account/exportAccountData';
 import { signInPage } from './account/signInPage';
+import { askTutor } from './corrections/askTutor';
+import { correctAnswer } from './corrections/correctAnswer';
+import { deletePhotoPage } from './corrections/deletePhotoPage';
+import { transcribePhotoPage } from './corrections/transcribePhotoPage';
+import { generateCards } from './flashcards/generateCards';
 import { getAudioUrl } from './media/getAudioUrl';
 import { getPhotoUploadUrl } from './media/getPhotoUploadUrl';
 import { getPhotoUrl } from './media/getPhotoUrl';
@@ -40,6 +45,11 @@ const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   getPhotoUrl,
   removePhoto,
   getAudioUrl,
+  correctAnswer,
+  transcribePhotoPage,
+  deletePhotoPage,
+  askTutor,
+  generateCards,
 ];
 
 /** Returns every Cloud Function by its deployed name. An entry point exports the result. */

@@ -4,6 +4,7 @@ import { defineSecret, defineString } from 'firebase-functions/params';
 
 import { listAllowedRedirectUris } from './account/redirectUris';
 import { createFunctions } from './createFunctions';
+import { createChatCompletionsModel } from './languageModel/chatCompletionsModel';
 import { createS3ObjectStore } from './media/s3ObjectStore';
 import { createAdminServices } from './platform/createAdminServices';
 import { APP_STORE_URLS, createAppStoreVerifier } from './subscription/appStoreVerifier';
@@ -31,11 +32,16 @@ const s3BucketUrl = defineString('S3_BUCKET_URL', {
 const s3Region = defineString('S3_REGION');
 const s3AccessKeyId = defineString('S3_ACCESS_KEY_ID');
 const s3SecretAccessKey = defineSecret('S3_SECRET_ACCESS_KEY');
+const languageModelUrl = defineString('LANGUAGE_MODEL_URL', {
+  description: 'The URL before /chat/completions, such as https://model.example.com/v1',
+});
+const languageModelName = defineString('LANGUAGE_MODEL_NAME');
+const languageModelApiKey = defineSecret('LANGUAGE_MODEL_API_KEY');
 
 setGlobalOptions({
   maxInstances: 20,
   memory: '512MiB',
-  secrets: [appStorePrivateKey, playServiceAccount, s3SecretAccessKey],
+  secrets: [appStorePrivateKey, playServiceAccount, s3SecretAccessKey, languageModelApiKey],
 });
 
 export = createFunctions({
@@ -64,5 +70,10 @@ export = createFunctions({
     region: s3Region.value(),
     accessKeyId: s3AccessKeyId.value(),
     secretAccessKey: s3SecretAccessKey.value().trim(),
+  })),
+  languageModel: createChatCompletionsModel(() => ({
+    baseUrl: languageModelUrl.value(),
+    modelName: languageModelName.value(),
+    apiKey: languageModelApiKey.value().trim(),
   })),
 });

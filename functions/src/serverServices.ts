@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import type { LanguageModel } from './languageModel/languageModel';
 import type { ObjectStore } from './media/objectStore';
 import type { ReceiptVerifier } from './subscription/receiptVerifier';
 
@@ -20,4 +21,5 @@ export type ServerServices = {
   signInSettings: SignInSettings;
   receiptVerifier: ReceiptVerifier;
   objectStore: ObjectStore;
+  languageModel: LanguageModel;
 };

@@ -1,6 +1,7 @@
 import { formatDataModule } from './build/formatDataModule';
 import { writeGeneratedContent } from './build/writeGeneratedContent';
 import { writeGeneratedFiles } from './build/writeGeneratedFiles';
+import { compileCorrectionTasks } from './corrections/compileCorrectionTasks';
 import { type Failure, reportFailures } from './failures';
 import { compilePaper, compileSummary } from './simulations/compilePapers';
 import { indexLessons } from './source/lessonIndex';
@@ -30,6 +31,12 @@ writeGeneratedFiles('generated/server', {
     exportName: 'PAPERS',
     type: "readonly import('@/domain/simulations/paper').Paper[]",
     value: papers.map((paper) => compilePaper(paper, lessonIndex)),
+  }),
+  ...formatDataModule({
+    name: 'correctionTasks',
+    exportName: 'CORRECTION_TASKS',
+    type: "readonly import('@/domain/corrections/correctionTask').CorrectionTask[]",
+    value: compileCorrectionTasks(subjects, works),
   }),
   ...formatDataModule({
     name: 'competitionQuizzes',
