@@ -102,7 +102,7 @@
   prompt: În „Floare albastră”, bărbatul spune că a râs de vorbele fetei, dar exclamă „Ah! ea spuse adevărul”. Cum se explică nepotrivirea?
   answer: Judecă trecutul cu înțelegerea de mai târziu.
   distractors:
-    - { text: Îi dă dreptate în glumă, ca să încheie cearta., feedback: 'Interjecția exprimă durere, iar fetei el nu i-a spus nimic.' }
+    - { text: 'Îi dă dreptate în glumă, ca să încheie cearta.', feedback: 'Interjecția exprimă durere, iar fetei el nu i-a spus nimic.' }
     - { text: Renunțase încă de atunci la lumea ideilor., feedback: 'Râsul și tăcerea arată că nu i-a urmat sfatul.' }
     - { text: Repetă cuvintele unui martor al întâlnirii., feedback: 'În poezie se aud numai două voci.' }
   explanation: Strofa suprapune două momente, cel al nepăsării și cel al amintirii. Adevărul fetei este recunoscut după pierderea ei.
