@@ -1,6 +1,7 @@
 export const MAX_PHOTO_BYTE_COUNT = 5 * 1024 * 1024;
 export const PHOTO_TOO_LARGE_CODE = 'photoTooLarge';
 export const PHOTO_CONTENT_TYPE = 'image/jpeg';
+export const AUDIO_CONTENT_TYPE = 'audio/mp4';
 
 export function getPhotoPrefix(uid: string): string {
   return `photos/${uid}/`;

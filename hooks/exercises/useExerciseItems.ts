@@ -1,11 +1,14 @@
+import { useQueries } from '@tanstack/react-query';
+
 import type { SubjectContent } from '@/domain/content/contentTypes';
 import type { Exercise } from '@/domain/exercises/exerciseSchema';
-import { isGeographyQuestionId } from '@/domain/geography/questionIds';
 import type { GeographyQuestion } from '@/domain/geography/questionTypes';
-import { useGeographyQuestions } from '@/hooks/geography/useGeographyQuestions';
 import { useSubjectContents } from '@/hooks/subjects/useSubjectContent';
 import { useAppSelector } from '@/hooks/useStore';
+import { findQuestionBank } from '@/services/content/questionBanks';
 import { selectSyllabusLessonsByExerciseId } from '@/store/subjects/syllabus';
+
+import { getQuestionBankQuery } from './getQuestionBankQuery';
 
 export type ExerciseItem = { exercise: Exercise; figuresByPath?: SubjectContent['figuresByPath'] };
 
@@ -18,16 +21,16 @@ export type ExerciseItemsState =
   | { status: 'failed'; error?: unknown; retry: () => void }
   | { status: 'loaded'; items: RunnerItem[] };
 
-/** Loads exercises of any subjects, in the given order. Omits ids outside the student's syllabus. */
+/** Loads exercises in the given order. Omits ids outside the syllabus and the question banks. */
 export function useExerciseItems(exerciseIds: readonly string[]): ExerciseItemsState {
   const lessonsByExerciseId = useAppSelector(selectSyllabusLessonsByExerciseId);
   const subjectIds = [
     ...new Set(exerciseIds.flatMap((id) => lessonsByExerciseId.get(id)?.subject.id ?? [])),
   ];
   const contentQueries = useSubjectContents(subjectIds);
-  const hasGeographyQuestion = exerciseIds.some(isGeographyQuestionId);
-  const geographyQuery = useGeographyQuestions(hasGeographyQuestion);
-  const queries = hasGeographyQuestion ? [...contentQueries, geographyQuery] : contentQueries;
+  const banks = [...new Set(exerciseIds.flatMap((id) => findQuestionBank(id) ?? []))];
+  const bankQueries = useQueries({ queries: banks.map((bank) => getQuestionBankQuery(bank)) });
+  const queries = [...contentQueries, ...bankQueries];
 
   const error = queries.find((query) => query.isError)?.error;
   if (error) {
@@ -39,12 +42,12 @@ export function useExerciseItems(exerciseIds: readonly string[]): ExerciseItemsS
   }
   if (queries.some((query) => query.isPending)) return { status: 'loading' };
 
+  const bankQuestions = bankQueries.flatMap((query) => query.data ?? []);
   const items = exerciseIds.flatMap((exerciseId) => {
     const subjectId = lessonsByExerciseId.get(exerciseId)?.subject.id;
     const content = subjectId && contentQueries[subjectIds.indexOf(subjectId)]?.data;
     const exercise =
-      content?.exercisesById[exerciseId] ??
-      geographyQuery.data?.find(({ id }) => id === exerciseId);
+      content?.exercisesById[exerciseId] ?? bankQuestions.find(({ id }) => id === exerciseId);
     return exercise ? { exercise, figuresByPath: content?.figuresByPath } : [];
   });
   return { status: 'loaded', items };

@@ -1,10 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { createDailyTest } from '@/domain/geography/createDailyTest';
+import { getQuestionBankQuery } from '@/hooks/exercises/getQuestionBankQuery';
 import { type ExerciseItemsState, useExerciseItems } from '@/hooks/exercises/useExerciseItems';
 import { useSubjectContent } from '@/hooks/subjects/useSubjectContent';
-
-import { useGeographyQuestions } from './useGeographyQuestions';
+import { GEOGRAPHY_BANK } from '@/services/content/questionBanks';
 
 /** Loads the test of `date`. A started test keeps `savedIds`, even if an update changes the pool. */
 export function useDailyTestItems(
@@ -12,7 +13,7 @@ export function useDailyTestItems(
   savedIds: string[] | undefined,
 ): ExerciseItemsState {
   const contentQuery = useSubjectContent('geography');
-  const questionsQuery = useGeographyQuestions(true);
+  const questionsQuery = useQuery(getQuestionBankQuery(GEOGRAPHY_BANK));
   const content = contentQuery.data;
   const questions = questionsQuery.data;
   const dailyTest = useMemo(

@@ -1,17 +1,17 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { isGeographyQuestionId } from '@/domain/geography/questionIds';
 import type { SubjectId } from '@/domain/subjects/subjectIds';
 import { isDue } from '@/domain/time/dueDays';
+import { findQuestionBank } from '@/services/content/questionBanks';
 import type { RootState } from '@/store/createAppStore';
-import { selectIsGeographyChosen } from '@/store/geography/selectors';
 import { selectRecords } from '@/store/records/recordSelectors';
+import { selectChosenSubjects } from '@/store/subjects/chosenSubjects';
 import { selectSyllabusLessonsByExerciseId } from '@/store/subjects/syllabus';
 
 type MissedExercise = {
   exerciseId: string;
   subjectId: SubjectId;
-  /** Undefined for a map or climogram question. */
+  /** Undefined for a question of a `QuestionBank`. */
   chapterId?: string;
   dueAt: number;
 };
@@ -21,14 +21,15 @@ export const selectDueMissedExercises = createSelector(
   [
     (state: RootState) => selectRecords(state, 'exerciseProgress'),
     selectSyllabusLessonsByExerciseId,
-    selectIsGeographyChosen,
+    selectChosenSubjects,
     (_state: RootState, todayStartMs: number) => todayStartMs,
   ],
-  (exerciseProgress, lessonsByExerciseId, isGeographyChosen, todayStartMs): MissedExercise[] => {
+  (exerciseProgress, lessonsByExerciseId, chosenSubjects, todayStartMs): MissedExercise[] => {
     const dueExercises = exerciseProgress.flatMap<MissedExercise>(({ id, missedQueueEntry }) => {
       if (!missedQueueEntry || !isDue(missedQueueEntry.dueAt, todayStartMs)) return [];
-      if (isGeographyChosen && isGeographyQuestionId(id)) {
-        return { exerciseId: id, subjectId: 'geography', dueAt: missedQueueEntry.dueAt };
+      const bank = findQuestionBank(id);
+      if (bank && chosenSubjects.some((subject) => subject.id === bank.subjectId)) {
+        return { exerciseId: id, subjectId: bank.subjectId, dueAt: missedQueueEntry.dueAt };
       }
       const location = lessonsByExerciseId.get(id);
       if (!location) return [];
