@@ -16,6 +16,7 @@ import { lessonProgressSchema } from './lessonProgressSchema';
 import { openedPackSchema } from './openedPackSchema';
 import { packSchema } from './packSchema';
 import { packSummarySchema } from './packSummarySchema';
+import { playbackPositionSchema } from './playbackPositionSchema';
 import { profileSchema } from './profileSchema';
 import { queuedRequestSchema } from './queuedRequestSchema';
 import {
@@ -61,6 +62,7 @@ const DEFINITIONS = {
   correctionDrafts: { schema: correctionDraftSchema, isDeviceOnly: true },
   tutorDrafts: { schema: tutorDraftSchema, isDeviceOnly: true },
   cardGenerations: { schema: cardGenerationSchema, isDeviceOnly: true },
+  playbackPositions: { schema: playbackPositionSchema, isDeviceOnly: true },
   conflictCopies: { schema: conflictCopySchema },
   queuedRequests: { schema: queuedRequestSchema, isDeviceOnly: true },
   simulationAnswers: {
