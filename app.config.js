@@ -40,6 +40,7 @@ module.exports = {
   plugins: [
     '@sentry/react-native/expo',
     './plugins/withAsyncStorageSize',
+    ['expo-video', { supportsBackgroundPlayback: true }],
     [
       'expo-image-picker',
       {
