@@ -12,6 +12,7 @@ import { createFakeMediaStore } from './fakeMediaStore';
 import { getBundleHost } from './getBundleHost';
 import { DevMenuHost } from './menu/DevMenuHost';
 import { offsetClock } from './offsetClock';
+import { SAMPLE_AUDIO_URLS_BY_KEY } from './sampleRecording';
 import { installSimulatedNetwork } from './simulatedNetwork';
 
 const deviceServices = createDeviceServices();
@@ -24,7 +25,10 @@ const services: AppServices = {
   clock: offsetClock,
   networkMonitor,
   billing: fakeBilling,
-  mediaStore: createFakeMediaStore({ auth: firebaseServices.auth, networkMonitor }),
+  mediaStore: createFakeMediaStore(
+    { auth: firebaseServices.auth, networkMonitor },
+    SAMPLE_AUDIO_URLS_BY_KEY,
+  ),
 };
 
 registerRootComponent(() => createElement(DevMenuHost, null, createElement(App, { services })));
