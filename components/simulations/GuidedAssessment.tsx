@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { RubricAssessment } from '@/components/exercises/structured/RubricAssessment';
 import { AppText } from '@/components/ui/AppText';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { type ClaimedPoints, listWordThresholds } from '@/domain/exercises/selfAssessment';
+import type { ClaimedPoints } from '@/domain/exercises/selfAssessment';
 import type { ItemResult } from '@/domain/simulations/attemptSchemas';
 import type { PaperItem } from '@/domain/simulations/paper';
 import {
   getAttainableRubric,
   getClaimedPoints,
   getWordCount,
+  hasWordThreshold,
   scoreItem,
 } from '@/domain/simulations/scoreItem';
 
@@ -35,7 +36,7 @@ export function GuidedAssessment({
   const rubric = getAttainableRubric(item, result);
   const wordCount = getWordCount(result);
   const claimedPoints = getClaimedPoints(item, result);
-  const isWordCountDeclared = answer.isOnPaper && listWordThresholds(rubric).length > 0;
+  const isWordCountDeclared = answer.isOnPaper && hasWordThreshold(rubric);
 
   const openIndex = scoreItem(item, result).requirementPoints.indexOf(null);
   const isComplete = openIndex === -1;

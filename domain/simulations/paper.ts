@@ -24,7 +24,7 @@ export type PaperItem = StructuredExercise & {
 };
 
 /** Items that share a `passage`: a reading text, or the statement of a problem in parts. */
-export type PaperGroup<Item = PaperItem> = { passage?: string; items: Item[] };
+type PaperGroup<Item = PaperItem> = { passage?: string; items: Item[] };
 
 export type PaperSection<Item = PaperItem> = { groups: PaperGroup<Item>[] };
 

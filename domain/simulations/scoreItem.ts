@@ -29,6 +29,10 @@ export function getWordCount({ answer, assessment }: ItemResult): number | null 
   return assessment?.wordCount === undefined ? countAnswerWords(answer) : assessment.wordCount;
 }
 
+export function hasWordThreshold(rubric: Rubric): boolean {
+  return listWordThresholds(rubric).length > 0;
+}
+
 function removeFullScore(requirement: Requirement): Requirement {
   const levels = requirement.levels?.filter(({ points }) => points < requirement.maxPoints);
   const maxPoints = levels ? (levels[0]?.points ?? 0) : requirement.maxPoints - 1;
@@ -56,8 +60,7 @@ function resolvePoints(
   claimedPoints: number | null,
   wordCount: number | null,
 ): number | null {
-  const hasWordThreshold = listWordThresholds([requirement]).length > 0;
-  if (hasWordThreshold && wordCount === null) return null;
+  if (hasWordThreshold([requirement]) && wordCount === null) return null;
 
   const knownWordCount = wordCount ?? 0;
   if (claimedPoints === null) return isWordThresholdMet(requirement, knownWordCount) ? null : 0;
@@ -76,7 +79,7 @@ export function scoreItem(item: PaperItem, result: ItemResult | undefined): Item
     return { source: 'check', requirementPoints, awardedPoints: 0, openPoints: 0 };
   }
 
-  const wordCount = getWordCount(result);
+  const wordCount = hasWordThreshold(item.rubric) ? getWordCount(result) : null;
   const claimedPoints = getClaimedPoints(item, result);
   const source = getSource(result);
   const score: ItemScore = { source, requirementPoints: [], awardedPoints: 0, openPoints: 0 };
