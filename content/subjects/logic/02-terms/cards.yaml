@@ -1,0 +1,18 @@
+- { id: logic-terms-card-01, lessonId: logic-terms, front: 'Ce este intensiunea unui termen?', back: Ansamblul proprietăților (notelor) caracteristice obiectelor desemnate. }
+- { id: logic-terms-card-02, lessonId: logic-terms, front: 'Care sunt cele trei componente ale unui termen?', back: 'Lingvistică (cuvântul), cognitivă (noțiunea) și ontologică (obiectele).' }
+- { id: logic-terms-card-03, lessonId: logic-terms, front: 'Cum variază intensiunea și extensiunea într-o serie de termeni ordonați?', back: 'Invers: când una crește, cealaltă scade.' }
+- { id: logic-terms-card-04, lessonId: logic-terms, front: 'Ce tipuri de termeni deosebim după extensiune?', back: 'Vizi sau nevizi, singulari sau generali, colectivi sau distributivi, preciși sau vagi.' }
+- { id: logic-terms-card-05, lessonId: logic-terms, front: 'Ce tipuri de termeni deosebim după intensiune?', back: 'Absoluți sau relativi, concreți sau abstracți, pozitivi sau negativi, simpli sau compuși.' }
+- { id: logic-terms-card-06, lessonId: logic-terms, front: 'Ce este un termen vid?', back: 'Un termen fără niciun obiect în extensiune, ca „cerc pătrat”.' }
+- { id: logic-terms-card-07, lessonId: logic-terms, front: 'Ce desemnează un termen colectiv?', back: 'Colecții privite ca întreg, ca „pădure” sau „echipă”.' }
+- { id: logic-terms-card-08, lessonId: logic-terms, front: 'Ce desemnează un termen abstract?', back: 'O însușire privită în sine, ca „bunătate”.' }
+- { id: logic-terms-card-09, lessonId: logic-terms, front: 'Când este vag un termen?', back: Când nu poți decide pentru orice obiect dacă aparține extensiunii lui. }
+- { id: logic-term-relations-card-01, lessonId: logic-term-relations, front: 'Care sunt raporturile de concordanță între termeni?', back: 'Identitatea, ordonarea și încrucișarea.' }
+- { id: logic-term-relations-card-02, lessonId: logic-term-relations, front: 'Care sunt raporturile de opoziție între termeni?', back: Contrarietatea și contradicția. }
+- { id: logic-term-relations-card-03, lessonId: logic-term-relations, front: 'Când sunt doi termeni în raport de identitate?', back: Când au exact aceeași extensiune. }
+- { id: logic-term-relations-card-04, lessonId: logic-term-relations, front: 'Cum arată ordonarea într-o diagramă Euler?', back: Cercul speciei este în interiorul cercului genului. }
+- { id: logic-term-relations-card-05, lessonId: logic-term-relations, front: 'Când sunt doi termeni în raport de încrucișare?', back: 'Când au obiecte comune, dar fiecare are și obiecte proprii.' }
+- { id: logic-term-relations-card-06, lessonId: logic-term-relations, front: 'Când sunt doi termeni contrari?', back: 'Când se exclud, fără să epuizeze universul de discurs.' }
+- { id: logic-term-relations-card-07, lessonId: logic-term-relations, front: 'Când sunt doi termeni contradictorii?', back: Când se exclud și epuizează împreună universul de discurs. }
+- { id: logic-term-relations-card-08, lessonId: logic-term-relations, front: 'Când este adevărată „Unii X nu sunt Y” pe o diagramă Euler?', back: Când cercul X are o zonă în afara cercului Y. }
+- { id: logic-term-relations-card-09, lessonId: logic-term-relations, front: 'Cine are intensiunea mai bogată: genul sau specia?', back: 'Specia: are notele genului și note proprii.' }
