@@ -1,0 +1,18 @@
+- { id: logic-definition-card-01, lessonId: logic-definition, front: 'Care sunt componentele unei definiții?', back: 'Definitul, definitorul și relația de definire.' }
+- { id: logic-definition-card-02, lessonId: logic-definition, front: 'Ce cere regula adecvării unei definiții?', back: Definitorul să acopere tot definitul și numai pe el. }
+- { id: logic-definition-card-03, lessonId: logic-definition, front: 'Când este o definiție prea largă?', back: Când definitorul este supraordonat definitului. }
+- { id: logic-definition-card-04, lessonId: logic-definition, front: 'Când este o definiție prea îngustă?', back: Când definitorul este subordonat definitului. }
+- { id: logic-definition-card-05, lessonId: logic-definition, front: 'Când este o definiție circulară?', back: Când definitorul repetă definitul sau se sprijină pe el. }
+- { id: logic-definition-card-06, lessonId: logic-definition, front: 'Ce cere regula afirmării în definire?', back: 'Definiția să spună ce este obiectul, nu ce nu este.' }
+- { id: logic-definition-card-07, lessonId: logic-definition, front: 'Ce regulă încalcă o definiție metaforică?', back: Regula clarității și preciziei. }
+- { id: logic-definition-card-08, lessonId: logic-definition, front: 'Ce cere regula consistenței în definire?', back: Definiția să nu contrazică alte enunțuri acceptate în același domeniu. }
+- { id: logic-definition-card-09, lessonId: logic-definition, front: 'Ce este diferența specifică?', back: Însușirea care deosebește definitul de celelalte specii ale genului proxim. }
+- { id: logic-classification-card-01, lessonId: logic-classification, front: 'Ce este clasificarea, ca operație logică?', back: 'Gruparea obiectelor, după un criteriu, în clase din ce în ce mai generale.' }
+- { id: logic-classification-card-02, lessonId: logic-classification, front: 'Ce este criteriul unei clasificări?', back: Proprietatea după care sunt grupate elementele. }
+- { id: logic-classification-card-03, lessonId: logic-classification, front: 'Ce cere regula completitudinii clasificării?', back: 'Fiecare element să apară într-o clasă, fără rest.' }
+- { id: logic-classification-card-04, lessonId: logic-classification, front: 'Când este o clasificare prea abundentă?', back: Când conține clase străine de domeniul clasificat. }
+- { id: logic-classification-card-05, lessonId: logic-classification, front: 'Câte criterii se folosesc pe o treaptă a clasificării?', back: Unul singur. }
+- { id: logic-classification-card-06, lessonId: logic-classification, front: 'Ce cere regula omogenității clasificării?', back: Asemănările dintre obiectele unei clase să fie mai importante decât deosebirile. }
+- { id: logic-classification-card-07, lessonId: logic-classification, front: 'Ce este o clasificare politomică?', back: O clasificare cu mai mult de două clase pe aceeași treaptă. }
+- { id: logic-classification-card-08, lessonId: logic-classification, front: 'Ce fel de criteriu folosește o clasificare naturală?', back: O însușire esențială a obiectelor. }
+- { id: logic-classification-card-09, lessonId: logic-classification, front: 'Ce este diviziunea, în logică?', back: 'Desfacerea unui gen în speciile lui, operația inversă clasificării.' }

@@ -1,0 +1,4 @@
+id: logic-chapter-definition-classification
+title: Definirea și clasificarea
+schoolYear: 9
+syllabusVariants: []
