@@ -1,0 +1,18 @@
+- { id: logic-propositions-card-01, lessonId: logic-propositions, front: 'Care sunt componentele unei propoziții categorice?', back: 'Cuantorul, subiectul logic, copula și predicatul logic.' }
+- { id: logic-propositions-card-02, lessonId: logic-propositions, front: 'Cum se citește SaP?', back: Toți S sunt P (universală afirmativă). }
+- { id: logic-propositions-card-03, lessonId: logic-propositions, front: 'Cum se citește SeP?', back: Niciun S nu este P (universală negativă). }
+- { id: logic-propositions-card-04, lessonId: logic-propositions, front: 'Cum se citește SiP?', back: Unii S sunt P (particulară afirmativă). }
+- { id: logic-propositions-card-05, lessonId: logic-propositions, front: 'Cum se citește SoP?', back: Unii S nu sunt P (particulară negativă). }
+- { id: logic-propositions-card-06, lessonId: logic-propositions, front: 'Când este distribuit un termen?', back: Când propoziția se referă la întreaga lui extensiune. }
+- { id: logic-propositions-card-07, lessonId: logic-propositions, front: 'În ce propoziții este distribuit subiectul logic?', back: 'În universale: SaP și SeP.' }
+- { id: logic-propositions-card-08, lessonId: logic-propositions, front: 'În ce propoziții este distribuit predicatul logic?', back: 'În negative: SeP și SoP.' }
+- { id: logic-propositions-card-09, lessonId: logic-propositions, front: 'Care este forma standard pentru „Numai S sunt P”?', back: Toți P sunt S. }
+- { id: logic-square-card-01, lessonId: logic-square, front: 'Care sunt perechile de propoziții contradictorii?', back: SaP și SoP; SeP și SiP. }
+- { id: logic-square-card-02, lessonId: logic-square, front: 'Ce valori de adevăr pot avea două propoziții contrare?', back: 'Nu pot fi ambele adevărate, dar pot fi ambele false.' }
+- { id: logic-square-card-03, lessonId: logic-square, front: 'Care propoziții categorice sunt subcontrare?', back: Particularele SiP și SoP. }
+- { id: logic-square-card-04, lessonId: logic-square, front: 'În ce sens se transmite adevărul în subalternare?', back: De la universală la particulară. }
+- { id: logic-square-card-05, lessonId: logic-square, front: 'În ce sens se transmite falsul în subalternare?', back: De la particulară la universală. }
+- { id: logic-square-card-06, lessonId: logic-square, front: 'Ce schimbi ca să obții contradictoria unei propoziții categorice?', back: 'Atât cantitatea, cât și calitatea.' }
+- { id: logic-square-card-07, lessonId: logic-square, front: 'Ce rezultă în pătratul logic dacă SaP este adevărată?', back: SiP este adevărată; SeP și SoP sunt false. }
+- { id: logic-square-card-08, lessonId: logic-square, front: 'Ce rezultă în pătratul logic dacă SiP este adevărată?', back: Doar că SeP este falsă. }
+- { id: logic-square-card-09, lessonId: logic-square, front: 'Ce este presupoziția de existență (importul existențial)?', back: Presupunerea că termenii propozițiilor nu sunt vizi. }
