@@ -1,0 +1,18 @@
+- { id: logic-proof-card-01, lessonId: logic-proof, front: 'Care sunt componentele unei demonstrații?', back: 'Teza, fundamentul și procedeul.' }
+- { id: logic-proof-card-02, lessonId: logic-proof, front: 'Ce este procedeul demonstrației?', back: Lanțul de raționamente care duce de la fundament la teză. }
+- { id: logic-proof-card-03, lessonId: logic-proof, front: 'Ce este combaterea unei teze?', back: Procesul prin care arătăm că teza este falsă. }
+- { id: logic-proof-card-04, lessonId: logic-proof, front: 'Ce reguli respectă teza unei demonstrații?', back: 'Este clară și precisă, nu a fost infirmată și rămâne aceeași.' }
+- { id: logic-proof-card-05, lessonId: logic-proof, front: 'Ce reguli respectă fundamentul unei demonstrații?', back: 'Este adevărat, suficient și demonstrabil independent de teză.' }
+- { id: logic-proof-card-06, lessonId: logic-proof, front: 'Cum procedează demonstrația directă?', back: Derivă teza pas cu pas din fundament. }
+- { id: logic-proof-card-07, lessonId: logic-proof, front: 'Cum procedează demonstrația indirectă?', back: Arată că este falsă contradictoria tezei. }
+- { id: logic-proof-card-08, lessonId: logic-proof, front: 'Ce este cercul vicios într-o demonstrație?', back: Sprijinirea tezei pe o premisă justificată chiar prin teză. }
+- { id: logic-proof-card-09, lessonId: logic-proof, front: 'Ce este substituirea tezei?', back: Dovedirea altei propoziții decât cea anunțată. }
+- { id: logic-induction-card-01, lessonId: logic-induction, front: 'Ce este inducția completă?', back: Generalizarea făcută după examinarea tuturor obiectelor unei clase. }
+- { id: logic-induction-card-02, lessonId: logic-induction, front: 'Ce fel de clasă permite inducția completă?', back: 'O clasă finită, ale cărei elemente pot fi cercetate toate.' }
+- { id: logic-induction-card-03, lessonId: logic-induction, front: 'Cum este concluzia inducției complete cu premise adevărate?', back: Certă. }
+- { id: logic-induction-card-04, lessonId: logic-induction, front: 'Ce două trăsături are concluzia inducției incomplete?', back: Este amplificatoare și probabilă. }
+- { id: logic-induction-card-05, lessonId: logic-induction, front: 'Pe ce se sprijină inducția prin simplă enumerare?', back: Pe repetarea constatărilor și pe lipsa unui contraexemplu. }
+- { id: logic-induction-card-06, lessonId: logic-induction, front: 'Ce metode folosește inducția științifică?', back: Observația sistematică și experimentul. }
+- { id: logic-induction-card-07, lessonId: logic-induction, front: 'Când este tare o inducție?', back: Când premisele fac concluzia foarte probabilă. }
+- { id: logic-induction-card-08, lessonId: logic-induction, front: 'Ce este generalizarea pripită?', back: O concluzie generală trasă din cazuri prea puține sau atipice. }
+- { id: logic-induction-card-09, lessonId: logic-induction, front: 'Ce eroare faci când iei succesiunea drept cauzalitate?', back: Eroarea cauzei false. }
