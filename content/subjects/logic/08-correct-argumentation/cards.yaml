@@ -1,0 +1,9 @@
+- { id: logic-fallacies-card-01, lessonId: logic-fallacies, front: 'Ce deosebește sofismul de paralogism?', back: Sofismul este intenționat; paralogismul este involuntar. }
+- { id: logic-fallacies-card-02, lessonId: logic-fallacies, front: 'Ce este o eroare formală de argumentare?', back: 'Încălcarea unei reguli de validitate, vizibilă în schema raționamentului.' }
+- { id: logic-fallacies-card-03, lessonId: logic-fallacies, front: 'Ce este echivocația?', back: Folosirea aceluiași cuvânt cu două înțelesuri într-un argument. }
+- { id: logic-fallacies-card-04, lessonId: logic-fallacies, front: 'Ce este amfibolia?', back: Eroarea produsă de o construcție sintactică ambiguă. }
+- { id: logic-fallacies-card-05, lessonId: logic-fallacies, front: 'Ce face argumentul ad hominem?', back: Respinge o idee atacând persoana care o susține. }
+- { id: logic-fallacies-card-06, lessonId: logic-fallacies, front: 'Ce este apelul la ignoranță?', back: 'Declararea unei idei ca adevărată fiindcă nu a fost dovedită falsă, sau invers.' }
+- { id: logic-fallacies-card-07, lessonId: logic-fallacies, front: 'Ce înseamnă petitio principii?', back: 'Argument circular, care presupune ceea ce are de dovedit.' }
+- { id: logic-fallacies-card-08, lessonId: logic-fallacies, front: 'Ce este falsa dilemă?', back: 'Prezentarea a două variante ca singurele posibile, deși există și altele.' }
+- { id: logic-fallacies-card-09, lessonId: logic-fallacies, front: 'În ce constă sofismul diviziunii?', back: În atribuirea nejustificată a unei însușiri a întregului fiecărei părți. }
