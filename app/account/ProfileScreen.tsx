@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CorrectionsRow } from '@/app/corrections/CorrectionsRow';
 import type { TabScreenProps } from '@/app/navigation/routeTypes';
 import { SubscriptionRow } from '@/app/subscription/SubscriptionRow';
 import { Card } from '@/components/ui/Card';
@@ -23,6 +24,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
     <Screen header={<ScreenHeader title={t('title')} />}>
       <AccountSummary />
       <SubscriptionRow />
+      <CorrectionsRow />
       <SectionHeader title={t('studySection')} />
       <StudySettings />
       <SectionHeader title={t('appSection')} />

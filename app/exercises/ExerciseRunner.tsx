@@ -1,6 +1,7 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
 import { RecordConflicts } from '@/app/sync/RecordConflicts';
+import { ExerciseCorrectionOffer } from '@/app/corrections/ExerciseCorrectionOffer';
 import { ExerciseCardButton } from '@/app/flashcards/ExerciseCardButton';
 import { createLazyScreen } from '@/app/navigation/createLazyScreen';
 import { ExerciseView } from '@/components/exercises/ExerciseView';
@@ -34,6 +35,7 @@ function RecordedExercise(props: ComponentProps<typeof ExerciseView>): ReactElem
       {...props}
       {...attempt}
       draftNotice={<RecordConflicts collection="drafts" recordId={props.exercise.id} />}
+      correctionOffer={<ExerciseCorrectionOffer exerciseId={props.exercise.id} />}
       onSelectionChange={playSelectionHaptic}
       onResult={(result) => {
         attempt.onResult(result);

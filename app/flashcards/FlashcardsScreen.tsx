@@ -1,5 +1,6 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +26,7 @@ const ALL_SECTIONS_KEY = 'all';
 const OWN_SECTION_KEY = 'own';
 
 export function FlashcardsScreen({ navigation }: TabScreenProps<'Flashcards'>): ReactElement {
-  const { t } = useTranslation(['flashcards', 'packs', 'common']);
+  const { t } = useTranslation(['flashcards', 'packs', 'cardGeneration', 'common']);
   const todayStartMs = useTodayStartMs();
   const packs = useFocusedSelector((state) => selectPackProgress(state, todayStartMs));
   const plan = useFocusedSelector((state) => selectDailyReviewPlan(state, todayStartMs));
@@ -59,6 +60,11 @@ export function FlashcardsScreen({ navigation }: TabScreenProps<'Flashcards'>): 
       title={t('common:tabs.Flashcards')}
       trailing={
         <>
+          <IconButton
+            icon={Sparkles}
+            accessibilityLabel={t('cardGeneration:title')}
+            onPress={() => navigation.navigate('CardGeneration')}
+          />
           <IconButton
             icon={FileDown}
             accessibilityLabel={t('packs:importDeck')}

@@ -46,6 +46,10 @@ export type StackParamList = {
   /** Without `cardId`, adds new cards. */
   CardEditor: { packId: string; cardId?: string };
   AnkiImport: undefined;
+  /** With `lessonId`, starts from that lesson's notes. */
+  CardGeneration: { lessonId?: string } | undefined;
+  Corrections: undefined;
+  Correction: { correctionId: string };
   /** The runner, and then the result. */
   Simulation: { attemptId: string };
   SimulationItem: { attemptId: string; itemId: string };

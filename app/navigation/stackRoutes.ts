@@ -59,6 +59,17 @@ export const STACK_ROUTES: StackRoute[] = [
   ),
   defineRoute('AnkiImport', 'anki-import', () => import('../flashcards/AnkiImportScreen')),
   defineRoute(
+    'CardGeneration',
+    'generate-cards/:lessonId?',
+    () => import('../flashcards/CardGenerationScreen'),
+  ),
+  defineRoute('Corrections', 'corrections', () => import('../corrections/CorrectionsScreen')),
+  defineRoute(
+    'Correction',
+    'corrections/:correctionId',
+    () => import('../corrections/CorrectionScreen'),
+  ),
+  defineRoute(
     'Simulation',
     'simulation/:attemptId',
     () => import('../simulations/SimulationScreen'),

@@ -4,6 +4,7 @@ import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { CorrectionOffer } from '@/app/corrections/CorrectionOffer';
 import { Markdown } from '@/components/markdown/Markdown';
 import { GuidedAssessment } from '@/components/simulations/GuidedAssessment';
 import { ItemSolution } from '@/components/simulations/ItemSolution';
@@ -17,6 +18,7 @@ import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import type { ClaimedPoints } from '@/domain/exercises/selfAssessment';
+import { hasWriting } from '@/domain/simulations/answers';
 import { findNextItem, type ItemLocation } from '@/domain/simulations/itemLocations';
 import { listPaperItems, type PaperItem } from '@/domain/simulations/paper';
 import { isAssessable, scoreItem } from '@/domain/simulations/scoreItem';
@@ -106,6 +108,12 @@ export function ItemReview({
         {passage !== undefined && attempt.track !== 'ro' && <Markdown source={passage} />}
         <Markdown source={item.prompt} />
       </Card>
+      {result && hasWriting(result.answer) && (
+        <CorrectionOffer
+          source={{ exerciseId: item.id, simulationAttemptId: attempt.id }}
+          answer={result.answer}
+        />
+      )}
       <ItemSolution item={item} result={result} />
       {result && isAssessable(result) && score.source !== 'correction' ? (
         <GuidedAssessment

@@ -3,6 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SimulationCorrectionLink } from '@/app/corrections/SimulationCorrectionLink';
 import { ItemResultRow } from '@/components/simulations/ItemResultRow';
 import { ScoreSummary } from '@/components/simulations/ScoreSummary';
 import { Button } from '@/components/ui/Button';
@@ -68,6 +69,7 @@ export function SimulationResult({ attempt, itemResults, solutions }: GradedAtte
           message={t('result.openHint')}
         />
       )}
+      <SimulationCorrectionLink items={items} itemResults={itemResults} onOpenItem={openItem} />
       <ChapterResults chapterScores={score.chapterScores} />
       <SectionHeader title={t('result.items')} />
       <Card>

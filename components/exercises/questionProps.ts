@@ -14,6 +14,8 @@ export type ExerciseViewProps<Type extends Exercise = Exercise> = {
   savedText?: Pick<StructuredDraft, 'text' | 'finalAnswer'>;
   /** Shown above a structured answer while the student writes it. */
   draftNotice?: ReactNode;
+  /** Shown below a structured answer until it is graded. */
+  correctionOffer?: ReactNode;
   onDraftChange?: (changes: Partial<StructuredDraft>) => void;
   /** Shown under the explanation. */
   feedbackNote?: string;

@@ -18,13 +18,13 @@ const draftPageSchema = z.object({
   failure: requestFailureSchema.optional(),
 });
 
-/** An answer whose correction is not done. `id` is the correction id. */
+/** An answer that the server does not hold yet. `id` is the correction id. */
 export const correctionDraftSchema = baseRecordSchema.extend({
   ...answerSourceSchema.shape,
   typedText: storedTextSchema,
   finalAnswer: storedTextSchema,
   pages: z.array(draftPageSchema).max(MAX_PAGE_COUNT),
-  /** True from the student's request for a correction until that request settles. */
+  /** True once the student asks for the correction, unless that request fails. */
   isSubmitting: z.boolean(),
 });
 

@@ -16,3 +16,5 @@ export { subscription } from './subscription';
 export { simulations } from './simulations';
 export { pastPapers } from './pastPapers';
 export { logic } from './logic';
+export { corrections } from './corrections';
+export { cardGeneration } from './cardGeneration';

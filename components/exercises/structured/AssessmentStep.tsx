@@ -65,6 +65,7 @@ export function AssessmentStep(props: StructuredStepProps): ReactElement {
         modelAnswer={exercise.modelAnswer}
         figuresByPath={figuresByPath}
       />
+      {!result && props.correctionOffer}
       <SectionHeader title={t('structured.assessment')} />
       <RubricAssessment
         rubric={exercise.rubric}

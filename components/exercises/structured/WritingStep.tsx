@@ -21,7 +21,7 @@ import { WordCounter } from './WordCounter';
 const WORD_COUNT_PATTERN = /^\d{0,4}$/;
 
 export function WritingStep(props: StructuredStepProps): ReactElement {
-  const { exercise, draft, draftNotice, onDraftChange, onSkip } = props;
+  const { exercise, draft, draftNotice, correctionOffer, onDraftChange, onSkip } = props;
   const { t } = useTranslation('exercises');
   const [problem, setProblem] = useState<DraftProblem | 'tooLong'>();
   const problemText = problem && t(`structured.problems.${problem}`, { limit: MAX_ANSWER_LENGTH });
@@ -104,6 +104,7 @@ export function WritingStep(props: StructuredStepProps): ReactElement {
           onChangeText={(finalAnswer) => editDraft({ finalAnswer })}
         />
       )}
+      {correctionOffer}
     </QuestionFrame>
   );
 }

@@ -1,0 +1,3 @@
+export type PhotoSource = 'camera' | 'gallery';
+
+export type PhotoProblem = 'cameraDenied' | 'galleryDenied' | 'unreadable' | 'tooMany';
