@@ -6,6 +6,7 @@ import { signInFromProfile, submitSignInPage } from './support/accountActions';
 import { completeOnboarding, openTab, pressButton } from './support/appActions';
 import { pressDevMenuControl } from './support/devMenu';
 import { inspectScreen } from './support/inspectScreen';
+import { buyPremium } from './support/subscriptionActions';
 
 /** Each emulated function starts its own process on the first call. */
 const FUNCTION_TIMEOUT_MS = 90_000;
@@ -23,7 +24,7 @@ async function openPaywall(page: Page) {
 
 test.beforeEach(({ page }) => completeOnboarding(page, ['Istorie']));
 
-test('a guest signs in and subscribes, and the subscription later expires', async ({ page }) => {
+test('a guest signs in and subscribes, and subscribes again after expiry', async ({ page }) => {
   await openPaywall(page);
   await waitForText(page, /Se reînnoiește automat/);
   await inspectScreen(page, 'subscription-offer');
@@ -43,6 +44,9 @@ test('a guest signs in and subscribes, and the subscription later expires', asyn
   await pressDevMenuControl(page, 'radio', 'Expired');
   await waitForText(page, 'Abonamentul tău a expirat');
   await inspectScreen(page, 'subscription-expired');
+
+  await buyPremium(page);
+  await waitForText(page, /Se reînnoiește pe/);
 });
 
 test('a purchase fails, then waits for approval and completes', async ({ page }) => {
