@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routeTypes';
+import { ExerciseSummary } from '@/components/exercises/ExerciseSummary';
 import { ContentFailure } from '@/components/subjects/ContentFailure';
 import { NotFoundState } from '@/components/ui/NotFoundState';
 import { Screen } from '@/components/ui/Screen';
@@ -14,7 +15,7 @@ import { useExerciseItems } from '@/hooks/exercises/useExerciseItems';
 import { useExerciseSession } from '@/hooks/exercises/useExerciseSession';
 import { useStudyPositionUpdate } from '@/hooks/exercises/useStudyPositionUpdate';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectSetLessons } from '@/store/exercises/sessions';
+import { isWorkSet, selectIsKnownSet } from '@/store/exercises/sessions';
 
 import { ExerciseRunner } from './ExerciseRunner';
 import { SessionSummary } from './SessionSummary';
@@ -35,9 +36,13 @@ function SessionPlayer({ navigation, route }: Props): ReactElement {
         onOutcomesChange={saveOutcomes}
         onOpenLesson={(lessonId) => navigation.navigate('Lesson', { lessonId })}
         onClose={navigation.goBack}
-        renderSummary={(outcomes) => (
-          <SessionSummary navigation={navigation} exerciseIds={exerciseIds} outcomes={outcomes} />
-        )}
+        renderSummary={(outcomes) =>
+          isWorkSet(route.params) ? (
+            <ExerciseSummary outcomes={outcomes} onClose={navigation.goBack} />
+          ) : (
+            <SessionSummary navigation={navigation} exerciseIds={exerciseIds} outcomes={outcomes} />
+          )
+        }
       />
     );
   }
@@ -63,9 +68,7 @@ function SessionPlayer({ navigation, route }: Props): ReactElement {
 }
 
 export function ExercisePlayerScreen({ navigation, route }: Props): ReactElement {
-  const isKnownSet = useAppSelector(
-    (state) => route.params.scope === 'missed' || selectSetLessons(state, route.params).length > 0,
-  );
+  const isKnownSet = useAppSelector((state) => selectIsKnownSet(state, route.params));
 
   if (!isKnownSet) {
     return (

@@ -5,6 +5,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LayerId, QuizMode } from '@/domain/geography/mapLayers';
 import type { SimulationTrack } from '@/domain/simulations/paper';
 import type { SubjectId } from '@/domain/subjects/subjectIds';
+import type { WorkTextId } from '@/domain/works/workParts';
+import type { ExerciseSet } from '@/store/exercises/sessions';
 
 // Every parameter is a string, because a route is also a URL. A link can carry any value.
 
@@ -39,7 +41,7 @@ export type StackParamList = {
   Chapter: { chapterId: string };
   Lesson: { lessonId: string };
   Summary: { chapterId: string };
-  ExercisePlayer: { scope: 'chapter' | 'lesson'; scopeId: string } | { scope: 'missed' };
+  ExercisePlayer: ExerciseSet;
   /** A bundled pack's id is its chapter's id. Without `packId`, reviews today's cards. */
   Review: { packId?: string; mode?: 'extra' } | undefined;
   Pack: { packId: string };
@@ -54,6 +56,10 @@ export type StackParamList = {
   Simulation: { attemptId: string };
   SimulationItem: { attemptId: string; itemId: string };
   PastPapers: undefined;
+  Works: undefined;
+  Work: { workId: string };
+  WorkText: { workId: string; textId: WorkTextId };
+  Commentary: { workId: string };
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

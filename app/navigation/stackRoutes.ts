@@ -79,5 +79,9 @@ export const STACK_ROUTES: StackRoute[] = [
     'simulation/:attemptId/item/:itemId',
     () => import('../simulations/SimulationItemScreen'),
   ),
+  defineRoute('Works', 'works', () => import('../works/WorksScreen')),
+  defineRoute('Work', 'works/:workId', () => import('../works/WorkScreen')),
+  defineRoute('WorkText', 'works/:workId/text/:textId', () => import('../works/WorkTextScreen')),
+  defineRoute('Commentary', 'works/:workId/audio', () => import('../works/CommentaryScreen')),
   defineRoute('PastPapers', 'past-papers', () => import('../pastPapers/PastPapersScreen')),
 ];

@@ -1,16 +1,25 @@
 import { resumeSession, startSession } from '@/domain/exercises/exerciseSession';
 import type { RecordFields } from '@/domain/records/collections';
 import { getLocalDayStart } from '@/domain/time/localDays';
+import { listWorkExerciseIds, type WorkExerciseScope } from '@/domain/works/workParts';
 import type { LessonLocation } from '@/services/content/contentIndex';
+import { findWork } from '@/services/works/workIndex';
 import type { RootState } from '@/store/createAppStore';
 import { selectRecord } from '@/store/records/recordSelectors';
 import { selectSyllabusLessons } from '@/store/subjects/syllabus';
 
 import { selectDueMissedExercises } from './missedQueue';
 
-export type ExerciseSet = { scope: 'chapter' | 'lesson'; scopeId: string } | { scope: 'missed' };
+type WorkSet = { scope: WorkExerciseScope; scopeId: string };
 
-/** Returns the set's lessons within the student's syllabus: none for `missed` or an unknown set. */
+export type ExerciseSet =
+  { scope: 'chapter' | 'lesson'; scopeId: string } | WorkSet | { scope: 'missed' };
+
+export function isWorkSet(set: ExerciseSet): set is WorkSet {
+  return set.scope === 'workQuiz' || set.scope === 'workEssay';
+}
+
+/** Returns the lessons of a chapter's or lesson's set within the student's syllabus. */
 export function selectSetLessons(state: RootState, set: ExerciseSet): LessonLocation[] {
   return selectSyllabusLessons(state).filter(
     ({ chapter, lesson }) =>
@@ -19,9 +28,18 @@ export function selectSetLessons(state: RootState, set: ExerciseSet): LessonLoca
   );
 }
 
+export function selectIsKnownSet(state: RootState, set: ExerciseSet): boolean {
+  if (isWorkSet(set)) return findWork(set.scopeId) !== undefined;
+  return set.scope === 'missed' || selectSetLessons(state, set).length > 0;
+}
+
 function selectSetExerciseIds(state: RootState, set: ExerciseSet, todayStartMs: number): string[] {
   if (set.scope === 'missed') {
     return selectDueMissedExercises(state, todayStartMs).map(({ exerciseId }) => exerciseId);
+  }
+  if (isWorkSet(set)) {
+    const work = findWork(set.scopeId);
+    return work ? listWorkExerciseIds(work, set.scope) : [];
   }
   return selectSetLessons(state, set).flatMap(({ lesson }) => lesson.exerciseIds);
 }
