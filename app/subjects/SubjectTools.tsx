@@ -5,6 +5,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Blend from 'lucide-react-native/icons/blend';
 import Blocks from 'lucide-react-native/icons/blocks';
 import CloudSunRain from 'lucide-react-native/icons/cloud-sun-rain';
+import Library from 'lucide-react-native/icons/library';
 import MapIcon from 'lucide-react-native/icons/map';
 import SquareX from 'lucide-react-native/icons/square-x';
 import Sunrise from 'lucide-react-native/icons/sunrise';
@@ -29,6 +30,14 @@ type SubjectTool = {
 
 /** A row names its own namespace: `t('maps.title', { ns: 'geography' })`. */
 const TOOLS_BY_SUBJECT: Partial<Record<SubjectId, (t: TFunction) => SubjectTool[]>> = {
+  romanian: (t) => [
+    {
+      icon: Library,
+      title: t('title', { ns: 'works' }),
+      subtitle: t('subtitle', { ns: 'works' }),
+      openTool: (navigation) => navigation.navigate('Works'),
+    },
+  ],
   logic: (t) => [
     {
       icon: Blend,
