@@ -93,6 +93,11 @@ service cloud.firestore {
           && isText(getData().finalAnswer, 20000);
       }
 
+      match /notes/{id} {
+        allow create, update: if isRecordWrite(uid, ['html'])
+          && isText(getData().html, 100000);
+      }
+
       match /attempts/{id} {
         allow create, update: if isRecordWrite(uid, [
             'exerciseId', 'isCorrect', 'answerText', 'answeredAt', 'awardedPoints'

@@ -8,6 +8,7 @@ const TRANSPILED_PACKAGE_PREFIXES = [
   'standard-navigation',
   '@sentry',
   '@shopify',
+  '@10play',
   '@reduxjs',
   'immer',
   'react-redux',

@@ -31,6 +31,7 @@ jest.mock('expo-crypto', () => {
       createHash(algorithm).update(data).digest(encoding),
   };
 });
+jest.mock('react-native-webview', () => jest.requireActual('./webViewMock'));
 
 setUpTests();
 // A cold Babel cache compiles a lazily loaded screen while a query waits for it.

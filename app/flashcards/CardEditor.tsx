@@ -1,6 +1,5 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Check from 'lucide-react-native/icons/check';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useRef, useState } from 'react';
@@ -8,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type TextInput } from 'react-native';
 
 import { CardFields } from '@/components/flashcards/CardFields';
+import { DiscardCardDialog } from '@/components/flashcards/DiscardCardDialog';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -124,15 +123,7 @@ export function CardEditor({ pack, card, onBack }: Props): ReactElement {
         isErrorVisible={isErrorVisible}
         onChange={(side, text) => setChanges((previous) => ({ ...previous, [side]: text }))}
       />
-      <ConfirmDialog
-        {...dialogProps}
-        isDestructive
-        icon={Pencil}
-        title={t('editor.discard.title')}
-        message={t('editor.discard.message')}
-        confirmLabel={t('editor.discard.confirm')}
-        cancelLabel={t('editor.discard.cancel')}
-      />
+      <DiscardCardDialog {...dialogProps} />
     </Screen>
   );
 }

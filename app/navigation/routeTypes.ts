@@ -41,6 +41,9 @@ export type StackParamList = {
   Chapter: { chapterId: string };
   Lesson: { lessonId: string };
   Summary: { chapterId: string };
+  Notes: undefined;
+  Note: { lessonId: string };
+  NoteCard: { lessonId: string };
   ExercisePlayer: ExerciseSet;
   /** A bundled pack's id is its chapter's id. Without `packId`, reviews today's cards. */
   Review: { packId?: string; mode?: 'extra' } | undefined;

@@ -84,4 +84,7 @@ export const STACK_ROUTES: StackRoute[] = [
   defineRoute('WorkText', 'works/:workId/text/:textId', () => import('../works/WorkTextScreen')),
   defineRoute('Commentary', 'works/:workId/audio', () => import('../works/CommentaryScreen')),
   defineRoute('PastPapers', 'past-papers', () => import('../pastPapers/PastPapersScreen')),
+  defineRoute('Notes', 'notes', () => import('../notes/NotesScreen')),
+  defineRoute('Note', 'notes/:lessonId', () => import('../notes/NoteScreen')),
+  defineRoute('NoteCard', 'notes/:lessonId/card', () => import('../notes/NoteCardScreen')),
 ];

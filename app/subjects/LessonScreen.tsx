@@ -1,4 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import type { StackScreenProps } from '@/app/navigation/routeTypes';
 import { LessonActions } from '@/components/subjects/LessonActions';
 import { LinkCard } from '@/components/subjects/LinkCard';
 import { useSubjectAccent } from '@/components/subjects/useSubjectAccent';
+import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { NotFoundState } from '@/components/ui/NotFoundState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -25,7 +27,7 @@ type Props = StackScreenProps<'Lesson'>;
 type ReaderProps = Pick<Props, 'navigation'> & { location: LessonLocation };
 
 function LessonReader({ navigation, location }: ReaderProps): ReactElement {
-  const { t } = useTranslation(['subjects', 'common']);
+  const { t } = useTranslation(['subjects', 'common', 'notes']);
   const { subject, lesson } = location;
   const { isCovered, toggleCovered, nextLesson } = useLesson(location);
   const { progress, scrollViewProps } = useReadingProgress();
@@ -51,6 +53,13 @@ function LessonReader({ navigation, location }: ReaderProps): ReactElement {
             title={lesson.title}
             subtitle={`${subjectName} · ${duration}`}
             onBack={navigation.goBack}
+            trailing={
+              <IconButton
+                icon={NotebookPen}
+                accessibilityLabel={t('notes:title')}
+                onPress={() => navigation.navigate('Note', { lessonId: lesson.id })}
+              />
+            }
           />
           <ProgressBar
             progress={progress}

@@ -1,4 +1,5 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import type { TabScreenProps } from '@/app/navigation/routeTypes';
 import { ChapterList } from '@/components/subjects/ChapterList';
 import { CoverageCard } from '@/components/subjects/CoverageCard';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateView } from '@/components/ui/StateView';
@@ -22,7 +24,7 @@ import { DownloadStatus } from './DownloadStatus';
 import { SubjectTools } from './SubjectTools';
 
 export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>): ReactElement {
-  const { t } = useTranslation(['subjects', 'common', 'onboarding']);
+  const { t } = useTranslation(['subjects', 'common', 'onboarding', 'notes']);
   const chosenSubjects = useAppSelector(selectChosenSubjects);
   const subject =
     chosenSubjects.find(({ id }) => id === route.params?.subjectId) ?? chosenSubjects[0];
@@ -33,8 +35,19 @@ export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>
   const studiedIds = useFocusedSelector(selectStudiedIds);
   const missedExerciseIds = useMissedExerciseIds();
 
+  const headerActions = (
+    <IconButton
+      icon={NotebookPen}
+      accessibilityLabel={t('notes:listTitle')}
+      onPress={() => navigation.navigate('Notes')}
+    />
+  );
+
   return (
-    <Screen width="grid" header={<ScreenHeader title={t('common:tabs.Subjects')} />}>
+    <Screen
+      width="grid"
+      header={<ScreenHeader title={t('common:tabs.Subjects')} trailing={headerActions} />}
+    >
       <ChipGroup
         accessibilityLabel={t('chosenSubjects')}
         options={chosenSubjects.map(({ id }) => ({

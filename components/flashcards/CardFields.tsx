@@ -19,7 +19,7 @@ const FORMULA_END_PATTERN = /\\[)\]]/;
 
 type Props = {
   content: CardContent;
-  inputRefs: Record<keyof CardSides, Ref<TextInput>>;
+  inputRefs?: Record<keyof CardSides, Ref<TextInput>>;
   isErrorVisible: boolean;
   onChange: (side: keyof CardSides, text: string) => void;
 };
@@ -38,7 +38,7 @@ export function CardFields({ content, inputRefs, isErrorVisible, onChange }: Pro
       {SIDES.map((side) => (
         <TextField
           key={side}
-          ref={inputRefs[side]}
+          ref={inputRefs?.[side]}
           multiline
           autoFocus={side === 'front' && content.front === ''}
           label={t(`editor.${side}.label`)}

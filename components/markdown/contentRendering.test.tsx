@@ -5,6 +5,8 @@ import { FONT_FAMILIES } from '@/constants/theme';
 import { parseMarkdown } from '@/domain/markdown/parseMarkdown';
 import { walkMarkdown } from '@/domain/markdown/walkMarkdown';
 import { SUBJECT_OUTLINES } from '@/generated/content';
+import { PAPERS } from '@/generated/server/papers';
+import { WORK_LOADERS } from '@/generated/works';
 import '@/locales/i18n';
 import { getExerciseTexts } from '@/scripts/content/rules/exerciseTexts';
 
@@ -55,6 +57,13 @@ function inspectRendering(source, figuresByPath) {
   };
 }
 
+function listDefects(sources, figuresByPath = {}) {
+  render(<Markdown source="" />);
+  return [...new Set(sources)]
+    .map((source) => inspectRendering(source, figuresByPath))
+    .filter((result) => result.missingImageCount > 0 || result.leftoverTexts.length > 0);
+}
+
 beforeAll(async () => {
   // React's development build captures a stack trace for every element that it creates.
   jest.replaceProperty(Error, 'stackTraceLimit', 0);
@@ -66,13 +75,22 @@ it.each(SUBJECT_IDS_WITH_CONTENT)(
   'renders every text of %s without a failed formula or leftover markup',
   (subjectId) => {
     const content = jest.requireActual(`@/generated/content/${subjectId}.json`);
-    render(<Markdown source="" />);
 
-    const defects = [...new Set(listSources(content))]
-      .map((source) => inspectRendering(source, content.figuresByPath))
-      .filter((result) => result.missingImageCount > 0 || result.leftoverTexts.length > 0);
-
-    expect(defects).toEqual([]);
+    expect(listDefects(listSources(content), content.figuresByPath)).toEqual([]);
   },
   SUBJECT_TIMEOUT_MS,
 );
+
+it.each(Object.entries(WORK_LOADERS))('renders every text of %s', async (_workId, loadWork) => {
+  const { studyText, essayPlan, exercises } = await loadWork();
+
+  expect(listDefects([studyText, essayPlan, ...exercises.flatMap(getExerciseTexts)])).toEqual([]);
+});
+
+it.each(PAPERS)('renders every text of paper $id', ({ sections }) => {
+  const groups = sections.flatMap((section) => section.groups);
+  const passages = groups.flatMap(({ passage }) => passage ?? []);
+  const itemTexts = groups.flatMap(({ items }) => items.flatMap(getExerciseTexts));
+
+  expect(listDefects([...passages, ...itemTexts])).toEqual([]);
+});

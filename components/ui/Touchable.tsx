@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -9,16 +9,21 @@ import {
 
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
 
+/** True inside a control, where a nested control would take its taps. */
+export const IsInsideControlContext = createContext(false);
+
 type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** The base of every control: a button role, the minimum touch target and a pressed state. */
 export function Touchable({ style, role = 'button', ...pressableProps }: Props): ReactElement {
   return (
-    <Pressable
-      {...pressableProps}
-      role={role}
-      style={({ pressed }) => [styles.touchTarget, style, pressed && styles.pressed]}
-    />
+    <IsInsideControlContext value>
+      <Pressable
+        {...pressableProps}
+        role={role}
+        style={({ pressed }) => [styles.touchTarget, style, pressed && styles.pressed]}
+      />
+    </IsInsideControlContext>
   );
 }
 

@@ -1,4 +1,4 @@
-import { convertHtmlToText } from './convertHtmlToText';
+import { convertHtmlToText } from '../text/convertHtmlToText';
 
 const SOUND_PATTERN = /\[sound:[^\]]*\]/g;
 const DISPLAY_FORMULA_PATTERN = /\[\$\$\]([^]*?)\[\/\$\$\]/g;

@@ -13,6 +13,7 @@ import { draftStateSchema } from './draftStateSchema';
 import { exerciseProgressSchema } from './exerciseProgressSchema';
 import { exerciseSessionSchema } from './exerciseSessionSchema';
 import { lessonProgressSchema } from './lessonProgressSchema';
+import { noteSchema } from './noteSchema';
 import { openedPackSchema } from './openedPackSchema';
 import { packSchema } from './packSchema';
 import { packSummarySchema } from './packSummarySchema';
@@ -50,6 +51,7 @@ const DEFINITIONS = {
   lessonProgress: { schema: lessonProgressSchema, isGuestFallback: ({ isCovered }) => !isCovered },
   studyPositions: { schema: studyPositionSchema },
   drafts: { schema: draftSchema, textFields: ['text', 'finalAnswer'] },
+  notes: { schema: noteSchema, isLazy: true, textFields: ['html'] },
   attempts: { schema: attemptSchema, isLazy: true },
   cardSchedules: { schema: cardScheduleSchema, partitionField: 'packId' },
   openedPacks: { schema: openedPackSchema },

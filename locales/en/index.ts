@@ -18,3 +18,4 @@ export { pastPapers } from './pastPapers';
 export { logic } from './logic';
 export { corrections } from './corrections';
 export { cardGeneration } from './cardGeneration';
+export { notes } from './notes';

@@ -1,4 +1,5 @@
 export const markdown = {
+  viewer: { title: 'Formula', hint: 'Pinch to zoom', open: 'Enlarge the formula: {{formula}}' },
   callouts: {
     DEFINITION: 'Definition',
     EXAMPLE: 'Worked example',

@@ -1,4 +1,9 @@
 export const markdown = {
+  viewer: {
+    title: 'Formula',
+    hint: 'Depărtează două degete ca să mărești',
+    open: 'Mărește formula: {{formula}}',
+  },
   callouts: {
     DEFINITION: 'Definiție',
     EXAMPLE: 'Exemplu rezolvat',

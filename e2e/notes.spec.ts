@@ -1,0 +1,42 @@
+import { expect, test } from '@playwright/test';
+
+import { completeOnboarding, pressButton } from './support/appActions';
+import { inspectScreen } from './support/inspectScreen';
+
+test.beforeEach(async ({ page }) => {
+  await completeOnboarding(page, ['Matematică'], ['M1']);
+});
+
+test('a formatted note becomes a card and survives a restart', async ({ page }) => {
+  await page.goto('/notes');
+  await expect(page.getByText('Încă nu ai notițe')).toBeVisible();
+  await inspectScreen(page, 'notes-empty');
+  await page.goto('/lesson/math-quadratic');
+  await pressButton(page, 'Notițele mele');
+  const editor = page.getByRole('textbox', { name: 'Textul notiței' });
+  await editor.pressSequentially('## Vârful\nPentru a < 0 este **maxim**');
+  await inspectScreen(page, 'notes-editor');
+
+  await pressButton(page, 'Fă un card');
+  await page.getByRole('textbox', { name: 'Față' }).fill('Când este vârful punct de maxim?');
+  await pressButton(page, 'Pentru a < 0 este maxim');
+  await inspectScreen(page, 'notes-card');
+  await pressButton(page, 'Alege pachetul');
+  await pressButton(page, 'Salvează');
+  await expect(editor).toBeVisible();
+  await page.goto('/notes');
+  await expect(page.getByText('Pentru a < 0 este maxim')).toBeVisible();
+  await inspectScreen(page, 'notes-list');
+  await pressButton(page, 'Funcția de gradul al II-lea');
+
+  await expect(editor.locator('strong')).toHaveText('maxim');
+});
+
+test('a display formula opens full screen', async ({ page }) => {
+  await page.goto('/lesson/math-quadratic');
+
+  await page.getByRole('button', { name: 'Mărește formula' }).first().click();
+
+  await expect(page.getByRole('dialog').getByRole('img')).toBeVisible();
+  await inspectScreen(page, 'lesson-formula-viewer');
+});
