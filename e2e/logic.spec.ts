@@ -41,7 +41,7 @@ test('a mood chosen by name shows its existence assumption', async ({ page }) =>
 test('an unparsed sentence leads through the builder to the obverse of its converse', async ({
   page,
 }) => {
-  await pressButton(page, 'Conversiune și obversiune');
+  await pressButton(page, /^Conversiune și obversiune/);
   await inspectScreen(page, 'logic-conversion-empty');
   await page.getByRole('textbox').fill('Elevii învață');
   await pressButton(page, 'Obversiune');
@@ -61,7 +61,7 @@ test('an unparsed sentence leads through the builder to the obverse of its conve
 });
 
 test('the square infers the other three truth values', async ({ page }) => {
-  await pressButton(page, 'Pătratul logic');
+  await pressButton(page, /^Pătratul logic/);
 
   await page.getByRole('radio', { name: 'SiP' }).click();
 
