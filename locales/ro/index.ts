@@ -19,3 +19,4 @@ export { logic } from './logic';
 export { corrections } from './corrections';
 export { cardGeneration } from './cardGeneration';
 export { notes } from './notes';
+export { works } from './works';
