@@ -1,0 +1,18 @@
+- { id: logic-reasoning-card-01, lessonId: logic-reasoning, front: 'Ce este o inferență?', back: Operația prin care derivăm o concluzie din una sau mai multe premise. }
+- { id: logic-reasoning-card-02, lessonId: logic-reasoning, front: 'Cât de generală este concluzia unei deducții?', back: Nu este mai generală decât premisele. }
+- { id: logic-reasoning-card-03, lessonId: logic-reasoning, front: 'Câte premise are o inferență imediată?', back: Una singură. }
+- { id: logic-reasoning-card-04, lessonId: logic-reasoning, front: 'Ce este o deducție mediată?', back: 'O deducție cu cel puțin două premise, precum silogismul.' }
+- { id: logic-reasoning-card-05, lessonId: logic-reasoning, front: 'Când este valid un raționament deductiv?', back: Când forma lui exclude premise adevărate cu o concluzie falsă. }
+- { id: logic-reasoning-card-06, lessonId: logic-reasoning, front: 'Ce două condiții garantează adevărul concluziei unei deducții?', back: Premisele adevărate și forma validă. }
+- { id: logic-reasoning-card-07, lessonId: logic-reasoning, front: 'Ce este un contraexemplu pentru o formă de raționament?', back: 'Un raționament de acea formă, cu premise adevărate și concluzie falsă.' }
+- { id: logic-reasoning-card-08, lessonId: logic-reasoning, front: 'Cum sunt inducțiile după probabilitatea concluziei?', back: Tari sau slabe. }
+- { id: logic-reasoning-card-09, lessonId: logic-reasoning, front: 'Poate avea un raționament valid o concluzie falsă?', back: 'Da, dacă cel puțin o premisă este falsă.' }
+- { id: logic-conversion-card-01, lessonId: logic-conversion, front: 'Ce spune legea distribuirii termenilor?', back: Un termen poate fi distribuit în concluzie numai dacă este distribuit și în premisă. }
+- { id: logic-conversion-card-02, lessonId: logic-conversion, front: 'În ce constă conversiunea unei propoziții categorice?', back: Subiectul și predicatul își schimbă locurile; calitatea se păstrează. }
+- { id: logic-conversion-card-03, lessonId: logic-conversion, front: 'În ce constă obversiunea?', back: Schimbi calitatea propoziției și negi predicatul. }
+- { id: logic-conversion-card-04, lessonId: logic-conversion, front: 'Care este conversa lui SaP?', back: 'PiS, prin accident.' }
+- { id: logic-conversion-card-05, lessonId: logic-conversion, front: 'Ce propoziții se convertesc simplu?', back: SeP în PeS și SiP în PiS. }
+- { id: logic-conversion-card-06, lessonId: logic-conversion, front: 'De ce nu se convertește SoP?', back: S ar fi distribuit în concluzie fără să fie distribuit în premisă. }
+- { id: logic-conversion-card-07, lessonId: logic-conversion, front: 'Care este obversa lui SeP?', back: '`Sa~P`: Toți S sunt non-P.' }
+- { id: logic-conversion-card-08, lessonId: logic-conversion, front: 'Cum se numește premisa unei conversiuni?', back: Convertendă. }
+- { id: logic-conversion-card-09, lessonId: logic-conversion, front: 'În ce ordine lucrezi pentru „obversa conversei”?', back: 'Întâi convertești, apoi obvertești rezultatul.' }
