@@ -1,0 +1,18 @@
+- { id: logic-syllogism-card-01, lessonId: logic-syllogism, front: 'Unde apare termenul mediu al unui silogism?', back: 'În ambele premise, dar nu în concluzie.' }
+- { id: logic-syllogism-card-02, lessonId: logic-syllogism, front: 'Cum recunoști premisa majoră?', back: Conține predicatul concluziei. }
+- { id: logic-syllogism-card-03, lessonId: logic-syllogism, front: 'Ce determină figura unui silogism?', back: Poziția termenului mediu în premise. }
+- { id: logic-syllogism-card-04, lessonId: logic-syllogism, front: 'Ce arată cele trei vocale ale unui mod silogistic?', back: 'Tipul majorei, al minorei și al concluziei, în această ordine.' }
+- { id: logic-syllogism-card-05, lessonId: logic-syllogism, front: 'Ce lege privește distribuirea termenului mediu?', back: Trebuie să fie distribuit în cel puțin o premisă. }
+- { id: logic-syllogism-card-06, lessonId: logic-syllogism, front: 'Ce este eroarea minorului ilicit?', back: 'S este distribuit în concluzie, dar nedistribuit în premisa minoră.' }
+- { id: logic-syllogism-card-07, lessonId: logic-syllogism, front: 'Ce concluzie silogistică rezultă din două premise particulare?', back: Niciuna; cel puțin o premisă trebuie să fie universală. }
+- { id: logic-syllogism-card-08, lessonId: logic-syllogism, front: 'Cum este concluzia unui silogism valid cu o premisă negativă?', back: Negativă. }
+- { id: logic-syllogism-card-09, lessonId: logic-syllogism, front: 'Care este singurul mod valid cu concluzia SaP?', back: '`aaa-1`: MaP, SaM, deci SaP.' }
+- { id: logic-venn-card-01, lessonId: logic-venn, front: 'Ce înseamnă x într-o diagramă Venn?', back: În acea zonă există cel puțin un obiect. }
+- { id: logic-venn-card-02, lessonId: logic-venn, front: 'Ce știi despre o zonă Venn fără niciun semn?', back: Nimic; poate fi vidă sau nevidă. }
+- { id: logic-venn-card-03, lessonId: logic-venn, front: 'Cum reprezinți SaP prin metoda Venn?', back: Hașurezi partea lui S din afara lui P. }
+- { id: logic-venn-card-04, lessonId: logic-venn, front: 'Cum reprezinți SeP prin metoda Venn?', back: Hașurezi regiunea comună lui S și P. }
+- { id: logic-venn-card-05, lessonId: logic-venn, front: 'Cum reprezinți SiP prin metoda Venn?', back: Pui x în regiunea comună lui S și P. }
+- { id: logic-venn-card-06, lessonId: logic-venn, front: 'Cum reprezinți SoP prin metoda Venn?', back: Pui x în partea lui S din afara lui P. }
+- { id: logic-venn-card-07, lessonId: logic-venn, front: 'Ce premisă se desenează prima în metoda Venn?', back: Cea universală. }
+- { id: logic-venn-card-08, lessonId: logic-venn, front: 'Când arată diagrama Venn că un silogism este valid?', back: 'Când concluzia se citește din reprezentarea premiselor, fără să fie desenată.' }
+- { id: logic-venn-card-09, lessonId: logic-venn, front: 'Ce deduci dacă dintr-un cerc Venn rămâne o singură zonă nehașurată?', back: 'Că ea conține un obiect, deoarece termenii sunt presupuși nevizi.' }
