@@ -19,7 +19,9 @@ import {
 import type { Station } from '@/domain/geography/questionTypes';
 
 const MONTH_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X', 'XI', 'XII'];
-const AXIS_LABEL_WIDTH = 30;
+const AXIS_LABEL_WIDTH = 34;
+/** The line's canvas starts under the axis labels, and without this ends before December. */
+const PADDING_BAR = { value: 0, barWidth: AXIS_LABEL_WIDTH };
 const BAR_GAP = 4;
 const PLOT_HEIGHTS = { regular: 224, compact: 136 };
 
@@ -56,12 +58,7 @@ export const Climogram = memo(function Climogram({
     fontSize: TYPOGRAPHY.caption.fontSize / fontScale,
   };
   const { barHeights, lineHeights } = getPlotHeights(station, precipitationStepMm);
-  const bars = barHeights.map((value, index) => ({
-    value,
-    label: MONTH_NUMERALS[index],
-    // The line's canvas starts under the axis labels, so it needs this room to reach December.
-    spacing: index === barHeights.length - 1 ? AXIS_LABEL_WIDTH : BAR_GAP,
-  }));
+  const bars = barHeights.map((value, index) => ({ value, label: MONTH_NUMERALS[index] }));
   const spokenValues = listMonthlyValues(station)
     .map(({ month, temperature, precipitation }) => `${month}: ${temperature}, ${precipitation}`)
     .join('; ');
@@ -90,7 +87,9 @@ export const Climogram = memo(function Climogram({
       >
         {plotWidth > 0 && (
           <BarChart
-            data={bars}
+            // The library keeps the old line when only the width changes.
+            key={plotWidth}
+            data={[...bars, PADDING_BAR]}
             width={plotWidth}
             height={PLOT_HEIGHTS[size]}
             maxValue={AXIS_SECTION_COUNT}

@@ -6,6 +6,7 @@ export const LABEL_LINE_HEIGHT_PX = 14;
 /** The mean width of a Poppins character at the caption size. */
 const CHARACTER_WIDTH_PX = 7;
 const ANCHOR_CLEARANCE_PX = 5;
+const MARKER_CLEARANCE_PX = 8;
 /** A label on a feature lower than this would hide its highlight. */
 const MIN_COVERABLE_HEIGHT_PX = 48;
 /** Up to 12 characters that end with a word or a hyphen, or else one long word. */
@@ -24,7 +25,7 @@ function listLabelBoxes(
   const halfWidth = (Math.max(...lines.map((line) => line.length)) * CHARACTER_WIDTH_PX) / 2;
   const halfHeight = (lines.length * LABEL_LINE_HEIGHT_PX) / 2;
   const x = Math.min(viewWidth - halfWidth, Math.max(halfWidth, anchor[0]));
-  const offset = halfHeight + ANCHOR_CLEARANCE_PX;
+  const offset = halfHeight + MARKER_CLEARANCE_PX;
   const yValues = isBeside ? [anchor[1] - offset, anchor[1] + offset] : [anchor[1]];
   return yValues.map((y) => [x - halfWidth, y - halfHeight, x + halfWidth, y + halfHeight]);
 }

@@ -4,6 +4,7 @@ import { merge, mesh } from 'topojson-client';
 import { isInBox } from '@/domain/geography/geometry';
 import type { Box, Point } from '@/domain/geography/mapTypes';
 
+import { readTerritories } from './buildTerritories';
 import { clipToBox } from './shapes';
 
 /** Larger than Europe, so that a tall or a wide screen shows no cut edge. */
@@ -37,15 +38,16 @@ export function mergeCountries(
   return clipToBox(polygons, EUROPE_LAND_BOX);
 }
 
-/** Returns the borders that reach into `box`, except those of `excludedCodes`. */
+/** Returns the borders that reach into `box`, except those of `excludedCodes` or within a state. */
 export function listBorders(world: World, box: Box, excludedCodes: string[]): Point[][] {
-  const isIncluded = (country: unknown): boolean =>
-    !excludedCodes.includes((country as Country).properties.a3);
-  const borders = mesh(
-    world,
-    world.objects.countries,
-    (first, second) => first !== second && isIncluded(first) && isIncluded(second),
-  );
+  const states = readTerritories('states');
+  const borders = mesh(world, world.objects.countries, (first, second) => {
+    const codes = [first, second].map((country) => (country as Country).properties.a3);
+    const isWithinState = states.some((state) => codes.every((code) => state.codes.includes(code)));
+    return (
+      first !== second && !isWithinState && !codes.some((code) => excludedCodes.includes(code))
+    );
+  });
   return (borders.coordinates as Point[][]).filter((line) =>
     line.some((point) => isInBox(point, box)),
   );
