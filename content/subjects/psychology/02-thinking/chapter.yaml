@@ -1,0 +1,4 @@
+id: psy-chapter-thinking
+title: Gândirea
+schoolYear: 10
+syllabusVariants: []

@@ -1,0 +1,4 @@
+id: psy-chapter-language
+title: Limbajul
+schoolYear: 10
+syllabusVariants: []

@@ -1,0 +1,4 @@
+id: psy-chapter-motivation-will
+title: Motivația și voința
+schoolYear: 10
+syllabusVariants: []

@@ -1,0 +1,2 @@
+id: psychology
+isBundled: true
