@@ -1,0 +1,4 @@
+id: psy-chapter-affectivity
+title: Afectivitatea
+schoolYear: 10
+syllabusVariants: []

@@ -1,0 +1,4 @@
+id: psy-chapter-attention
+title: Atenția
+schoolYear: 10
+syllabusVariants: []

@@ -1,0 +1,4 @@
+id: psy-chapter-character-creativity
+title: Caracterul și creativitatea
+schoolYear: 10
+syllabusVariants: []
