@@ -22,10 +22,21 @@ import { usePremiumAction } from '@/hooks/subscription/usePremiumAction';
 import { useAppDispatch } from '@/hooks/useStore';
 import { generateDraftCards, updateCardGeneration } from '@/store/flashcards/cardGenerations';
 
-type Props = { header: ReactElement; generationId: string; notes: string };
+type Props = {
+  header: ReactElement;
+  generationId: string;
+  notes: string;
+  /** `notes` is an edited copy of a lesson's notes. */
+  canResetNotes: boolean;
+};
 
 /** The notes that cards are generated from. */
-export function GenerationNotesStep({ header, generationId, notes }: Props): ReactElement {
+export function GenerationNotesStep({
+  header,
+  generationId,
+  notes,
+  canResetNotes,
+}: Props): ReactElement {
   const { t } = useTranslation(['cardGeneration', 'common']);
   const dispatch = useAppDispatch();
   const request = useMutation({
@@ -87,6 +98,13 @@ export function GenerationNotesStep({ header, generationId, notes }: Props): Rea
         onChangeText={(text) => dispatch(updateCardGeneration(generationId, { notes: text }))}
         style={styles.notes}
       />
+      {canResetNotes && (
+        <Button
+          variant="text"
+          label={t('notes.reset')}
+          onPress={() => dispatch(updateCardGeneration(generationId, { notes: null }))}
+        />
+      )}
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ export const cardGeneration = {
   notes: {
     label: 'Your notes',
     placeholder: 'Paste or type what you need to learn',
+    reset: 'Replace with the lesson’s notes',
     counter: '{{characterCount, number}} of {{maxLength, number}} characters',
     tooLong:
       'The text is too long: {{characterCount, number}} of {{maxLength, number}} characters. Send it in parts.',

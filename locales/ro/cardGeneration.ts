@@ -12,6 +12,7 @@ export const cardGeneration = {
   notes: {
     label: 'Notițele tale',
     placeholder: 'Lipește sau scrie aici ce ai de învățat',
+    reset: 'Înlocuiește cu notițele lecției',
     counter: '{{characterCount, number}} din {{maxLength, number}} de caractere',
     tooLong:
       'Textul este prea lung: {{characterCount, number}} din {{maxLength, number}} de caractere. Trimite-l pe bucăți.',
