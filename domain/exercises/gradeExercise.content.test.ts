@@ -1,6 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
+import { PAPERS } from '@/generated/server/papers';
+import { WORK_LOADERS } from '@/generated/works';
+
 import type { SubjectContent } from '../content/contentTypes';
+import { listPaperItems } from '../simulations/paper';
 import type { Exercise } from './exerciseSchema';
 import {
   checkFinalAnswer,
@@ -13,7 +17,7 @@ import { EMPTY_DRAFT } from './structuredDraft';
 
 const CONTENT_DIRECTORY = 'generated/content';
 
-function readAllExercises() {
+function readSubjectExercises() {
   return readdirSync(CONTENT_DIRECTORY)
     .filter((fileName) => fileName.endsWith('.json'))
     .flatMap((fileName) => {
@@ -22,6 +26,15 @@ function readAllExercises() {
       );
       return Object.values(content.exercisesById ?? {});
     });
+}
+
+async function loadWorkExercises() {
+  const works = await Promise.all(Object.values(WORK_LOADERS).map((loadWork) => loadWork()));
+  return works.flatMap(({ exercises }) => exercises);
+}
+
+function listPaperExercises() {
+  return PAPERS.flatMap(({ sections }) => listPaperItems(sections));
 }
 
 function isGradedAsKeyed(exercise: Exercise): boolean {
@@ -69,8 +82,12 @@ function isGradedAsKeyed(exercise: Exercise): boolean {
   }
 }
 
-it('grades every key of the content as correct and every distractor as incorrect', () => {
-  const exercises = readAllExercises();
+it.each([
+  ['subjects', readSubjectExercises],
+  ['works', loadWorkExercises],
+  ['simulation papers', listPaperExercises],
+])('accepts every key and rejects every distractor of the %s', async (_name, getExercises) => {
+  const exercises = await getExercises();
 
   expect(exercises).not.toHaveLength(0);
   expect(exercises.filter((exercise) => !isGradedAsKeyed(exercise)).map(({ id }) => id)).toEqual(
