@@ -200,5 +200,5 @@
 
     Al doilea element este relația dintre incipit și final. Romanul începe cu legenda în care muntenii, sosiți ultimii înaintea lui Dumnezeu, primesc o inimă ușoară, ca să poată îndura o viață aspră. Vitoria este astfel prezentată ca reprezentanta unui neam cu legi statornice. În final, după pedepsirea vinovaților, ea hotărăște parastasele, se îngrijește de turme și plănuiește întoarcerea acasă. Puterea de a relua viața confirmă portretul colectiv din legendă și arată că scopul ei a fost refacerea rânduielii.
 
-    În concluzie, Vitoria Lipan unește luciditatea unui anchetator cu credința omului arhaic. Prin ea, Sadoveanu elogiază o lume în care iubirea se dovedește prin împlinirea datoriei, iar adevărul nu poate rămâne ascuns.
+    În concluzie, Vitoria Lipan unește luciditatea unui anchetator cu credința omului arhaic. Prin ea, Sadoveanu elogiază o lume în care iubirea se dovedește prin împlinirea datoriei, iar adevărul nu poate rămâne ascuns. Forța eroinei nu vine din însușiri neobișnuite, ci din convingerea neclintită că atât cei vii, cât și cei morți au dreptul la rânduială.
   explanation: Cele două secvențe arată fețe diferite ale aceleiași trăsături, deducția și intuiția psihologică. Poți scrie și despre Gheorghiță, urmărindu-i maturizarea.

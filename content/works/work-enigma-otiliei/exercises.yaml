@@ -205,5 +205,5 @@
 
     Al doilea element este perspectiva narativă. Naratorul omniscient relatează la persoana a III-a, însă împrumută adesea privirea lui Felix, iar în cazul Otiliei se mărginește la gesturi și la replici. Portretul ei se compune prin reflectare poliedrică: este o copilă pentru Costache, o intrusă primejdioasă pentru Aglae și un ideal pentru Felix. De aceea, hotărârea fetei de a se căsători cu Pascalopol poate fi înțeleasă atât ca nevoie de ocrotire, cât și ca sacrificiu. Limitarea omniscienței creează ambiguitatea anunțată de titlu și dă romanului modernitate.
 
-    În concluzie, „Enigma Otiliei” îmbină observația balzaciană cu relativismul prozei moderne. Călinescu privește lucid și ironic o lume stăpânită de bani, în care doar tinerețea și iubirea scapă oricărei încercări de clasificare.
+    În concluzie, „Enigma Otiliei” îmbină observația balzaciană cu relativismul prozei moderne. Călinescu privește lucid și ironic o lume stăpânită de bani, în care doar tinerețea și iubirea scapă oricărei încercări de clasificare. Romanul rămâne astfel atât o frescă a Bucureștiului de altădată, cât și povestea unei maturizări, la capătul căreia eroul înțelege că un suflet nu poate fi cunoscut pe deplin.
   explanation: Romanul are mai multe teme. Modelul alege una, moștenirea, și îi potrivește ambele secvențe; povestea Otiliei este folosită la perspectiva narativă.

@@ -205,5 +205,5 @@
 
     Al doilea element este relația de opoziție dintre metaforele „lumina altora” și „lumina mea”. Prima desemnează cunoașterea rațională, pe care filosoful o va numi mai târziu paradisiacă, și este asociată cu verbe ale distrugerii, precum „a ucide” și „a sugruma”. A doua numește cunoașterea poetică, luciferică, definită prin verbe ale creșterii, „a spori” și „a îmbogăți”. Antiteza organizează întregul discurs și îl așază pe creator, singur, în fața unei mulțimi anonime, subliniind că drumul său este o alegere asumată.
 
-    În concluzie, poezia este o artă poetică modernă prin adâncimea ideii, prin metaforele revelatorii și prin libertatea formei. Pentru Blaga, lumea nu este o problemă care trebuie rezolvată, ci o minune care trebuie iubită, iar menirea poetului este să o lase mai bogată în taine decât a găsit-o.
+    În concluzie, poezia este o artă poetică modernă prin adâncimea ideii, prin metaforele revelatorii și prin libertatea formei. Pentru Blaga, lumea nu este o problemă care trebuie rezolvată, ci o minune care trebuie iubită, iar menirea poetului este să o lase mai bogată în taine decât a găsit-o. Acest crez al tinereții îi va călăuzi întreaga creație.
   explanation: Termenii filosofici apar o singură dată și sunt legați de metaforele din text. Punctele vin din comentarea poeziei, nu din expunerea filosofiei lui Blaga.

@@ -205,5 +205,5 @@
 
     Al doilea element este relația dintre incipit și final, întemeiată pe reluarea aceluiași gest. Poezia începe și se încheie cu scrisul, dar între cele două momente unealta îngerească s-a pierdut, iar mâna a ajuns să semene cu o gheară. În ultimul vers, eul se silește să continue „cu unghiile de la mâna stângă”, asociată în tradiție cu stângăcia și cu forțele demonice. Simetria pune în lumină atât degradarea ființei, cât și statornicia vocației: inspirația este înlocuită de voință, iar creația merge mai departe.
 
-    În concluzie, „Flori de mucigai” propune imaginea modernă a poetului damnat, care își transformă nefericirea în artă. Prin limbajul aspru și prin simbolurile sale ambigue, Arghezi afirmă că poezia este o necesitate a ființei și că poate înflori chiar în locurile din care frumusețea părea alungată.
+    În concluzie, „Flori de mucigai” propune imaginea modernă a poetului damnat, care își transformă nefericirea în artă. Prin limbajul aspru și prin simbolurile sale ambigue, Arghezi afirmă că poezia este o necesitate a ființei și că poate înflori chiar în locurile din care frumusețea părea alungată. Mărturia unui singur om devine astfel un elogiu al rezistenței prin cuvânt.
   explanation: Biografia ocupă o singură frază. Mâna stângă este păstrată pentru analiza finalului, astfel încât niciun exemplu să nu fie comentat de două ori.

@@ -205,5 +205,5 @@
 
     La fel de importante sunt notațiile autorului, care construiesc un spațiu simbolic. Încă de la început, ele îl așază pe Iona în gura deschisă a peștelui, astfel că spectatorul vede primejdia pe care personajul o ignoră. Moara de vânt din al treilea tablou amintește de lupta zadarnică a lui Don Quijote, iar barba lungă din ultimul arată că încercările au durat o viață. Didascaliile depășesc, așadar, rolul unor indicații tehnice și îl îndrumă pe cititor către sensul parabolei.
 
-    În concluzie, „Iona” înnoiește dramaturgia românească prin libertatea formei și prin bogăția simbolurilor. Marin Sorescu înfățișează un om singur într-un univers închis, a cărui măreție stă în refuzul de a se resemna și în puterea de a lua căutarea mereu de la capăt.
+    În concluzie, „Iona” înnoiește dramaturgia românească prin libertatea formei și prin bogăția simbolurilor. Marin Sorescu înfățișează un om singur într-un univers închis, a cărui măreție stă în refuzul de a se resemna și în puterea de a lua căutarea mereu de la capăt. De aceea, în pescarul fără noroc se poate recunoaște oricine s-a întrebat vreodată cât de liber este cu adevărat.
   explanation: Într-o parabolă, fiecare amănunt povestit trebuie urmat de sensul lui. Poți interpreta finalul și ca înfrângere, dacă îți susții lectura cu textul.

@@ -205,5 +205,5 @@
 
     Al doilea element este simetria dintre incipit și final. Leoaica tânără, care sare și își înfige colții, revine în ultima secvență ca „leoaică arămie” și străbate fără grabă deșertul chipului. Schimbarea culorii și a mișcării sugerează maturizarea sentimentului, devenit stăpân al ființei. Ei îi corespunde trecerea verbelor de la trecut la prezent, adică de la eveniment la stare. Repetiția din ultimele versuri prelungește această stare pe o durată nedeterminată, încât compoziția, deși circulară, lasă finalul deschis.
 
-    În concluzie, „Leoaică tânără, iubirea” înnoiește una dintre cele mai vechi teme ale literaturii prin îndrăzneala metaforelor și prin concretețea viziunii. Pentru Nichita Stănescu, a iubi înseamnă a te naște a doua oară, într-o lume pe care o privești ca și cum ar fi fost creată în acea clipă.
+    În concluzie, „Leoaică tânără, iubirea” înnoiește una dintre cele mai vechi teme ale literaturii prin îndrăzneala metaforelor și prin concretețea viziunii. Pentru Nichita Stănescu, a iubi înseamnă a te naște a doua oară, într-o lume pe care o privești ca și cum ar fi fost creată în acea clipă. Sentimentul devine, prin urmare, o formă de cunoaștere.
   explanation: Cele două imagini arată cele două efecte ale iubirii, asupra lumii și asupra eului. Leoaica este păstrată pentru analiza titlului și a simetriei.

@@ -205,5 +205,5 @@
 
     Semnificativ este și incipitul, „A fost odată ca-n povești”, care preia formula basmului și așază întâmplările într-un timp mitic. Comparația îl previne însă pe cititor că textul doar seamănă cu o poveste și că trebuie descifrat ca o alegorie. Portretul care urmează, construit prin superlativul popular „o prea frumoasă fată” și prin asemănarea cu luna între stele, sugerează unicitatea pământencei. Începutul explică astfel atracția Luceafărului și face mai dureroasă descoperirea că până și cea mai aleasă dintre muritoare rămâne legată de lumea ei.
 
-    În concluzie, „Luceafărul” exprimă, cu mijloacele romantismului, o viziune gravă asupra existenței. Omul obișnuit cunoaște fericirea, dar este trecător, în vreme ce geniul are parte de veșnicie și de adevăr, însă rămâne pentru totdeauna singur.
+    În concluzie, „Luceafărul” exprimă, cu mijloacele romantismului, o viziune gravă asupra existenței. Omul obișnuit cunoaște fericirea, dar este trecător, în vreme ce geniul are parte de veșnicie și de adevăr, însă rămâne pentru totdeauna singur. Frumusețea poemului vine din faptul că fiecare dintre cele două lumi tânjește după ceea ce are cealaltă.
   explanation: Modelul nu rezumă cele patru tablouri. Alege două momente, citează sintagme scurte și arată ce spune fiecare despre condiția geniului.

@@ -200,5 +200,5 @@
 
     Al doilea element este simetria dintre incipitul și finalul primului volum. La început, timpul pare să aibă cu oamenii „nesfârșită răbdare”, iar la sfârșit naratorul constată că „nu mai avea răbdare”. Între aceste enunțuri se consumă iluzia protagonistului că schimbarea poate fi amânată la nesfârșit. După ce vinde o parte din pământ, el nu mai stă de vorbă la poartă și nu mai este auzit povestind. Compoziția leagă, așadar, drama unui om de mersul istoriei, care va desființa în volumul al doilea întreaga lui lume.
 
-    În concluzie, Ilie Moromete este un personaj complex, comic în aparență și tragic în adânc. Deși înfrânt, el nu își reneagă valorile și poate afirma, înaintea morții, că a dus totdeauna „o viață independentă”.
+    În concluzie, Ilie Moromete este un personaj complex, comic în aparență și tragic în adânc. Deși înfrânt, el nu își reneagă valorile și poate afirma, înaintea morții, că a dus totdeauna „o viață independentă”. Odată cu el se stinge un întreg fel de a înțelege lumea.
   explanation: Modelul arată atât folosul, cât și prețul disimulării. O trăsătură nuanțată astfel leagă firesc secvențele de analiza conflictului.

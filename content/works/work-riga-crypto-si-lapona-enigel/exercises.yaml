@@ -205,5 +205,5 @@
 
     Al doilea element îl constituie relațiile de opoziție, anunțate încă din titlu. Crypto aparține regnului vegetal, umbrei și nemișcării, pe când Enigel este o ființă omenească, aflată pe drumul dinspre ghețuri către soare. Ierarhia aparentă se răstoarnă, căci regele se dovedește inferior unei simple păstorițe. De aceea, autorul și-a numit balada un „Luceafăr întors”: ca la Eminescu, două lumi se atrag fără să se poată uni, însă ființa superioară este acum femeia. Antiteza face vizibilă incompatibilitatea din care se naște drama.
 
-    În concluzie, „Riga Crypto și lapona Enigel” transformă o specie tradițională într-un poem modern al cunoașterii. Ion Barbu sugerează că fiecare ființă are o limită și că demnitatea omului stă în puterea de a alege lumina, chiar cu prețul renunțării la iubire.
+    În concluzie, „Riga Crypto și lapona Enigel” transformă o specie tradițională într-un poem modern al cunoașterii. Ion Barbu sugerează că fiecare ființă are o limită și că demnitatea omului stă în puterea de a alege lumina, chiar cu prețul renunțării la iubire. Povestea cântată de menestrel vorbește, în fond, despre fiecare dintre noi.
   explanation: Fiecare moment al poveștii este urmat de sensul său simbolic. Comparația cu „Luceafărul” rămâne scurtă și slujește analizei opozițiilor.

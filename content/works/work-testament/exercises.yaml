@@ -205,5 +205,5 @@
 
     Al doilea element îl constituie relațiile de opoziție, care organizează întregul discurs. Sapa se schimbă în condei, brazda, în călimară, zdrențele devin muguri și coroane, iar veninul se preface în miere. În fiecare pereche, primul termen aparține unei realități aspre, iar al doilea, lumii artei, trecerea fiind marcată de verbe ale transformării. Termenii nu se exclud, căci mierea păstrează puterea veninului. Repetarea acestui tipar arată că poezia nu fuge de suferință, ci o preschimbă în frumusețe și în act de dreptate.
 
-    În concluzie, „Testament” este o artă poetică modernistă care dă un înțeles nou legăturii cu tradiția. Pentru Arghezi, poetul este în același timp urmaș și întemeietor, iar opera sa răscumpără, prin munca asupra cuvântului, tăcerea și durerea unor generații întregi.
+    În concluzie, „Testament” este o artă poetică modernistă care dă un înțeles nou legăturii cu tradiția. Pentru Arghezi, poetul este în același timp urmaș și întemeietor, iar opera sa răscumpără, prin munca asupra cuvântului, tăcerea și durerea unor generații întregi. Primind cartea, fiecare cititor devine moștenitorul acestei averi.
   explanation: La o artă poetică, cele două idei pot răspunde întrebărilor „ce este opera?” și „cum se naște ea?”. Modelul folosește la fiecare reper alte metafore.
