@@ -91,6 +91,7 @@ describe.each([
   ['users/{uid}/corrections/1', { status: 'done' }, ['owner']],
   ['users/{uid}/photoPages/1', { storageKey: 'key' }, ['owner']],
   ['users/{uid}/tutorMessages/1', { role: 'tutor' }, ['owner']],
+  ['users/{uid}/competitionSubmissions/2027-W07', { answers: {} }, ['owner']],
   ['competitions/2027-W07/entries/{uid}', { score: 10 }, ['owner', 'otherUser']],
   ['simulations/{uid}', { title: 'M1' }, EVERYONE],
   ['pastPapers/{uid}', { year: 2026 }, EVERYONE],

@@ -8,6 +8,7 @@ import { createDeviceBilling } from '@/services/billing/createDeviceBilling';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
 import { createPresignedMediaStore } from '@/services/mediaStore/createPresignedMediaStore';
+import { devicePushNotifications } from '@/services/pushNotifications/devicePushNotifications';
 
 const firebaseServices = createFirebaseServices(APP_CONFIG.firebase);
 
@@ -16,6 +17,7 @@ const services: AppServices = {
   ...firebaseServices,
   billing: createDeviceBilling(),
   mediaStore: createPresignedMediaStore(firebaseServices.functionsClient),
+  pushNotifications: devicePushNotifications,
 };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -16,6 +16,7 @@ import { useStudyData } from '@/hooks/useStudyData';
 
 import { AccountAlerts } from './account/AccountAlerts';
 import { RootNavigator } from './navigation/RootNavigator';
+import { ReminderScheduler } from './reminders/ReminderScheduler';
 import { SimulationWatcher } from './simulations/SimulationWatcher';
 import { StorageAlerts } from './StorageAlerts';
 import { SubscriptionRefresh } from './subscription/SubscriptionRefresh';
@@ -55,6 +56,7 @@ export function AppContent(): ReactElement | null {
       <AccountAlerts />
       {account && <SubscriptionRefresh />}
       {account && loadStatus === 'loaded' && <SimulationWatcher />}
+      {loadStatus === 'loaded' && <ReminderScheduler />}
       <ToastHost />
     </ThemeProvider>
   );

@@ -9,6 +9,7 @@ import { createFirebaseServices } from '@/services/firebase/createFirebaseServic
 import { getEmulatorConfig } from './emulatorConfig';
 import { fakeBilling } from './fakeBilling';
 import { createFakeMediaStore } from './fakeMediaStore';
+import { fakePush } from './fakePush';
 import { getBundleHost } from './getBundleHost';
 import { DevMenuHost } from './menu/DevMenuHost';
 import { offsetClock } from './offsetClock';
@@ -25,6 +26,7 @@ const services: AppServices = {
   clock: offsetClock,
   networkMonitor,
   billing: fakeBilling,
+  pushNotifications: fakePush,
   mediaStore: createFakeMediaStore(
     { auth: firebaseServices.auth, networkMonitor },
     SAMPLE_AUDIO_URLS_BY_KEY,

@@ -2,6 +2,7 @@ import { i18n } from './i18n';
 
 const DATE_FORMATS = {
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  dayMonth: { day: 'numeric', month: 'long' },
   dayMonthTime: { day: 'numeric', month: 'long', hour: '2-digit', minute: '2-digit' },
   dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
   numericDayMonth: { day: '2-digit', month: '2-digit' },

@@ -6,6 +6,7 @@ import type { FunctionsClient } from './functionsClient/functionsClient';
 import type { KeyValueStore } from './keyValueStore/keyValueStore';
 import type { MediaStore } from './mediaStore/mediaStore';
 import type { NetworkMonitor } from './networkMonitor';
+import type { PushNotifications } from './pushNotifications/pushNotifications';
 import type { RemoteStore } from './remoteStore/remoteStore';
 
 /** The app's outside dependencies. An entry point builds them and passes them to `App`. */
@@ -19,4 +20,5 @@ export type AppServices = {
   remoteStore: RemoteStore;
   billing: Billing;
   mediaStore: MediaStore;
+  pushNotifications: PushNotifications;
 };

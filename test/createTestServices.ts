@@ -1,4 +1,5 @@
 import { createFakeBilling, type FakeBilling } from '@/dev/fakeBilling';
+import { FakePush } from '@/dev/fakePush';
 import type { Clock } from '@/services/clock';
 import type { CrashReporter } from '@/services/crashReporter/crashReporter';
 import { createNetworkMonitor, type SettableNetworkMonitor } from '@/services/networkMonitor';
@@ -24,6 +25,7 @@ export type TestServices = {
   remoteStore: MemoryRemoteStore;
   billing: FakeBilling;
   mediaStore: MemoryMediaStore;
+  pushNotifications: FakePush;
 };
 
 export function createTestServices(overrides: Partial<TestServices> = {}): TestServices {
@@ -52,6 +54,7 @@ export function createTestServices(overrides: Partial<TestServices> = {}): TestS
     functionsClient: new FakeFunctionsClient(networkMonitor),
     billing: createFakeBilling({ getNowMs: () => currentMs }),
     mediaStore: new MemoryMediaStore(networkMonitor, auth),
+    pushNotifications: new FakePush(),
     ...overrides,
   };
 }

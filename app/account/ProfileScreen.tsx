@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CorrectionsRow } from '@/app/corrections/CorrectionsRow';
 import type { TabScreenProps } from '@/app/navigation/routeTypes';
+import { RemindersRow } from '@/app/reminders/RemindersRow';
 import { SubscriptionRow } from '@/app/subscription/SubscriptionRow';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -27,6 +28,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
       <CorrectionsRow />
       <SectionHeader title={t('studySection')} />
       <StudySettings />
+      <RemindersRow />
       <SectionHeader title={t('appSection')} />
       <AppearanceSettings />
       <Card>

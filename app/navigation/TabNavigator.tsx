@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '@/components/navigation/TabBar';
 import { useIsWideLayout } from '@/components/ui/useIsWideLayout';
+import { useReminderNavigation } from '@/hooks/reminders/useReminderNavigation';
 
 import type { TabParamList } from './routeTypes';
 import { TAB_ROUTES } from './tabRoutes';
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const isWideLayout = useIsWideLayout();
+  useReminderNavigation();
 
   function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
     const tabs = TAB_ROUTES.map(({ name, icon }, index) => ({

@@ -63,6 +63,10 @@ export type StackParamList = {
   Work: { workId: string };
   WorkText: { workId: string; textId: WorkTextId };
   Commentary: { workId: string };
+  Competition: undefined;
+  CompetitionQuiz: { weekId: string };
+  CompetitionSolutions: undefined;
+  Reminders: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -83,6 +83,18 @@ export const STACK_ROUTES: StackRoute[] = [
   defineRoute('Work', 'works/:workId', () => import('../works/WorkScreen')),
   defineRoute('WorkText', 'works/:workId/text/:textId', () => import('../works/WorkTextScreen')),
   defineRoute('Commentary', 'works/:workId/audio', () => import('../works/CommentaryScreen')),
+  defineRoute('Competition', 'competition', () => import('../competition/CompetitionScreen')),
+  defineRoute(
+    'CompetitionQuiz',
+    'competition/quiz/:weekId',
+    () => import('../competition/CompetitionQuizScreen'),
+  ),
+  defineRoute(
+    'CompetitionSolutions',
+    'competition/solutions',
+    () => import('../competition/CompetitionSolutionsScreen'),
+  ),
+  defineRoute('Reminders', 'reminders', () => import('../reminders/RemindersScreen')),
   defineRoute('PastPapers', 'past-papers', () => import('../pastPapers/PastPapersScreen')),
   defineRoute('Notes', 'notes', () => import('../notes/NotesScreen')),
   defineRoute('Note', 'notes/:lessonId', () => import('../notes/NoteScreen')),

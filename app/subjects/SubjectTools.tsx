@@ -9,6 +9,7 @@ import Library from 'lucide-react-native/icons/library';
 import MapIcon from 'lucide-react-native/icons/map';
 import SquareX from 'lucide-react-native/icons/square-x';
 import Sunrise from 'lucide-react-native/icons/sunrise';
+import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -36,6 +37,12 @@ const TOOLS_BY_SUBJECT: Partial<Record<SubjectId, (t: TFunction) => SubjectTool[
       title: t('title', { ns: 'works' }),
       subtitle: t('subtitle', { ns: 'works' }),
       openTool: (navigation) => navigation.navigate('Works'),
+    },
+    {
+      icon: Trophy,
+      title: t('title', { ns: 'competition' }),
+      subtitle: t('subtitle', { ns: 'competition' }),
+      openTool: (navigation) => navigation.navigate('Competition'),
     },
   ],
   logic: (t) => [

@@ -5,6 +5,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { BillingRows } from './BillingRows';
 import { ClockOffsetRow } from './ClockOffsetRow';
 import { OfflineRow } from './OfflineRow';
+import { PushRows } from './PushRows';
 import { UploadFailureRow } from './UploadFailureRow';
 
 export function DevMenu({ onClose }: { onClose: () => void }): ReactElement {
@@ -14,6 +15,7 @@ export function DevMenu({ onClose }: { onClose: () => void }): ReactElement {
       <ClockOffsetRow />
       <BillingRows />
       <UploadFailureRow />
+      <PushRows />
     </Sheet>
   );
 }

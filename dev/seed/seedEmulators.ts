@@ -2,6 +2,7 @@ import { createAdminServices } from '@/functions/src/platform/createAdminService
 import { publishDocuments } from '@/scripts/publish/publishDocuments';
 
 import { createEmulatorAdminApp } from '../functions/createEmulatorAdminApp';
+import { seedRankings } from './seedRankings';
 import { seedTestLogin, TEST_PASSWORD, type TestLogin } from './testLogins';
 
 const TEST_LOGINS: TestLogin[] = [
@@ -12,6 +13,7 @@ const TEST_LOGINS: TestLogin[] = [
 async function seedEmulators(): Promise<void> {
   const services = createAdminServices(createEmulatorAdminApp());
   console.log(`Published ${await publishDocuments(services.firestore)} content documents`);
+  await seedRankings(services.firestore);
   for (const login of TEST_LOGINS) {
     await seedTestLogin(login, services);
     console.log(`Test login: ${login.email}, password ${TEST_PASSWORD}`);

@@ -2,7 +2,7 @@ import type { ExerciseSession } from '../records/exerciseSessionSchema';
 import { createLocalDate, getLocalDayKey } from '../time/localDays';
 
 export const DAILY_QUESTION_COUNT = 10;
-const UNLOCK_HOUR = 6;
+export const UNLOCK_HOUR = 6;
 
 export type DailyTestProgress = {
   status: 'locked' | 'ready' | 'inProgress' | 'finished';

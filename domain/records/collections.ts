@@ -6,6 +6,7 @@ import { cardGenerationSchema } from './cardGenerationSchema';
 import { cardScheduleSchema } from './cardScheduleSchema';
 import { cardSchema } from './cardSchema';
 import { chosenSubjectSchema } from './chosenSubjectSchema';
+import { competitionDraftSchema } from './competitionDraftSchema';
 import { conflictCopySchema } from './conflictCopySchema';
 import { correctionDraftSchema, tutorDraftSchema } from './correctionDraftSchemas';
 import { draftSchema } from './draftSchema';
@@ -65,6 +66,7 @@ const DEFINITIONS = {
   tutorDrafts: { schema: tutorDraftSchema, isDeviceOnly: true },
   cardGenerations: { schema: cardGenerationSchema, isDeviceOnly: true },
   playbackPositions: { schema: playbackPositionSchema, isDeviceOnly: true },
+  competitionDrafts: { schema: competitionDraftSchema, isDeviceOnly: true },
   conflictCopies: { schema: conflictCopySchema },
   queuedRequests: { schema: queuedRequestSchema, isDeviceOnly: true },
   simulationAnswers: {

@@ -6,6 +6,8 @@ import { deleteAccount } from './account/deleteAccount';
 import { exchangeSignInCode } from './account/exchangeSignInCode';
 import { exportAccountData } from './account/exportAccountData';
 import { signInPage } from './account/signInPage';
+import { getCompetitionWeek } from './competition/getCompetitionWeek';
+import { submitCompetitionAnswers } from './competition/submitCompetitionAnswers';
 import { askTutor } from './corrections/askTutor';
 import { correctAnswer } from './corrections/correctAnswer';
 import { deletePhotoPage } from './corrections/deletePhotoPage';
@@ -50,6 +52,8 @@ const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   deletePhotoPage,
   askTutor,
   generateCards,
+  getCompetitionWeek,
+  submitCompetitionAnswers,
 ];
 
 /** Returns every Cloud Function by its deployed name. An entry point exports the result. */

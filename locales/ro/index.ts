@@ -20,3 +20,5 @@ export { corrections } from './corrections';
 export { cardGeneration } from './cardGeneration';
 export { notes } from './notes';
 export { works } from './works';
+export { competition } from './competition';
+export { reminders } from './reminders';

@@ -1,3 +1,4 @@
+import { deleteCompetitionEntries } from '../competition/entries';
 import { deleteUserPhotos } from '../media/userPhotos';
 import { deleteDocuments } from '../platform/deleteDocuments';
 import type { ServerServices } from '../serverServices';
@@ -23,6 +24,7 @@ const DELETION_STEPS: DeletionStep[] = [
   deleteSignInCodes,
   releasePurchases,
   deleteUserPhotos,
+  deleteCompetitionEntries,
 ];
 
 /** Deletes `users/{uid}` only after every step succeeded, because a step may need to read it. */

@@ -1,6 +1,7 @@
 import { EXPORT_ACCOUNT_DATA } from '@/domain/account/accountContracts';
 import { COLLECTION_NAMES } from '@/domain/records/collections';
 
+import { listCompetitionEntries } from '../competition/entries';
 import { defineCallable } from '../platform/defineCallable';
 
 /** The device exports its own copy of the study records, which can exceed a response's size limit. */
@@ -15,9 +16,11 @@ export const exportAccountData = defineCallable(
         .filter(({ id }) => !OMITTED_COLLECTIONS.has(id))
         .map((collection) => collection.get()),
     );
-    const entries = snapshots
-      .flatMap(({ docs }) => docs)
-      .map((document) => [document.ref.path, document.data()]);
+    const documents = [
+      ...snapshots.flatMap(({ docs }) => docs),
+      ...(await listCompetitionEntries(firestore, uid)),
+    ];
+    const entries = documents.map((document) => [document.ref.path, document.data()]);
     return { documents: Object.fromEntries(entries) };
   },
 );
