@@ -1,0 +1,9 @@
+- { id: cs-pseudocode-card-01, lessonId: cs-pseudocode, front: 'Ce înseamnă generalitatea unui algoritm?', back: 'Rezolvă o întreagă clasă de probleme, nu un singur caz.' }
+- { id: cs-pseudocode-card-02, lessonId: cs-pseudocode, front: 'Care sunt cele trei structuri de bază ale unui algoritm?', back: 'Liniară, alternativă și repetitivă.' }
+- { id: cs-pseudocode-card-03, lessonId: cs-pseudocode, front: 'Ce înseamnă `[a/b]` în pseudocod, pentru numere naturale?', back: Câtul împărțirii lui a la b. }
+- { id: cs-pseudocode-card-04, lessonId: cs-pseudocode, front: 'Ce înseamnă `a%b` în pseudocod?', back: Restul împărțirii lui a la b. }
+- { id: cs-pseudocode-card-05, lessonId: cs-pseudocode, front: 'Care este numărul minim de repetări ale structurii `cât timp`?', back: 'Zero, când condiția este falsă de la început.' }
+- { id: cs-pseudocode-card-06, lessonId: cs-pseudocode, front: 'Când se oprește structura `repetă ... până când c`?', back: Când c este adevărată la sfârșitul unei repetări. }
+- { id: cs-pseudocode-card-07, lessonId: cs-pseudocode, front: 'Câți pași are `pentru i←a,b`, dacă $a\le b$?', back: $b-a+1$ }
+- { id: cs-pseudocode-card-08, lessonId: cs-pseudocode, front: 'Cum interschimbi în pseudocod valorile a și b?', back: '`aux←a; a←b; b←aux`' }
+- { id: cs-pseudocode-card-09, lessonId: cs-pseudocode, front: 'Când sunt echivalenți doi algoritmi?', back: Când dau aceleași rezultate pentru toate datele de intrare permise. }

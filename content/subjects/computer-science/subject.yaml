@@ -1,0 +1,2 @@
+id: computer-science
+isBundled: true
