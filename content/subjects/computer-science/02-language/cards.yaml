@@ -1,0 +1,9 @@
+- { id: cs-language-card-01, lessonId: cs-language, front: 'Ce dă operatorul `/` între doi întregi?', back: 'Câtul, fără zecimale.' }
+- { id: cs-language-card-02, lessonId: cs-language, front: 'Ce operanzi acceptă `%` în C++?', back: Numai operanzi întregi. }
+- { id: cs-language-card-03, lessonId: cs-language, front: 'Care are prioritate mai mare: `&&` sau `||`?', back: 'Operatorul `&&`.' }
+- { id: cs-language-card-04, lessonId: cs-language, front: 'Cum scrii `!(a || b)` fără paranteze?', back: '`!a && !b`' }
+- { id: cs-language-card-05, lessonId: cs-language, front: 'Cum testezi în C++ dacă $x\in[a,b]$?', back: '`x >= a && x <= b`' }
+- { id: cs-language-card-06, lessonId: cs-language, front: 'Ce valoare are expresia `x++`?', back: Valoarea lui x dinaintea măririi. }
+- { id: cs-language-card-07, lessonId: cs-language, front: 'Ce tip C++ alegi pentru un întreg de 15 cifre?', back: '`long long`' }
+- { id: cs-language-card-08, lessonId: cs-language, front: 'Cărui `if` îi aparține un `else`?', back: Celui mai apropiat `if` fără pereche din același bloc. }
+- { id: cs-language-card-09, lessonId: cs-language, front: 'Ce memorează x după `int x = 3.9;`?', back: 'Valoarea 3: zecimalele se pierd.' }
