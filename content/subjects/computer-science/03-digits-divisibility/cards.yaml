@@ -1,0 +1,9 @@
+- { id: cs-digits-card-01, lessonId: cs-digits, front: 'Ce expresie C++ dă ultima cifră a numărului natural n?', back: '`n % 10`' }
+- { id: cs-digits-card-02, lessonId: cs-digits, front: 'Cum elimini în C++ ultima cifră a lui n?', back: '`n = n / 10;`' }
+- { id: cs-digits-card-03, lessonId: cs-digits, front: 'Cum lipești cifra c la dreapta numărului r?', back: '`r = r * 10 + c;`' }
+- { id: cs-digits-card-04, lessonId: cs-digits, front: 'Când este un număr palindrom?', back: Când este egal cu oglinditul său. }
+- { id: cs-digits-card-05, lessonId: cs-digits, front: 'Până unde cauți divizori în testul de număr prim?', back: 'Până la radical inclusiv: `d * d <= n`.' }
+- { id: cs-digits-card-06, lessonId: cs-digits, front: 'Care este pasul algoritmului lui Euclid prin împărțiri?', back: 'Perechea (a, b) devine (b, `a % b`), cât timp b este nenul.' }
+- { id: cs-digits-card-07, lessonId: cs-digits, front: 'Cum afli numărul divizorilor din descompunerea în factori primi?', back: 'Înmulțești exponenții, fiecare mărit cu 1.' }
+- { id: cs-digits-card-08, lessonId: cs-digits, front: 'Ce numere naturale nenule au un număr impar de divizori?', back: Pătratele perfecte. }
+- { id: cs-digits-card-09, lessonId: cs-digits, front: 'De ce parcurgi cifrele cu `do ... while` când n poate fi 0?', back: Ca să fie prelucrată și singura cifră a lui 0. }
