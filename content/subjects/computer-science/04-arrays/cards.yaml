@@ -1,0 +1,18 @@
+- { id: cs-arrays-card-01, lessonId: cs-arrays, front: 'Ce este un tablou unidimensional?', back: 'O succesiune de elemente de același tip, accesate printr-un indice.' }
+- { id: cs-arrays-card-02, lessonId: cs-arrays, front: 'Care este ultimul element al tabloului `int v[50]`?', back: '`v[49]`' }
+- { id: cs-arrays-card-03, lessonId: cs-arrays, front: 'Cum copiezi un tablou de numere în altul?', back: Element cu element; atribuirea între tablouri nu este permisă. }
+- { id: cs-arrays-card-04, lessonId: cs-arrays, front: 'Cum ștergi un element dintr-un tablou?', back: Muți spre stânga elementele de după el și micșorezi lungimea. }
+- { id: cs-arrays-card-05, lessonId: cs-arrays, front: 'De unde începi deplasarea la inserarea într-un tablou?', back: 'De la sfârșit, ca să nu acoperi valori nemutate.' }
+- { id: cs-arrays-card-06, lessonId: cs-arrays, front: 'Câte interschimbări inversează un tablou cu n elemente?', back: '`n / 2`, câte una pentru fiecare pereche simetrică.' }
+- { id: cs-arrays-card-07, lessonId: cs-arrays, front: 'Cum verifici că toate elementele unui tablou au o proprietate?', back: Presupui că da și schimbi răspunsul numai la un contraexemplu. }
+- { id: cs-arrays-card-08, lessonId: cs-arrays, front: 'Câte perechi de vecini are un tablou cu n elemente?', back: $n-1$ }
+- { id: cs-arrays-card-09, lessonId: cs-arrays, front: 'Unde ajunge primul element la o permutare circulară spre stânga?', back: Pe ultima poziție. }
+- { id: cs-sorting-card-01, lessonId: cs-sorting, front: 'Ce face un pas al sortării prin selecția minimului?', back: Aduce minimul părții nesortate la începutul ei. }
+- { id: cs-sorting-card-02, lessonId: cs-sorting, front: 'Ce garantează prima parcurgere, de la stânga, a sortării crescătoare prin metoda bulelor?', back: Maximul ajunge pe ultima poziție. }
+- { id: cs-sorting-card-03, lessonId: cs-sorting, front: 'Care este ideea sortării prin inserție?', back: Fiecare element este așezat la locul lui printre cele deja ordonate. }
+- { id: cs-sorting-card-04, lessonId: cs-sorting, front: 'Ce condiție cere căutarea binară?', back: Tabloul să fie sortat. }
+- { id: cs-sorting-card-05, lessonId: cs-sorting, front: 'Cum calculezi mijlocul la căutarea binară?', back: '`m = (st + dr) / 2`, din indici.' }
+- { id: cs-sorting-card-06, lessonId: cs-sorting, front: 'Cauți binar x într-un tablou crescător și `v[m] < x`. Ce urmează?', back: '`st = m + 1`' }
+- { id: cs-sorting-card-07, lessonId: cs-sorting, front: 'Ce căutare folosești într-un tablou nesortat?', back: Căutarea secvențială. }
+- { id: cs-sorting-card-08, lessonId: cs-sorting, front: 'Câte copieri face interclasarea a două tablouri cu n și m elemente?', back: $n+m$ }
+- { id: cs-sorting-card-09, lessonId: cs-sorting, front: 'Ce faci la interclasare când un tablou se termină?', back: Copiezi elementele rămase în celălalt. }
