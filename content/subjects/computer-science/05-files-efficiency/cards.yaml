@@ -1,0 +1,18 @@
+- { id: cs-files-card-01, lessonId: cs-files, front: 'Ce antet incluzi pentru fluxurile de fișiere din C++?', back: '`<fstream>`' }
+- { id: cs-files-card-02, lessonId: cs-files, front: 'La ce folosește tipul `ifstream`?', back: La citirea dintr-un fișier. }
+- { id: cs-files-card-03, lessonId: cs-files, front: 'Cum deschizi pentru scriere fișierul `bac.out`?', back: '`ofstream fout("bac.out");`' }
+- { id: cs-files-card-04, lessonId: cs-files, front: 'Cum citești din fluxul fin un număr necunoscut de valori?', back: 'Cu `while (fin >> x)`.' }
+- { id: cs-files-card-05, lessonId: cs-files, front: 'Cum închizi fișierul asociat fluxului fin?', back: '`fin.close();`' }
+- { id: cs-files-card-06, lessonId: cs-files, front: 'Peste ce caractere sare operatorul `>>`?', back: 'Peste spații, tabulatori și treceri la linie nouă.' }
+- { id: cs-files-card-07, lessonId: cs-files, front: 'De ce eviți `while (!fin.eof())`?', back: Corpul se poate executa și pentru o citire nereușită. }
+- { id: cs-files-card-08, lessonId: cs-files, front: 'Ce înseamnă citirea secvențială a unui fișier?', back: 'Valorile se citesc în ordine, fiecare citire continuând de unde a rămas precedenta.' }
+- { id: cs-files-card-09, lessonId: cs-files, front: 'Ce memorezi ca să compari termenii vecini dintr-un fișier?', back: Doar termenul anterior și termenul curent. }
+- { id: cs-efficiency-card-01, lessonId: cs-efficiency, front: 'Ce este un algoritm liniar ca timp?', back: Unul al cărui număr de operații crește proporțional cu numărul datelor. }
+- { id: cs-efficiency-card-02, lessonId: cs-efficiency, front: 'Ce ordin de timp are parcurgerea tuturor perechilor dintre n valori?', back: $O(n^2)$ }
+- { id: cs-efficiency-card-03, lessonId: cs-efficiency, front: 'Când este potrivit un vector de frecvență?', back: Când valorile sunt întregi dintr-un interval mic. }
+- { id: cs-efficiency-card-04, lessonId: cs-efficiency, front: 'Ce memorează un vector caracteristic?', back: 'Pentru fiecare valoare, 1 dacă apare și 0 dacă nu apare.' }
+- { id: cs-efficiency-card-05, lessonId: cs-efficiency, front: 'Ce este o secvență a unui șir, în problemele de informatică?', back: Un grup de termeni aflați pe poziții consecutive. }
+- { id: cs-efficiency-card-06, lessonId: cs-efficiency, front: 'Ce lungimi reții când cauți cea mai lungă secvență?', back: Lungimea curentă și lungimea maximă. }
+- { id: cs-efficiency-card-07, lessonId: cs-efficiency, front: 'Când începi o secvență nouă în algoritmul sumei maxime?', back: Când suma curentă a devenit negativă. }
+- { id: cs-efficiency-card-08, lessonId: cs-efficiency, front: 'Cauți primele două maxime. Ce faci când apare un maxim nou?', back: 'Muți vechiul maxim pe locul al doilea, apoi îl reții pe cel nou.' }
+- { id: cs-efficiency-card-09, lessonId: cs-efficiency, front: 'Ce conține răspunsul în limbaj natural la problema de eficiență?', back: Descrierea algoritmului și justificarea eficienței lui. }
