@@ -1,0 +1,9 @@
+- { id: cs-matrices-card-01, lessonId: cs-matrices, front: 'Ce arată cei doi indici din `a[i][j]`?', back: 'Primul arată linia, al doilea arată coloana.' }
+- { id: cs-matrices-card-02, lessonId: cs-matrices, front: 'Ce condiție C++ descrie diagonala principală?', back: '`i == j`' }
+- { id: cs-matrices-card-03, lessonId: cs-matrices, front: 'Ce condiție descrie diagonala secundară, cu indici de la 1 la n?', back: '`i + j == n + 1`' }
+- { id: cs-matrices-card-04, lessonId: cs-matrices, front: 'Ce condiție descrie diagonala secundară a unui tablou cu n linii numerotate de la 0?', back: '`i + j == n - 1`' }
+- { id: cs-matrices-card-05, lessonId: cs-matrices, front: 'Unde se află `a[i][j]` într-un tablou pătratic, dacă `i > j`?', back: Sub diagonala principală. }
+- { id: cs-matrices-card-06, lessonId: cs-matrices, front: 'Care este simetricul lui `a[i][j]` față de diagonala principală?', back: '`a[j][i]`' }
+- { id: cs-matrices-card-07, lessonId: cs-matrices, front: 'Care este vecinul de deasupra al lui `a[i][j]`?', back: '`a[i - 1][j]`' }
+- { id: cs-matrices-card-08, lessonId: cs-matrices, front: 'Cum parcurgi un tablou bidimensional pe coloane?', back: 'Repetarea exterioară alege coloana, iar cea interioară trece prin linii.' }
+- { id: cs-matrices-card-09, lessonId: cs-matrices, front: 'Cum elimini o linie dintr-un tablou bidimensional?', back: Muți cu o poziție în sus liniile de sub ea și micșorezi numărul liniilor. }

@@ -1,0 +1,4 @@
+id: cs-chapter-matrices
+title: Tablouri bidimensionale
+schoolYear: 10
+syllabusVariants: [mate-info]
