@@ -1,0 +1,9 @@
+- { id: cs-records-card-01, lessonId: cs-records, front: 'Ce este o înregistrare în C++?', back: 'Un grup de date numite câmpuri, care pot avea tipuri diferite.' }
+- { id: cs-records-card-02, lessonId: cs-records, front: 'Ce cuvânt-cheie definește un tip înregistrare?', back: '`struct`' }
+- { id: cs-records-card-03, lessonId: cs-records, front: 'Cum accesezi câmpul `medie` al variabilei e?', back: '`e.medie`' }
+- { id: cs-records-card-04, lessonId: cs-records, front: 'Ce arată expresia `e.data.an` despre câmpul `data`?', back: Că este el însuși o înregistrare. }
+- { id: cs-records-card-05, lessonId: cs-records, front: 'Prin ce diferă `v[i].x` de `v.x[i]`?', back: 'În prima, v este tablou de înregistrări; în a doua, câmpul x este tablou.' }
+- { id: cs-records-card-06, lessonId: cs-records, front: 'Ce face atribuirea între două înregistrări de același tip?', back: 'Copiază toate câmpurile, inclusiv tablourile din interior.' }
+- { id: cs-records-card-07, lessonId: cs-records, front: 'Cum citești o înregistrare de la tastatură?', back: Câmp cu câmp. }
+- { id: cs-records-card-08, lessonId: cs-records, front: 'Ce interschimbi când sortezi un tablou de înregistrări?', back: 'Înregistrările întregi, nu doar câmpul comparat.' }
+- { id: cs-records-card-09, lessonId: cs-records, front: 'În `struct Punct { int x, y; } p;`, care este tipul și care este variabila?', back: 'Tipul este `Punct`, iar variabila este `p`.' }

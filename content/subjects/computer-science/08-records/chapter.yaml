@@ -1,0 +1,4 @@
+id: cs-chapter-records
+title: Înregistrări
+schoolYear: 10
+syllabusVariants: [mate-info]
