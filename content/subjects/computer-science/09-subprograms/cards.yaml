@@ -1,0 +1,9 @@
+- { id: cs-subprograms-card-01, lessonId: cs-subprograms, front: 'Ce conține antetul unei funcții C++?', back: 'Tipul rezultatului, numele și lista parametrilor formali.' }
+- { id: cs-subprograms-card-02, lessonId: cs-subprograms, front: 'Cum trebuie să corespundă parametrii efectivi celor formali?', back: 'Ca număr, ordine și tip.' }
+- { id: cs-subprograms-card-03, lessonId: cs-subprograms, front: 'Ce primește funcția la transmiterea prin valoare?', back: O copie; variabila din apel nu se modifică. }
+- { id: cs-subprograms-card-04, lessonId: cs-subprograms, front: 'Ce înseamnă `&` înaintea unui parametru formal?', back: 'Transmitere prin referință: funcția lucrează chiar cu variabila din apel.' }
+- { id: cs-subprograms-card-05, lessonId: cs-subprograms, front: 'Ce arată tipul `void` al unei funcții?', back: Funcția nu returnează o valoare. }
+- { id: cs-subprograms-card-06, lessonId: cs-subprograms, front: 'Ce efect are `return` în interiorul unei repetări?', back: Încheie imediat întreaga funcție. }
+- { id: cs-subprograms-card-07, lessonId: cs-subprograms, front: 'O variabilă locală și una globală au același nume. Care este folosită în funcție?', back: Cea locală. }
+- { id: cs-subprograms-card-08, lessonId: cs-subprograms, front: 'Ce cere formularea „furnizează prin parametrul k”, pentru un întreg?', back: 'Parametrul `int &k`, care primește rezultatul în subprogram.' }
+- { id: cs-subprograms-card-09, lessonId: cs-subprograms, front: 'Cum transmiți lungimea unui tablou unei funcții care șterge elemente?', back: 'Prin referință, ca noua lungime să rămână după apel.' }
