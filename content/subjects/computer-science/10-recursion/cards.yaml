@@ -1,0 +1,9 @@
+- { id: cs-recursion-card-01, lessonId: cs-recursion, front: 'Când este recursiv un subprogram?', back: 'Când se apelează pe el însuși, direct sau indirect.' }
+- { id: cs-recursion-card-02, lessonId: cs-recursion, front: 'Ce două părți are o recursivitate corectă?', back: Un caz de bază și un pas care se apropie de el. }
+- { id: cs-recursion-card-03, lessonId: cs-recursion, front: 'Ce se păstrează pe stivă la un apel?', back: 'Parametrii, variabilele locale și adresa de revenire.' }
+- { id: cs-recursion-card-04, lessonId: cs-recursion, front: 'În ce ordine se execută instrucțiunile de după autoapel?', back: 'La revenire, în ordinea inversă a apelurilor.' }
+- { id: cs-recursion-card-05, lessonId: cs-recursion, front: 'Ce se întâmplă dacă o recursivitate nu atinge cazul de bază?', back: Apelurile continuă până când stiva se umple. }
+- { id: cs-recursion-card-06, lessonId: cs-recursion, front: 'Ce variabile sunt comune tuturor apelurilor recursive?', back: Cele globale și cele transmise mai departe prin referință. }
+- { id: cs-recursion-card-07, lessonId: cs-recursion, front: 'Care este definiția recursivă a factorialului?', back: '$0!=1$, iar $n!=n\cdot(n-1)!$ pentru $n\ge1$.' }
+- { id: cs-recursion-card-08, lessonId: cs-recursion, front: 'Cum calculezi recursiv `cmmdc(a, b)`?', back: 'Returnezi a dacă b este 0; altfel, `cmmdc(b, a % b)`.' }
+- { id: cs-recursion-card-09, lessonId: cs-recursion, front: 'De ce este lent calculul recursiv direct al șirului lui Fibonacci?', back: Recalculează aceiași termeni de foarte multe ori. }
