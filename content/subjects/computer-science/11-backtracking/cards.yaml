@@ -1,0 +1,9 @@
+- { id: cs-backtracking-card-01, lessonId: cs-backtracking, front: 'Care este ideea metodei backtracking?', back: Construiește soluția element cu element și revine când nu mai poate continua. }
+- { id: cs-backtracking-card-02, lessonId: cs-backtracking, front: 'Ce rol au condițiile de continuare?', back: Resping devreme soluțiile parțiale care nu pot duce la o soluție. }
+- { id: cs-backtracking-card-03, lessonId: cs-backtracking, front: 'În ce ordine dă backtracking soluțiile, dacă încearcă valorile crescător?', back: În ordine lexicografică. }
+- { id: cs-backtracking-card-04, lessonId: cs-backtracking, front: 'Când se încheie generarea tuturor soluțiilor prin backtracking?', back: Când s-au epuizat valorile pentru prima poziție. }
+- { id: cs-backtracking-card-05, lessonId: cs-backtracking, front: 'Care este condiția de continuare la generarea permutărilor?', back: Valoarea aleasă să difere de toate cele dinainte. }
+- { id: cs-backtracking-card-06, lessonId: cs-backtracking, front: 'De ce se generează combinările cu elementele strict crescătoare?', back: Ca aceeași mulțime să nu apară în mai multe ordini. }
+- { id: cs-backtracking-card-07, lessonId: cs-backtracking, front: 'Cum găsești soluția următoare într-o generare lexicografică?', back: 'Mărești cea mai din dreapta poziție care permite, apoi completezi cu valorile minime permise.' }
+- { id: cs-backtracking-card-08, lessonId: cs-backtracking, front: 'Cum găsești soluția precedentă într-o generare lexicografică?', back: 'Micșorezi cea mai din dreapta poziție care permite, apoi completezi cu valorile maxime permise.' }
+- { id: cs-backtracking-card-09, lessonId: cs-backtracking, front: 'Ce generare clasică dă toate codurile de patru cifre, cu repetări permise?', back: Produsul cartezian. }
