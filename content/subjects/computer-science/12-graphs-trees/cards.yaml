@@ -1,0 +1,18 @@
+- { id: cs-graphs-card-01, lessonId: cs-graphs, front: 'Cât este suma gradelor într-un graf neorientat cu m muchii?', back: $2m$ }
+- { id: cs-graphs-card-02, lessonId: cs-graphs, front: 'Câte muchii are graful neorientat complet cu n noduri?', back: $n(n-1)/2$ }
+- { id: cs-graphs-card-03, lessonId: cs-graphs, front: 'Când este elementar un lanț dintr-un graf?', back: Când nu repetă niciun nod. }
+- { id: cs-graphs-card-04, lessonId: cs-graphs, front: 'Cum obții un graf parțial?', back: 'Păstrezi toate nodurile și elimini, eventual, muchii.' }
+- { id: cs-graphs-card-05, lessonId: cs-graphs, front: 'Cum obții un subgraf?', back: Păstrezi o parte dintre noduri și toate muchiile dintre ele. }
+- { id: cs-graphs-card-06, lessonId: cs-graphs, front: 'Când este eulerian un graf fără noduri izolate?', back: Când este conex și toate gradele sunt pare. }
+- { id: cs-graphs-card-07, lessonId: cs-graphs, front: 'Ce este un ciclu hamiltonian?', back: Un ciclu elementar care trece prin toate nodurile grafului. }
+- { id: cs-graphs-card-08, lessonId: cs-graphs, front: 'Ce este gradul exterior al unui vârf?', back: Numărul arcelor care ies din el. }
+- { id: cs-graphs-card-09, lessonId: cs-graphs, front: 'Când este tare conex un graf orientat?', back: Când din orice vârf există drum către oricare altul. }
+- { id: cs-trees-card-01, lessonId: cs-trees, front: 'Ce este un arbore, în teoria grafurilor?', back: Un graf neorientat conex și fără cicluri. }
+- { id: cs-trees-card-02, lessonId: cs-trees, front: 'Câte muchii are un arbore cu n noduri?', back: $n-1$ }
+- { id: cs-trees-card-03, lessonId: cs-trees, front: 'Câte lanțuri elementare unesc două noduri ale unui arbore?', back: Exact unul. }
+- { id: cs-trees-card-04, lessonId: cs-trees, front: 'Ce memorează poziția i din vectorul de tați?', back: 'Tatăl nodului i sau 0, dacă i este rădăcina.' }
+- { id: cs-trees-card-05, lessonId: cs-trees, front: 'Cum recunoști frunzele în vectorul de tați?', back: Sunt nodurile care nu apar ca valori. }
+- { id: cs-trees-card-06, lessonId: cs-trees, front: 'Când sunt frați două noduri ale unui arbore?', back: Când au același tată. }
+- { id: cs-trees-card-07, lessonId: cs-trees, front: 'Ce este înălțimea unui arbore cu rădăcină?', back: Numărul muchiilor celui mai lung lanț elementar de la rădăcină la o frunză. }
+- { id: cs-trees-card-08, lessonId: cs-trees, front: 'Ce se formează când adaugi o muchie între două noduri ale unui arbore?', back: Exact un ciclu elementar. }
+- { id: cs-trees-card-09, lessonId: cs-trees, front: 'Ce grad are un nod cu k fii, diferit de rădăcină?', back: $k+1$ }
