@@ -37,6 +37,6 @@ test('a display formula opens full screen', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Mărește formula' }).first().click();
 
-  await expect(page.getByRole('dialog').getByRole('img')).toBeVisible();
+  await expect(page.getByRole('dialog').getByRole('img').first()).toBeVisible();
   await inspectScreen(page, 'lesson-formula-viewer');
 });
