@@ -16,6 +16,8 @@ const ICON_SPECS: IconSpec[] = [
   { fileName: 'icon-small.png', pixelSize: 192, logoPercent: 72, hasBackground: true },
   // Android masks an adaptive icon to its central 61%.
   { fileName: 'adaptive-icon.png', pixelSize: 1024, logoPercent: 50, hasBackground: false },
+  // Android draws only the alpha channel of a notification icon.
+  { fileName: 'notification-icon.png', pixelSize: 96, logoPercent: 100, hasBackground: false },
 ];
 
 function renderIcon({ pixelSize, logoPercent, hasBackground }: IconSpec): Buffer {
