@@ -13,6 +13,9 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.READ_MEDIA_VIDEO',
   'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
   'android.permission.RECORD_AUDIO',
+  // Biometric unlock, from expo-secure-store.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
   // React Native's debug overlay.
   'android.permission.SYSTEM_ALERT_WINDOW',
   // Launcher badges, from the ShortcutBadger library of expo-notifications.
