@@ -16,6 +16,8 @@ const UNUSED_ANDROID_PERMISSIONS = [
   // Biometric unlock, from expo-secure-store.
   'android.permission.USE_BIOMETRIC',
   'android.permission.USE_FINGERPRINT',
+  // The IP address lookup of expo-network.
+  'android.permission.ACCESS_WIFI_STATE',
   // React Native's debug overlay.
   'android.permission.SYSTEM_ALERT_WINDOW',
   // Launcher badges, from the ShortcutBadger library of expo-notifications.
