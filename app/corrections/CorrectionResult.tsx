@@ -62,11 +62,11 @@ export function CorrectionResult({ uid, correction }: Props): ReactElement {
       }
     >
       <SubmittedAnswer uid={uid} correction={correction} />
-      <RequirementScores items={correction.items} />
       <AppText variant="caption" color="textSecondary">
         {t('automaticNote')}
         {correction.simulationAttemptId !== null && ` ${t('simulationNote')}`}
       </AppText>
+      <RequirementScores items={correction.items} />
       <SectionHeader title={t('tutor.title')} />
       <View aria-live="polite" style={styles.conversation}>
         {chat.messages.map(({ id, role, text }) => (

@@ -13,6 +13,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { OverflowMenu } from '@/components/ui/OverflowMenu';
 import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
+import { TYPOGRAPHY } from '@/constants/theme';
 import { isPagePending } from '@/domain/corrections/correctionDraft';
 import { type DraftPage, MAX_STORED_TEXT_LENGTH } from '@/domain/records/correctionDraftSchemas';
 
@@ -106,5 +107,5 @@ export function PageCard({
 }
 
 const styles = StyleSheet.create({
-  transcript: { maxHeight: 240 },
+  transcript: { minHeight: 180, maxHeight: 240, lineHeight: TYPOGRAPHY.reading.lineHeight },
 });

@@ -26,6 +26,8 @@ const useStyles = createStyleHook((colors) => ({
     width: '100%',
     aspectRatio: 3 / 4,
     backgroundColor: colors.surfaceMuted,
+    borderColor: colors.border,
     borderRadius: RADII.small,
+    borderWidth: 1,
   },
 }));

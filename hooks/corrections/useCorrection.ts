@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 
 import { isRetryable } from '@/domain/corrections/correction';
 import { buildSubmission } from '@/domain/corrections/correctionDraft';
@@ -16,7 +16,7 @@ import { usePersistedQuery } from '@/hooks/sync/usePersistedQuery';
 import { useClockValue } from '@/hooks/useClockValue';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { deleteCorrectionDraft, requestCorrection } from '@/store/corrections/correctionDrafts';
+import { closeCorrectionDraft, requestCorrection } from '@/store/corrections/correctionDrafts';
 import { selectRecord } from '@/store/records/recordSelectors';
 import { refreshAttempts } from '@/store/simulations/fetchAttempts';
 import { runInBackground } from '@/store/simulations/runInBackground';
@@ -36,17 +36,19 @@ export type CorrectionView =
   | { status: 'failed'; correction: Correction; failure: RequestFailure | undefined }
   | { status: 'done'; correction: Correction };
 
-/** Once the server holds the answer, deletes its draft and refreshes what shows its score. */
-function useCorrectionEffects(correction: Correction | null | undefined): void {
+/** Returns a function that closes a stored correction's draft, and refreshes what shows its score. */
+function useApplyCorrection(): (correction: Correction) => void {
   const dispatch = useAppDispatch();
   const queryClient = useQueryClient();
 
-  useEffect(() => {
-    if (!correction) return;
-    void dispatch(deleteCorrectionDraft(correction.id));
-    void queryClient.invalidateQueries({ queryKey: CORRECTION_LISTS_KEY });
-    if (correction.simulationAttemptId !== null) dispatch(runInBackground(refreshAttempts()));
-  }, [correction, dispatch, queryClient]);
+  return useCallback(
+    (correction) => {
+      void dispatch(closeCorrectionDraft(correction));
+      void queryClient.invalidateQueries({ queryKey: CORRECTION_LISTS_KEY });
+      if (correction.simulationAttemptId !== null) dispatch(runInBackground(refreshAttempts()));
+    },
+    [dispatch, queryClient],
+  );
 }
 
 /** Follows one correction from its draft to its result. `submitAnswer` is also the retry. */
@@ -56,7 +58,9 @@ export function useCorrection(
 ): { view: CorrectionView; submitAnswer: () => void } {
   const dispatch = useAppDispatch();
   const { remoteStore } = useServices();
+  const queryClient = useQueryClient();
   const saveQueryData = useSaveQueryData();
+  const applyCorrection = useApplyCorrection();
   const draft = useAppSelector((state) => selectRecord(state, 'correctionDrafts', correctionId));
   const queryKey = getCorrectionKey(correctionId);
   const query = usePersistedQuery({
@@ -70,9 +74,13 @@ export function useCorrection(
 
   const request = useMutation({
     mutationFn: (submission: Submission) => dispatch(requestCorrection(submission)),
-    onSuccess: (response) => saveQueryData(queryKey, response),
+    onSuccess: async (response) => {
+      await saveQueryData(queryKey, response);
+      // The screen, and with it the effect below, may have closed.
+      applyCorrection(response);
+    },
     // The server may have received a request whose response was lost.
-    onError: query.refetch,
+    onError: () => queryClient.cancelQueries({ queryKey }).then(query.refetch),
   });
   const failure = request.error ? getRequestFailure(request.error) : undefined;
 
@@ -86,7 +94,9 @@ export function useCorrection(
     if (draft?.isSubmitting) sendAnswer();
   });
   useEffect(() => resumeSubmission(), []);
-  useCorrectionEffects(correction);
+  useEffect(() => {
+    if (correction) applyCorrection(correction);
+  }, [applyCorrection, correction]);
   useEntitlementRefresh([failure]);
 
   function getView(): CorrectionView {

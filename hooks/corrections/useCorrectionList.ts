@@ -12,7 +12,7 @@ import { usePersistedQuery } from '@/hooks/sync/usePersistedQuery';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { ListOptions } from '@/services/remoteStore/remoteStore';
-import { deleteCorrectionDraft } from '@/store/corrections/correctionDrafts';
+import { closeCorrectionDraft } from '@/store/corrections/correctionDrafts';
 import { saveQueryResult } from '@/store/persistence/queryCache';
 
 import { CORRECTION_LISTS_KEY, getCorrectionKey } from './correctionQueries';
@@ -36,7 +36,7 @@ export function useCorrectionList(
       const corrections = documents.map((document) => correctionSchema.parse(document));
       for (const correction of corrections) {
         void dispatch(saveQueryResult(hashKey(getCorrectionKey(correction.id)), correction));
-        void dispatch(deleteCorrectionDraft(correction.id));
+        void dispatch(closeCorrectionDraft(correction));
       }
       return corrections
         .map(summarizeCorrection)

@@ -32,7 +32,10 @@ export function openCorrectionDraft(
   { shouldSubmit }: { shouldSubmit: boolean },
 ): AppThunk<string> {
   return (dispatch, getState) => {
-    const { id, pages } = selectSourceDraft(getState(), source) ?? { id: randomUUID(), pages: [] };
+    const storedDraft = selectSourceDraft(getState(), source);
+    if (storedDraft?.isSubmitting) return storedDraft.id;
+
+    const { id, pages } = storedDraft ?? { id: randomUUID(), pages: [] };
     const isSubmitting = shouldSubmit && pages.length === 0 && answerText.trim() !== '';
     const draft = { ...source, id, typedText: answerText, finalAnswer, pages, isSubmitting };
     dispatch(saveRecord('correctionDrafts', draft));
@@ -51,15 +54,24 @@ export function updateCorrectionDraft(
   };
 }
 
-/** Deletes the draft and the device's copies of its photos. Never rejects. */
-export function deleteCorrectionDraft(correctionId: string): AppThunk<Promise<void>> {
+/**
+ * Deletes the draft of a correction that the server holds, with the device's photos. A draft that
+ * gained pages after a lost response continues under a new id. Never rejects.
+ */
+export function closeCorrectionDraft({ id, pageIds }: Correction): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const draft = selectRecord(getState(), 'correctionDrafts', correctionId);
+    const draft = selectRecord(getState(), 'correctionDrafts', id);
     if (!draft) return;
+    const hasUnsentPage = draft.pages.some((page) => !pageIds.includes(page.id));
+    if (hasUnsentPage) {
+      dispatch(saveRecord('correctionDrafts', { ...draft, id: randomUUID(), isSubmitting: false }));
+    }
+
     // A tombstone keeps its fields, and is parsed at every start.
     dispatch(saveRecord('correctionDrafts', { ...draft, typedText: '', pages: [] }));
-    dispatch(deleteRecord('correctionDrafts', correctionId));
-    for (const { id } of draft.pages) await dispatch(deleteDevicePhoto(id));
+    dispatch(deleteRecord('correctionDrafts', id));
+    if (hasUnsentPage) return;
+    for (const page of draft.pages) await dispatch(deleteDevicePhoto(page.id));
   };
 }
 

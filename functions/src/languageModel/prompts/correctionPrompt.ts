@@ -18,6 +18,7 @@ const INSTRUCTIONS = `Ești profesor evaluator la Bacalaureat. Corectezi răspun
 - Punctează fiecare cerință separat, numai cu unul dintre punctajele ei permise.
 - Punctează doar ce a scris elevul. Rezolvarea model este un reper: orice altă rezolvare corectă primește același punctaj.
 - Nu număra cuvintele. Consideră limitele de cuvinte respectate, pentru că se verifică separat.
+- Nu vezi scrisul de mână: consideră textul lizibil. Semnul [?] înlocuiește un cuvânt care nu a putut fi transcris și nu este o greșeală.
 - În comentariu, spune-i elevului în una sau două propoziții ce lipsește sau ce este greșit. La punctaj maxim, lasă comentariul gol.
 - Scrie în română, cu diacritice, la persoana a II-a singular. ${PLAIN_TEXT_RULE}
 - ${DELIMITER_RULE}

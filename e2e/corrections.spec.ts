@@ -1,0 +1,152 @@
+import { readFileSync } from 'node:fs';
+
+import { expect, type Page, test } from '@playwright/test';
+
+import samplePage from '@/dev/functions/samplePage.json';
+import type { SubjectContent } from '@/domain/content/contentTypes';
+import { saveRecord } from '@/store/records/recordThunks';
+import { createTestUser } from '@/test/emulator/testUsers';
+
+import { signInFromProfile } from './support/accountActions';
+import { openTab, pressButton } from './support/appActions';
+import { pressDevMenuControl } from './support/devMenu';
+import { inspectScreen } from './support/inspectScreen';
+import { seedRecords } from './support/seedRecords';
+import { buyPremium } from './support/subscriptionActions';
+
+/** Each emulated function starts its own process on the first call. */
+const FUNCTION_WAIT = { timeout: 90_000 };
+
+const logic: SubjectContent = JSON.parse(readFileSync('generated/content/logic.json', 'utf8'));
+const structuredExercise = Object.values(logic.exercisesById).find(
+  (exercise) => exercise.type === 'structured',
+)!;
+
+/** Signs in a new student, whose open Logic session holds only `structuredExercise`. */
+async function signInStudent(page: Page, { isPremium }: { isPremium: boolean }) {
+  const { id, lessonId } = structuredExercise;
+  const session = { id: `lesson:${lessonId}`, startedAt: 1, exerciseIds: [id], outcomesById: {} };
+  await seedRecords(page, {
+    subjects: [
+      { id: 'romanian', syllabusVariants: ['real'] },
+      { id: 'logic', syllabusVariants: [] },
+    ],
+    seed: (dispatch) => dispatch(saveRecord('exerciseSessions', session)),
+  });
+  await page.goto('/');
+  await signInFromProfile(page, await createTestUser({ isPremium }));
+}
+
+async function addPhotos(page: Page, fileNames: string[]) {
+  const buffer = Buffer.from(samplePage.base64, 'base64');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Galerie');
+  await (
+    await fileChooser
+  ).setFiles(fileNames.map((name) => ({ name, mimeType: 'image/jpeg', buffer })));
+}
+
+function getPointsBadges(page: Page) {
+  return page.getByText(/^\d+ \/ \d+$/).filter({ visible: true });
+}
+
+test.beforeEach(() => test.slow());
+
+test('acceptance 7: a free user meets the paywall, and the correction runs after a purchase', async ({
+  page,
+}) => {
+  await signInStudent(page, { isPremium: false });
+  await page.goto(`/exercises/lesson/${structuredExercise.lessonId}`);
+  await page.getByRole('textbox', { name: 'Răspunsul tău' }).fill('Aplic definiția din lecție.');
+  await page.getByRole('button', { name: 'Corectează' }).scrollIntoViewIfNeeded();
+  await inspectScreen(page, 'corrections-offer');
+
+  await pressButton(page, 'Corectează');
+  await buyPremium(page);
+
+  await expect(page.getByText(/^Corectare automată/)).toBeVisible(FUNCTION_WAIT);
+  await expect(getPointsBadges(page)).toHaveCount(structuredExercise.rubric.length + 1);
+  await inspectScreen(page, 'corrections-typed-result');
+});
+
+test('acceptance 8: two photos give a transcript, requirement points and a tutor reply', async ({
+  page,
+}) => {
+  await signInStudent(page, { isPremium: true });
+  await page.goto('/exercises/workEssay/work-moara-cu-noroc');
+  await expect(page.getByText(/^Puncte pe cerințe/)).toBeVisible(FUNCTION_WAIT);
+  await pressButton(page, 'Fotografii');
+  await expect(page.getByText('0 din 8 pagini')).toBeVisible();
+  await inspectScreen(page, 'corrections-no-pages');
+
+  await addPhotos(page, ['page-1.jpg', 'page-2.jpg']);
+  await expect(page.getByLabel('Transcrierea paginii 2')).toHaveValue(
+    /Transcriere de probă/,
+    FUNCTION_WAIT,
+  );
+  await inspectScreen(page, 'corrections-transcripts');
+
+  await pressButton(page, 'Corectează');
+  await expect(page.getByRole('button', { name: /Vezi transcrierea/ })).toBeVisible(FUNCTION_WAIT);
+  expect(await getPointsBadges(page).count()).toBeGreaterThan(1);
+  await inspectScreen(page, 'corrections-result');
+
+  await page.getByRole('textbox', { name: 'Scrie o întrebare' }).fill('Cum comentez o secvență?');
+  await pressButton(page, 'Trimite întrebarea');
+  await expect(page.getByText(/întrebarea nu a fost citită/)).toBeInViewport(FUNCTION_WAIT);
+  await inspectScreen(page, 'corrections-tutor');
+
+  await pressButton(page, /Vezi transcrierea/);
+  await expect(page.getByRole('img', { name: 'Pagina 1' })).toBeVisible();
+  await inspectScreen(page, 'corrections-answer');
+});
+
+test('a photo survives a failed upload and a reload, and its correction is listed', async ({
+  page,
+}) => {
+  await signInStudent(page, { isPremium: true });
+  await pressButton(page, /Corectările mele/);
+  await expect(page.getByText('Nicio corectare încă')).toBeVisible();
+  await inspectScreen(page, 'corrections-empty-list');
+
+  await page.goto(`/exercises/lesson/${structuredExercise.lessonId}`);
+  await expect(page.getByText(/^Puncte pe cerințe/)).toBeVisible(FUNCTION_WAIT);
+  await pressButton(page, 'Fotografii');
+  await pressDevMenuControl(page, 'switch', 'Upload failure');
+  await addPhotos(page, ['page.jpg']);
+  await expect(page.getByText('Pagina nu a fost citită')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Pagina nu a fost citită')).toBeVisible();
+  await inspectScreen(page, 'corrections-upload-failure');
+
+  await pressButton(page, 'Încearcă din nou');
+  await expect(page.getByLabel('Transcrierea paginii 1')).toBeVisible(FUNCTION_WAIT);
+  await page.route('**/correctAnswer', async (route) => {
+    await inspectScreen(page, 'corrections-grading');
+    await route.continue();
+  });
+  await pressButton(page, 'Corectează');
+  await expect(page.getByText(/^Corectare automată/)).toBeVisible(FUNCTION_WAIT);
+
+  await page.goto('/corrections');
+  await expect(getPointsBadges(page)).toHaveCount(1);
+  await inspectScreen(page, 'corrections-list');
+});
+
+test('pasted notes become a pack of the accepted cards', async ({ page }) => {
+  await signInStudent(page, { isPremium: true });
+  await expect(page.getByText('Premium este activ')).toBeVisible(FUNCTION_WAIT);
+  await openTab(page, 'Carduri');
+  await pressButton(page, 'Carduri din notițe');
+  await page.getByRole('textbox', { name: 'Notițele tale' }).fill('Mitocondria produce energie.');
+  await inspectScreen(page, 'generation-notes');
+
+  await pressButton(page, 'Generează carduri');
+  await page.getByRole('button', { name: 'Elimină cardul 3' }).click(FUNCTION_WAIT);
+  await pressButton(page, 'Editează cardul 1');
+  await inspectScreen(page, 'generation-drafts');
+  await pressButton(page, 'Păstrează 2 carduri');
+  await pressButton(page, 'Salvează');
+
+  await expect(page.getByRole('button', { name: /\[Exemplu\]/ })).toHaveCount(2);
+});
