@@ -1,0 +1,2 @@
+id: sociology
+isBundled: true
