@@ -28,7 +28,7 @@ export function DraftPages({ uid, draft }: { uid: string; draft: CorrectionDraft
 
   return (
     <>
-      {pages.length > 0 && (
+      {pages.some(({ status }) => status !== 'failed') && (
         <Notice
           tone="primary"
           icon={Info}

@@ -4,11 +4,9 @@ import { createChatCompletionsModel } from '@/functions/src/languageModel/chatCo
 import { createDevServerServices } from './createDevServerServices';
 import { createEmulatorAdminApp } from './createEmulatorAdminApp';
 
-const {
-  LANGUAGE_MODEL_URL: baseUrl,
-  LANGUAGE_MODEL_NAME: modelName = '',
-  LANGUAGE_MODEL_API_KEY: apiKey = '',
-} = process.env;
+const baseUrl = process.env.LANGUAGE_MODEL_URL;
+const modelName = process.env.LANGUAGE_MODEL_NAME ?? '';
+const apiKey = process.env.LANGUAGE_MODEL_API_KEY ?? '';
 
 const services = createDevServerServices(createEmulatorAdminApp());
 if (baseUrl) {
