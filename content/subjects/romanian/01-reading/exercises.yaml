@@ -197,6 +197,7 @@
   rubric:
     - requirement: Precizezi starea, de exemplu nostalgia.
       maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Prezinți starea pe baza textului.
       maxPoints: 2
       levels:

@@ -185,7 +185,9 @@
 
     Prezintă, în minimum 50 de cuvinte, perspectiva narativă din fragment.
   rubric:
-    - { requirement: Precizezi că perspectiva este subiectivă., maxPoints: 2 }
+    - requirement: Precizezi că perspectiva este subiectivă.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Prezinți perspectiva prin raportare la text.
       maxPoints: 4
       levels:

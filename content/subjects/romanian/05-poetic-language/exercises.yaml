@@ -178,7 +178,9 @@
 
     Comentează, în minimum 50 de cuvinte, textul dat, evidențiind relația dintre ideea poetică și mijloacele artistice.
   rubric:
-    - { requirement: Formulezi ideea poetică., maxPoints: 2 }
+    - requirement: Formulezi ideea poetică.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Evidențiezi relația dintre idee și mijloacele artistice.
       maxPoints: 4
       levels:

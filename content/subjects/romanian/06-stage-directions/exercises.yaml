@@ -182,7 +182,9 @@
 
     Prezintă, în minimum 50 de cuvinte, rolul notațiilor autorului în fragment.
   rubric:
-    - { requirement: Precizezi rolul notațiilor autorului., maxPoints: 2 }
+    - requirement: Precizezi rolul notațiilor autorului.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Prezinți rolul lor prin raportare la fragment.
       maxPoints: 4
       levels:

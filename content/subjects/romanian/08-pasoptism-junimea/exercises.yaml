@@ -162,7 +162,9 @@
   points: 6
   prompt: Scrie primul reper al unui eseu despre „Alexandru Lăpușneanul”. Evidențiază două trăsături care permit încadrarea nuvelei într-o perioadă sau într-un curent.
   rubric:
-    - { requirement: Precizezi perioada pașoptistă sau romantismul., maxPoints: 2 }
+    - requirement: Precizezi perioada pașoptistă sau romantismul.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - { requirement: Numești două trăsături (câte un punct)., maxPoints: 2 }
     - { requirement: Evidențiezi fiecare trăsătură în nuvelă (câte un punct)., maxPoints: 2 }
   modelAnswer: |-
@@ -336,7 +338,9 @@
 
     Prezintă, în 30–50 de cuvinte, ideea junimistă pe care o ilustrează fragmentul.
   rubric:
-    - { requirement: Precizezi teoria formelor fără fond., maxPoints: 2 }
+    - requirement: Precizezi teoria formelor fără fond.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Prezinți ideea pe baza textului.
       maxPoints: 2
       levels:

@@ -166,7 +166,9 @@
   points: 6
   prompt: Scrie al doilea reper al unui eseu despre o poezie de Mihai Eminescu. Precizează tema și comentează două imagini sau idei poetice relevante pentru ea.
   rubric:
-    - { requirement: Precizezi tema poeziei alese., maxPoints: 2 }
+    - requirement: Precizezi tema poeziei alese.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Comentezi o primă imagine sau idee poetică.
       maxPoints: 2
       levels:

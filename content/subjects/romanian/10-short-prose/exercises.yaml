@@ -160,7 +160,9 @@
   points: 6
   prompt: Evidențiază o trăsătură a protagonistului dintr-un basm cult studiat, prin două secvențe comentate.
   rubric:
-    - { requirement: Precizezi o trăsătură a personajului., maxPoints: 2 }
+    - requirement: Precizezi o trăsătură a personajului.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Ilustrezi trăsătura printr-o primă secvență.
       maxPoints: 2
       levels:

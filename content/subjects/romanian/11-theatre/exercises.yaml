@@ -347,7 +347,9 @@
   points: 6
   prompt: Evidențiază două trăsături care permit încadrarea unei piese de Marin Sorescu într-o perioadă sau într-o orientare a teatrului.
   rubric:
-    - { requirement: Precizezi perioada sau orientarea., maxPoints: 2 }
+    - requirement: Precizezi perioada sau orientarea.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - { requirement: Numești două trăsături (câte un punct)., maxPoints: 2 }
     - { requirement: Evidențiezi fiecare trăsătură în piesă (câte un punct)., maxPoints: 2 }
   modelAnswer: |-

@@ -163,7 +163,9 @@
   points: 6
   prompt: Evidențiază două trăsături care permit încadrarea unei poezii de George Bacovia într-un curent literar.
   rubric:
-    - { requirement: Precizezi curentul literar., maxPoints: 2 }
+    - requirement: Precizezi curentul literar.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - { requirement: Numești două trăsături (câte un punct)., maxPoints: 2 }
     - { requirement: Evidențiezi fiecare trăsătură în poezie (câte un punct)., maxPoints: 2 }
   modelAnswer: |-
@@ -338,10 +340,14 @@
     - două imagini sau idei poetice relevante pentru temă;
     - două elemente de compoziție sau de limbaj.
   rubric:
-    - { requirement: Precizezi curentul literar., maxPoints: 2 }
+    - requirement: Precizezi curentul literar.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - { requirement: Numești două trăsături (câte un punct)., maxPoints: 2 }
     - { requirement: Evidențiezi fiecare trăsătură în poezie (câte un punct)., maxPoints: 2 }
-    - { requirement: Precizezi tema., maxPoints: 2 }
+    - requirement: Precizezi tema.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Comentezi o primă imagine sau idee poetică.
       maxPoints: 2
       levels:
@@ -575,7 +581,9 @@
   points: 6
   prompt: Precizează tema unei poezii tradiționaliste studiate și comentează două imagini sau idei poetice relevante pentru ea.
   rubric:
-    - { requirement: Precizezi tema poeziei alese., maxPoints: 2 }
+    - requirement: Precizezi tema poeziei alese.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Comentezi o primă imagine sau idee poetică.
       maxPoints: 2
       levels:

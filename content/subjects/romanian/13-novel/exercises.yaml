@@ -182,7 +182,9 @@
         - { points: 3, description: Prezentare adecvată și nuanțată }
         - { points: 2, description: Prezentare ezitantă }
         - { points: 1, description: Prezentare schematică }
-    - { requirement: Evidențiezi evoluția relației., maxPoints: 2 }
+    - requirement: Evidențiezi evoluția relației.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Ilustrezi relația printr-o primă secvență.
       maxPoints: 2
       levels:
@@ -367,7 +369,7 @@
   answer: Devine fragmentară și sare peste ani întregi.
   distractors:
     - text: Încetinește și se limitează la o singură vară.
-      feedback: O singură vară acoperă primul volum.
+      feedback: Primul volum este cel care acoperă o singură vară.
     - text: Ia forma jurnalului ținut de Catrina.
       feedback: Relatarea rămâne la persoana a III-a.
     - text: Părăsește realismul pentru fantastic.
@@ -410,7 +412,9 @@
   points: 6
   prompt: Precizează tema unui roman postbelic studiat și comentează două secvențe relevante pentru ea.
   rubric:
-    - { requirement: Precizezi tema romanului., maxPoints: 2 }
+    - requirement: Precizezi tema romanului.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Ilustrezi tema printr-o primă secvență.
       maxPoints: 2
       levels:

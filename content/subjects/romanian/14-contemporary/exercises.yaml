@@ -359,7 +359,9 @@
   points: 6
   prompt: Evidențiază două trăsături care permit încadrarea unui roman apărut după 1980 într-o orientare literară.
   rubric:
-    - { requirement: Precizezi orientarea literară., maxPoints: 2 }
+    - requirement: Precizezi orientarea literară.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - { requirement: Numești două trăsături (câte un punct)., maxPoints: 2 }
     - { requirement: Evidențiezi fiecare trăsătură în roman (câte un punct)., maxPoints: 2 }
   modelAnswer: |-
