@@ -130,7 +130,9 @@
     - două secvențe comentate, relevante pentru temă;
     - două elemente de structură, de compoziție sau de limbaj (de exemplu: conflict, incipit și final, perspectivă narativă).
   rubric:
-    - { requirement: 'Precizezi perioada, curentul sau orientarea în care se încadrează textul.', maxPoints: 2 }
+    - requirement: 'Precizezi perioada, curentul sau orientarea în care se încadrează textul.'
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Numești două trăsături care susțin încadrarea.
       maxPoints: 2
       levels:
@@ -141,7 +143,9 @@
       levels:
         - { points: 2, description: Ambele sunt ilustrate prin text }
         - { points: 1, description: Una singură este ilustrată prin text }
-    - { requirement: Precizezi tema textului., maxPoints: 2 }
+    - requirement: Precizezi tema textului.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Ilustrezi tema printr-o primă secvență.
       maxPoints: 2
       levels:

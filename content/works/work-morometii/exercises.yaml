@@ -136,7 +136,9 @@
         - { points: 6, description: Prezentare adecvată și nuanțată }
         - { points: 3, description: Prezentare ezitantă }
         - { points: 1, description: Prezentare schematică }
-    - { requirement: Precizezi o trăsătură a personajului., maxPoints: 2 }
+    - requirement: Precizezi o trăsătură a personajului.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Ilustrezi trăsătura printr-o primă secvență.
       maxPoints: 2
       levels:

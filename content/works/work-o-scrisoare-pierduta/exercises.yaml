@@ -99,7 +99,7 @@
   type: multipleChoice
   difficulty: 3
   points: 5
-  prompt: Cațavencu afirmă că „un popor care nu merge înainte stă pe loc”. Ce produce comicul de limbaj?
+  prompt: Un politician din „O scrisoare pierdută” afirmă că „un popor care nu merge înainte stă pe loc”. Ce produce comicul de limbaj?
   answer: un truism rostit ca o idee profundă
   distractors:
     - { text: un neologism pronunțat după ureche, feedback: 'Niciun cuvânt din enunț nu este stâlcit.' }
@@ -130,7 +130,9 @@
     - două secvențe comentate, relevante pentru temă;
     - două elemente de structură, de compoziție sau de limbaj (de exemplu: conflict dramatic, titlu, surse ale comicului).
   rubric:
-    - { requirement: 'Precizezi perioada, curentul sau orientarea în care se încadrează textul.', maxPoints: 2 }
+    - requirement: 'Precizezi perioada, curentul sau orientarea în care se încadrează textul.'
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Numești două trăsături care susțin încadrarea.
       maxPoints: 2
       levels:
@@ -141,7 +143,9 @@
       levels:
         - { points: 2, description: Ambele sunt ilustrate prin text }
         - { points: 1, description: Una singură este ilustrată prin text }
-    - { requirement: Precizezi tema textului., maxPoints: 2 }
+    - requirement: Precizezi tema textului.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Ilustrezi tema printr-o primă secvență.
       maxPoints: 2
       levels:

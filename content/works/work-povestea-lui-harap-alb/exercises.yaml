@@ -142,7 +142,9 @@
         - { points: 3, description: Prezentare adecvată și nuanțată }
         - { points: 2, description: Prezentare ezitantă }
         - { points: 1, description: Prezentare schematică }
-    - { requirement: Precizezi cum evoluează relația dintre cele două personaje., maxPoints: 2 }
+    - requirement: Precizezi cum evoluează relația dintre cele două personaje.
+      maxPoints: 2
+      levels: [{ points: 2, description: Cerință îndeplinită }]
     - requirement: Ilustrezi relația printr-o primă secvență.
       maxPoints: 2
       levels:
