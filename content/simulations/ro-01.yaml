@@ -27,8 +27,10 @@ sections:
        rubric:
        - requirement: Indici sensul cuvântului „socotea”, de exemplu „considera”.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Indici sensul secvenței „să bag de seamă”, de exemplu „să observ”.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: În text, cuvântul „socotea” are sensul de „considera”, iar secvența „să bag de seamă” înseamnă „să observ”.
@@ -43,6 +45,7 @@ sections:
        rubric:
        - requirement: Menționezi profesia de chirurg.
          maxPoints: 4
+         levels: [{ points: 4, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: La maturitate, autorul este medic chirurg.
@@ -57,8 +60,10 @@ sections:
        rubric:
        - requirement: Precizezi o trăsătură morală, de exemplu generozitatea, exigența sau răbdarea.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Citezi o secvență care dovedește trăsătura numită.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: 'Anton Veliciu este generos, deoarece renunță la plata pentru nouă zile de muncă: „Meșterul i-a cerut numai prețul pânzei”.'
@@ -73,6 +78,7 @@ sections:
        rubric:
        - requirement: Precizezi că pe margini se află însemnările mamei clientei.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Explici motivul pe baza textului.
          maxPoints: 2
          levels:
@@ -92,6 +98,7 @@ sections:
        rubric:
        - requirement: Precizezi schimbarea, de exemplu trecerea de la nemulțumire la pasiune.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Prezinți schimbarea pe baza textului.
          maxPoints: 2
          levels:
@@ -150,7 +157,7 @@ sections:
        - { requirement: Respecți normele limbii literare (cel mult o greșeală)., maxPoints: 1 }
        - { requirement: Respecți ortografia și punctuația (cel mult o greșeală)., maxPoints: 1 }
        - { requirement: Textul este lizibil și așezat în paragrafe., maxPoints: 1 }
-       - { requirement: Scrii minimum 150 de cuvinte., maxPoints: 1, minWordCount: 150 }
+       - { requirement: Scrii minimum 150 de cuvinte pe tema dată., maxPoints: 1, minWordCount: 150 }
        modelAnswer: |-
          Orice tânăr primește numeroase sfaturi, dar puține îi schimbă purtarea. Consider că exemplul personal educă mai mult decât îndemnurile, deoarece arată cum poate fi trăită o valoare.
 
@@ -193,8 +200,8 @@ sections:
          maxPoints: 4
          levels:
          - { points: 4, description: 'Prezentare adecvată și nuanțată, cu exemple din text' }
-         - { points: 2, description: Prezentare schematică sau ezitantă }
-         - { points: 1, description: Simplă enumerare a unor trăsături }
+         - { points: 2, description: Prezentare ezitantă }
+         - { points: 1, description: Prezentare schematică sau superficială }
        - { requirement: Folosești limba literară și rămâi la subiect., maxPoints: 1, minWordCount: 50 }
        - { requirement: Ideile se înlănțuie logic., maxPoints: 1, minWordCount: 50 }
        - { requirement: Respecți ortografia (cel mult o greșeală)., maxPoints: 1, minWordCount: 50 }
@@ -229,6 +236,7 @@ sections:
          - { points: 1, description: Prezentare schematică sau superficială }
        - requirement: Numești o trăsătură a personajului.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Comentezi o primă secvență care evidențiază trăsătura.
          maxPoints: 2
          levels:

@@ -27,8 +27,10 @@ sections:
        rubric:
        - requirement: Indici sensul cuvântului „născocești”, de exemplu „inventezi”.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Indici sensul secvenței „pe de rost”, de exemplu „pe dinafară”.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: În text, cuvântul „născocești” are sensul de „inventezi”, iar secvența „pe de rost” înseamnă „pe dinafară”.
@@ -43,6 +45,7 @@ sections:
        rubric:
        - requirement: Menționezi Valea Seacă.
          maxPoints: 4
+         levels: [{ points: 4, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: Traseul închis de salvamontiști trece prin Valea Seacă.
@@ -57,8 +60,10 @@ sections:
        rubric:
        - requirement: Precizezi o stare, de exemplu dorul de casă, singurătatea sau îndoiala.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Citezi o secvență care dovedește starea numită.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: În zilele cu ceață, autoarea simte dor de viața pe care a lăsat-o în urmă, după cum arată secvența „Îmi lipsesc lucruri de care mă plângeam”.
@@ -73,6 +78,7 @@ sections:
        rubric:
        - requirement: Precizezi că el nu acceptă trecerea în registru a unor valori nemăsurate.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Explici motivul pe baza textului.
          maxPoints: 2
          levels:
@@ -92,6 +98,7 @@ sections:
        rubric:
        - requirement: Precizezi efectul, de exemplu emoția descoperirii rostului muncii sale.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Prezinți efectul pe baza textului.
          maxPoints: 2
          levels:
@@ -150,7 +157,7 @@ sections:
        - { requirement: Respecți normele limbii literare (cel mult o greșeală)., maxPoints: 1 }
        - { requirement: Respecți ortografia și punctuația (cel mult o greșeală)., maxPoints: 1 }
        - { requirement: Textul este lizibil și așezat în paragrafe., maxPoints: 1 }
-       - { requirement: Scrii minimum 150 de cuvinte., maxPoints: 1, minWordCount: 150 }
+       - { requirement: Scrii minimum 150 de cuvinte pe tema dată., maxPoints: 1, minWordCount: 150 }
        modelAnswer: |-
          Înconjurați mereu de oameni și de mesaje, avem rareori răgazul să ne întrebăm cine suntem. În opinia mea, o perioadă de singurătate contribuie în mod real la cunoașterea de sine.
 
@@ -193,6 +200,7 @@ sections:
        rubric:
        - requirement: Formulezi ideea poetică, de exemplu supraviețuirea copilăriei în amintire.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Evidențiezi relația dintre ideea poetică și mijloacele artistice.
          maxPoints: 4
          levels:
@@ -239,6 +247,7 @@ sections:
          - { points: 1, description: Prezentare schematică sau superficială }
        - requirement: Precizezi cum evoluează relația dintre personaje.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Comentezi o primă secvență relevantă pentru relația lor.
          maxPoints: 2
          levels:

@@ -37,8 +37,10 @@ sections:
        rubric:
        - requirement: Indici sensul cuvântului „cuminte”, de exemplu „înțelept” sau „prudent”.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Indici sensul secvenței „dați de urma”, de exemplu „găsiți”.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: În text, cuvântul „cuminte” are sensul de „înțelept”, iar secvența „dați de urma” înseamnă „găsiți”.
@@ -53,6 +55,7 @@ sections:
        rubric:
        - requirement: Menționezi vârsta de patruzeci și opt de ani.
          maxPoints: 4
+         levels: [{ points: 4, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: Sabina Hurduzan a învățat să altoiască la patruzeci și opt de ani.
@@ -67,8 +70,10 @@ sections:
        rubric:
        - requirement: Precizezi atitudinea, de exemplu ironia sau neîncrederea.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Citezi o secvență care dovedește atitudinea numită.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: Vecinii au mai întâi o atitudine batjocoritoare față de preocuparea ei, după cum reiese din secvența „La început au râs”.
@@ -83,6 +88,7 @@ sections:
        rubric:
        - requirement: Precizezi că o parte dintre soiurile ei înfloresc mai târziu.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Explici motivul pe baza textului.
          maxPoints: 2
          levels:
@@ -102,6 +108,7 @@ sections:
        rubric:
        - requirement: Precizezi că ea dăruiește puieți absolvenților școlii.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Prezinți această soluție pe baza textului.
          maxPoints: 2
          levels:
@@ -160,7 +167,7 @@ sections:
        - { requirement: Respecți normele limbii literare (cel mult o greșeală)., maxPoints: 1 }
        - { requirement: Respecți ortografia și punctuația (cel mult o greșeală)., maxPoints: 1 }
        - { requirement: Textul este lizibil și așezat în paragrafe., maxPoints: 1 }
-       - { requirement: Scrii minimum 150 de cuvinte., maxPoints: 1, minWordCount: 150 }
+       - { requirement: Scrii minimum 150 de cuvinte pe tema dată., maxPoints: 1, minWordCount: 150 }
        modelAnswer: |-
          Noutatea este adesea confundată cu înlăturarea a tot ceea ce este vechi. Consider însă că progresul nu presupune renunțarea la moștenirea trecutului, ci folosirea ei cu discernământ.
 
@@ -202,6 +209,7 @@ sections:
        rubric:
        - requirement: Precizezi rolul notațiilor, de exemplu fixarea cadrului, îndrumarea jocului scenic și caracterizarea personajelor.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Prezinți rolul notațiilor pe baza fragmentului.
          maxPoints: 4
          levels:
@@ -236,12 +244,14 @@ sections:
        rubric:
        - requirement: Precizezi perioada, curentul sau orientarea tematică a poeziei.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Numești două trăsături care susțin încadrarea (câte un punct).
          maxPoints: 2
        - requirement: Ilustrezi cele două trăsături pe baza textului (câte un punct).
          maxPoints: 2
        - requirement: Precizezi tema textului.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Comentezi o primă imagine sau idee poetică relevantă pentru temă.
          maxPoints: 2
          levels:

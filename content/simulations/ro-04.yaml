@@ -27,8 +27,10 @@ sections:
        rubric:
        - requirement: Indici sensul cuvântului „ferecat”, de exemplu „încuiat”.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Indici sensul secvenței „de curând”, de exemplu „recent”.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: În text, cuvântul „ferecat” are sensul de „încuiat”, iar secvența „de curând” înseamnă „recent”.
@@ -43,6 +45,7 @@ sections:
        rubric:
        - requirement: Menționezi meseria de tâmplar.
          maxPoints: 4
+         levels: [{ points: 4, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: Primul adult care li se alătură elevilor este de meserie tâmplar.
@@ -57,8 +60,10 @@ sections:
        rubric:
        - requirement: Precizezi o trăsătură morală, de exemplu devotamentul sau sensibilitatea.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Citezi o secvență care dovedește trăsătura numită.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: Gavril Pașcu este devotat meseriei sale, fiindcă, și după închiderea sălii, „a venit lunar, pe scara din dos, să ungă aparatul”.
@@ -73,6 +78,7 @@ sections:
        rubric:
        - requirement: Precizezi că localnicii sunt atașați de scaunele pe care le-au reparat.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Explici motivul pe baza textului.
          maxPoints: 2
          levels:
@@ -92,6 +98,7 @@ sections:
        rubric:
        - requirement: Precizezi atmosfera, de exemplu una de sărbătoare.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Prezinți atmosfera pe baza primului paragraf.
          maxPoints: 2
          levels:
@@ -150,7 +157,7 @@ sections:
        - { requirement: Respecți normele limbii literare (cel mult o greșeală)., maxPoints: 1 }
        - { requirement: Respecți ortografia și punctuația (cel mult o greșeală)., maxPoints: 1 }
        - { requirement: Textul este lizibil și așezat în paragrafe., maxPoints: 1 }
-       - { requirement: Scrii minimum 150 de cuvinte., maxPoints: 1, minWordCount: 150 }
+       - { requirement: Scrii minimum 150 de cuvinte pe tema dată., maxPoints: 1, minWordCount: 150 }
        modelAnswer: |-
          Despre tineri se spune adesea că nu au nici bani, nici destulă experiență pentru a schimba ceva. Eu consider că inițiativele lor pot transforma viața unei comunități.
 
@@ -226,12 +233,14 @@ sections:
        rubric:
        - requirement: Precizezi perioada, curentul sau orientarea tematică a comediei.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Numești două trăsături care susțin încadrarea (câte un punct).
          maxPoints: 2
        - requirement: Ilustrezi cele două trăsături pe baza textului (câte un punct).
          maxPoints: 2
        - requirement: Precizezi tema textului.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Comentezi o primă scenă relevantă pentru temă.
          maxPoints: 2
          levels:

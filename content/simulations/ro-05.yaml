@@ -27,8 +27,10 @@ sections:
        rubric:
        - requirement: Indici sensul cuvântului „isprăvesc”, de exemplu „termin”.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Indici sensul secvenței „în cele din urmă”, de exemplu „într-un târziu” sau „în final”.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: În text, cuvântul „isprăvesc” are sensul de „termin”, iar secvența „în cele din urmă” înseamnă „într-un târziu”.
@@ -43,6 +45,7 @@ sections:
        rubric:
        - requirement: Menționezi orașul Viena.
          maxPoints: 4
+         levels: [{ points: 4, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: Autoarea spera să studieze cu o bursă la Viena.
@@ -57,8 +60,10 @@ sections:
        rubric:
        - requirement: Precizezi atitudinea, de exemplu superioritatea sau disprețul.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Citezi o secvență care dovedește atitudinea numită.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: 'Înainte de concurs, autoarea are o atitudine de superioritate față de colegii ei: „îi priveam de sus pe colegii care rămâneau seara în sălile de studiu”.'
@@ -73,6 +78,7 @@ sections:
        rubric:
        - requirement: Precizezi că profesoara vrea să îi arate că nu cunoaște cu adevărat lucrarea.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Explici motivul pe baza textului.
          maxPoints: 2
          levels:
@@ -92,6 +98,7 @@ sections:
        rubric:
        - requirement: Precizezi starea, de exemplu rușinea sau descurajarea.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Prezinți starea pe baza textului.
          maxPoints: 2
          levels:
@@ -150,7 +157,7 @@ sections:
        - { requirement: Respecți normele limbii literare (cel mult o greșeală)., maxPoints: 1 }
        - { requirement: Respecți ortografia și punctuația (cel mult o greșeală)., maxPoints: 1 }
        - { requirement: Textul este lizibil și așezat în paragrafe., maxPoints: 1 }
-       - { requirement: Scrii minimum 150 de cuvinte., maxPoints: 1, minWordCount: 150 }
+       - { requirement: Scrii minimum 150 de cuvinte pe tema dată., maxPoints: 1, minWordCount: 150 }
        modelAnswer: |-
          Când admirăm un artist sau un sportiv, suntem tentați să îi punem reușita numai pe seama înzestrării. Din punctul meu de vedere, talentul este un avantaj, dar nu este suficient pentru performanță.
 
@@ -189,8 +196,8 @@ sections:
          maxPoints: 4
          levels:
          - { points: 4, description: 'Prezentare adecvată și nuanțată, cu exemple din text' }
-         - { points: 2, description: Prezentare schematică sau ezitantă }
-         - { points: 1, description: Simplă enumerare a unor trăsături }
+         - { points: 2, description: Prezentare ezitantă }
+         - { points: 1, description: Prezentare schematică sau superficială }
        - { requirement: Folosești limba literară și rămâi la subiect., maxPoints: 1, minWordCount: 50 }
        - { requirement: Ideile se înlănțuie logic., maxPoints: 1, minWordCount: 50 }
        - { requirement: Respecți ortografia (cel mult o greșeală)., maxPoints: 1, minWordCount: 50 }
@@ -219,12 +226,14 @@ sections:
        rubric:
        - requirement: Precizezi perioada, curentul sau orientarea tematică a poeziei.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Numești două trăsături care susțin încadrarea (câte un punct).
          maxPoints: 2
        - requirement: Ilustrezi cele două trăsături pe baza textului (câte un punct).
          maxPoints: 2
        - requirement: Precizezi tema textului.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Comentezi o primă imagine sau idee poetică relevantă pentru temă.
          maxPoints: 2
          levels:
@@ -290,7 +299,7 @@ sections:
 
          Un element semnificativ este titlul, reluat în incipit. Pronumele „eu”, așezat pe primul loc, anunță caracterul de confesiune, iar verbul la forma negativă „nu strivesc” exprimă refuzul oricărei violențe asupra lumii. Metafora revelatorie „corola de minuni a lumii” înfățișează universul ca pe o floare, desăvârșită și fragilă, ale cărei petale sunt tainele. Cine le desface pentru a le cerceta distruge întregul, astfel încât titlul conține deja programul poetului.
 
-         Compoziția se întemeiază pe opoziția dintre „lumina mea” și „lumina altora”. Cele două metafore corespund tipurilor de cunoaștere pe care Blaga le va numi luciferică și paradiziacă: prima adâncește misterul, iar a doua îl reduce pe cale logică. Antiteza este susținută de verbe, căci lumina altora „sugrumă” vraja, pe când eul spune „sporesc”, „îmbogățesc” și „iubesc”. Finalul reia simetric enumerația de la început și dezvăluie cauza acestei atitudini, iubirea, care devine astfel o cale de cunoaștere.
+         Compoziția se întemeiază pe opoziția dintre „lumina mea” și „lumina altora”. Cele două metafore corespund tipurilor de cunoaștere pe care Blaga le va numi luciferică și paradisiacă: prima adâncește misterul, iar a doua îl reduce pe cale logică. Antiteza este susținută de verbe, căci lumina altora „sugrumă” vraja, pe când eul spune „sporesc”, „îmbogățesc” și „iubesc”. Finalul reia simetric enumerația de la început și dezvăluie cauza acestei atitudini, iubirea, care devine astfel o cale de cunoaștere.
 
          În concluzie, poezia este o artă poetică modernistă atât prin idee, cât și prin expresie. Cu ajutorul metaforei și al versului liber, Blaga definește creația ca pe o formă de respect în fața necunoscutului, iar pe poet, ca pe un păstrător al frumuseții tainice a lumii.
        explanation: Modelul tratează „Eu nu strivesc corola de minuni a lumii”. Citează numai sintagme de care ești sigur și interpretează-le.

@@ -13,7 +13,7 @@ sections:
       >
       > *14 iulie.* Zi grea. Mai jos de balastieră, râul curge tulbure, printre maluri scormonite. În sălcii atârnă pungi, până la înălțimea la care au ajuns apele în primăvară. Nicio pasăre, niciun copil la scăldat; se aud numai camioanele. În lecția mea, locul acesta se numește „valorificarea resurselor locale”. Am dictat formula la douăzeci și șase de serii de elevi și am dat note mari celor care au ținut-o minte. Am mers până seara fără să mă opresc și fără să-mi fie foame.
       >
-      > *17 iulie.* Am ajuns. Râul intră în fluviu fără nicio solemnitate, printre niște trestii. Am stat pe mal și mi-am recitit însemnările. Acum aș putea răspunde: la izvor nu are nicio culoare, în pădure e ca ceaiul, la Răchiți e verde, sub balastieră e ca cimentul, iar aici, seara, e de aramă. La toamnă am să cer două zile și un autobuz pentru clasa a zecea. Autobuzul ne va lăsa la pod. De acolo o luăm pe jos.
+      > *17 iulie.* Am ajuns. Râul intră în fluviu fără nicio solemnitate, printre niște trestii. Am stat pe mal și mi-am recitit însemnările. Acum aș putea răspunde: la izvor nu are nicio culoare, în pădure seamănă cu ceaiul, la Răchiți e verde, sub balastieră e de culoarea cimentului, iar aici, seara, e de aramă. La toamnă am să cer două zile și un autobuz pentru clasa a zecea. Autobuzul ne va lăsa la pod. De acolo o luăm pe jos.
       >
       > Octav Mereuță, *Pe firul apei* (jurnal fictiv)
     items:
@@ -27,8 +27,10 @@ sections:
        rubric:
        - requirement: Indici sensul cuvântului „popasuri”, de exemplu „opriri” sau „pauze”.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Indici sensul secvenței „de-a binelea”, de exemplu „cu adevărat”.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: În text, cuvântul „popasuri” are sensul de „opriri pentru odihnă”, iar secvența „de-a binelea” înseamnă „cu adevărat”.
@@ -43,6 +45,7 @@ sections:
        rubric:
        - requirement: Menționezi satul Răchiți.
          maxPoints: 4
+         levels: [{ points: 4, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: Autorul se adăpostește de ploaie în satul Răchiți.
@@ -57,8 +60,10 @@ sections:
        rubric:
        - requirement: Precizezi un avantaj, de exemplu răgazul de a observa natura.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Citezi o secvență care dovedește avantajul numit.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - { requirement: Formulezi răspunsul în enunț., maxPoints: 1 }
        - { requirement: 'Exprimarea, ortografia și punctuația sunt corecte.', maxPoints: 1 }
        modelAnswer: 'Abaterea de la plan îi oferă autorului răgazul de a observa viețuitoarele râului: „fiindcă am stat o oră cu picioarele în apă, am văzut o vidră”.'
@@ -73,6 +78,7 @@ sections:
        rubric:
        - requirement: Precizezi că autorul nu a putut răspunde la întrebarea unui elev despre râu.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Explici motivul pe baza textului.
          maxPoints: 2
          levels:
@@ -92,6 +98,7 @@ sections:
        rubric:
        - requirement: Precizezi o urmare, de exemplu degradarea peisajului sau dispariția vieții.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Prezinți urmarea pe baza însemnării indicate.
          maxPoints: 2
          levels:
@@ -150,7 +157,7 @@ sections:
        - { requirement: Respecți normele limbii literare (cel mult o greșeală)., maxPoints: 1 }
        - { requirement: Respecți ortografia și punctuația (cel mult o greșeală)., maxPoints: 1 }
        - { requirement: Textul este lizibil și așezat în paragrafe., maxPoints: 1 }
-       - { requirement: Scrii minimum 150 de cuvinte., maxPoints: 1, minWordCount: 150 }
+       - { requirement: Scrii minimum 150 de cuvinte pe tema dată., maxPoints: 1, minWordCount: 150 }
        modelAnswer: |-
          Cărțile ne pun la îndemână mai multe cunoștințe decât am putea aduna singuri într-o viață. Cu toate acestea, consider că ele pregătesc experiența directă, fără să o poată înlocui.
 
@@ -197,6 +204,7 @@ sections:
        rubric:
        - requirement: Formulezi ideea poetică, de exemplu neputința poemului de a cuprinde frumusețea întrezărită de creator.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Evidențiezi relația dintre ideea poetică și mijloacele artistice.
          maxPoints: 4
          levels:
@@ -237,6 +245,7 @@ sections:
          - { points: 1, description: Prezentare schematică sau superficială }
        - requirement: Numești o trăsătură a personajului.
          maxPoints: 2
+         levels: [{ points: 2, description: Cerință îndeplinită }]
        - requirement: Comentezi o primă secvență care evidențiază trăsătura.
          maxPoints: 2
          levels:
