@@ -63,10 +63,14 @@ service cloud.firestore {
 
       match /profile/{id} {
         allow create, update: if id == 'profile'
-          && isRecordWrite(uid, ['createdAt', 'language', 'themePreference', 'newCardsPerDay'])
+          && isRecordWrite(uid, [
+            'createdAt', 'language', 'themePreference', 'newCardsPerDay', 'minutesPerDay'
+          ])
           && getData().createdAt is number
           && getData().language in ['ro', 'en']
           && getData().themePreference in ['system', 'light', 'dark']
+          && getData().get('minutesPerDay', 1) is int
+          && getData().get('minutesPerDay', 1) > 0
           && getData().newCardsPerDay is int;
       }
 
@@ -96,6 +100,26 @@ service cloud.firestore {
       match /notes/{id} {
         allow create, update: if isRecordWrite(uid, ['html'])
           && isText(getData().html, 100000);
+      }
+
+      match /cardRevisions/{id} {
+        allow create, update: if isRecordWrite(uid, ['revisedAt'])
+          && getData().revisedAt is number;
+      }
+
+      match /reviewDays/{id} {
+        allow create, update: if isRecordWrite(uid, []);
+      }
+
+      match /mistakeReports/{id} {
+        allow create, update: if isRecordWrite(uid, [
+            'contentType', 'contentId', 'reason', 'comment', 'reportedAt'
+          ])
+          && getData().contentType in ['exercise', 'lesson', 'workText', 'simulationItem']
+          && isId(getData().contentId)
+          && getData().reason in ['incorrect', 'unclear', 'typo', 'other']
+          && isText(getData().comment, 1000)
+          && getData().reportedAt is number;
       }
 
       match /attempts/{id} {

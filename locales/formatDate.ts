@@ -5,6 +5,7 @@ const DATE_FORMATS = {
   dayMonth: { day: 'numeric', month: 'long' },
   dayMonthTime: { day: 'numeric', month: 'long', hour: '2-digit', minute: '2-digit' },
   dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  monthYear: { month: 'long', year: 'numeric' },
   numericDayMonth: { day: '2-digit', month: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

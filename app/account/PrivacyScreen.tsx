@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Cloud from 'lucide-react-native/icons/cloud';
+import Flag from 'lucide-react-native/icons/flag';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -21,6 +22,7 @@ const SECTIONS = [
   { id: 'simulations', icon: Timer },
   { id: 'premium', icon: Sparkles },
   { id: 'competition', icon: Trophy },
+  { id: 'reports', icon: Flag },
   { id: 'reminders', icon: Bell },
   { id: 'control', icon: ShieldCheck },
 ] as const;

@@ -3,6 +3,8 @@ import Library from 'lucide-react-native/icons/library';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MinutesPerDayField } from '@/app/progress/MinutesPerDayField';
+import { ProgressRow } from '@/app/progress/ProgressRow';
 import { SettingField } from '@/components/account/SettingField';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -28,6 +30,8 @@ export function StudySettings(): ReactElement {
         leading={<IconTile icon={Library} />}
         onPress={() => navigation.navigate('SubjectChoice')}
       />
+      <ProgressRow />
+      <MinutesPerDayField />
       <SettingField
         label={t('newCardsPerDay')}
         options={NEW_CARD_OPTIONS}

@@ -4,7 +4,9 @@ import { RecordConflicts } from '@/app/sync/RecordConflicts';
 import { ExerciseCorrectionOffer } from '@/app/corrections/ExerciseCorrectionOffer';
 import { ExerciseCardButton } from '@/app/flashcards/ExerciseCardButton';
 import { createLazyScreen } from '@/app/navigation/createLazyScreen';
+import { ReportButton } from '@/app/reports/ReportButton';
 import { ExerciseView } from '@/components/exercises/ExerciseView';
+import { FeedbackActionContext } from '@/components/exercises/FeedbackActionContext';
 import { SharedHeaderLayout } from '@/components/exercises/SharedHeaderLayout';
 import { ProgressHeader } from '@/components/ui/ProgressHeader';
 import type { ExerciseResult } from '@/domain/exercises/gradeExercise';
@@ -88,28 +90,32 @@ export function ExerciseRunner({
         />
       }
     >
-      {exercise.type === 'map' || exercise.type === 'climogram' ? (
-        <RecordedGeographyQuestion
-          key={exercise.id}
-          question={exercise}
-          onResult={saveResult}
-          onContinue={showNextExercise}
-        />
-      ) : (
-        <RecordedExercise
-          key={exercise.id}
-          exercise={exercise}
-          figuresByPath={figuresByPath}
-          mistakeAction={<ExerciseCardButton exercise={exercise} figuresByPath={figuresByPath} />}
-          onResult={saveResult}
-          onContinue={showNextExercise}
-          onSkip={() => {
-            saveOutcome('skipped');
-            showNextExercise();
-          }}
-          onOpenLesson={onOpenLesson && (() => onOpenLesson(exercise.lessonId))}
-        />
-      )}
+      <FeedbackActionContext
+        value={<ReportButton isIconOnly contentType="exercise" contentId={exercise.id} />}
+      >
+        {exercise.type === 'map' || exercise.type === 'climogram' ? (
+          <RecordedGeographyQuestion
+            key={exercise.id}
+            question={exercise}
+            onResult={saveResult}
+            onContinue={showNextExercise}
+          />
+        ) : (
+          <RecordedExercise
+            key={exercise.id}
+            exercise={exercise}
+            figuresByPath={figuresByPath}
+            mistakeAction={<ExerciseCardButton exercise={exercise} figuresByPath={figuresByPath} />}
+            onResult={saveResult}
+            onContinue={showNextExercise}
+            onSkip={() => {
+              saveOutcome('skipped');
+              showNextExercise();
+            }}
+            onOpenLesson={onOpenLesson && (() => onOpenLesson(exercise.lessonId))}
+          />
+        )}
+      </FeedbackActionContext>
     </SharedHeaderLayout>
   );
 }

@@ -1,6 +1,5 @@
-import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,25 +7,38 @@ import { DoubleTapGuard } from '@/components/exercises/DoubleTapGuard';
 import { FlipCard } from '@/components/flashcards/FlipCard';
 import { ReviewActions } from '@/components/flashcards/ReviewActions';
 import { ReviewSummary } from '@/components/flashcards/ReviewSummary';
+import { RevisionSummary } from '@/components/revision/RevisionSummary';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressHeader } from '@/components/ui/ProgressHeader';
 import { Screen } from '@/components/ui/Screen';
 import { SlideInView } from '@/components/ui/SlideInView';
 import { SPACING } from '@/constants/theme';
+import type { ReviewCard } from '@/domain/flashcards/flashcardTypes';
 import { countSteps } from '@/domain/flashcards/reviewSession';
 import { useReviewSession } from '@/hooks/flashcards/useReviewSession';
 import { useAppSelector } from '@/hooks/useStore';
-import type { ReviewQueue } from '@/store/flashcards/reviewQueue';
 import { selectRecord } from '@/store/records/recordSelectors';
 
-type Props = { queue: ReviewQueue; onRequestMore: () => void; onClose: () => void };
+type Props = {
+  cards: readonly ReviewCard[];
+  /** Leaves every schedule unchanged. */
+  isRevision?: boolean;
+  /** Shown above the button that closes the summary. */
+  summaryAction?: ReactNode;
+  onClose: () => void;
+};
 
-/** Shows the cards of a loaded queue one at a time, then the closing summary. */
-export function ReviewPlayer({ queue, onRequestMore, onClose }: Props): ReactElement {
+/** Shows `cards` one at a time, then the closing summary. */
+export function ReviewPlayer({
+  cards,
+  isRevision = false,
+  summaryAction,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation('flashcards');
   const { session, step, isRevealed, canUndo, revealAnswer, rateStep, undoRating } =
-    useReviewSession(queue.cards);
+    useReviewSession(cards, isRevision);
   const schedule = useAppSelector((state) =>
     step ? selectRecord(state, 'cardSchedules', step.card.id) : undefined,
   );
@@ -51,14 +63,7 @@ export function ReviewPlayer({ queue, onRequestMore, onClose }: Props): ReactEle
 
   const summaryActions = (
     <>
-      {queue.extraNewCount > 0 && (
-        <Button
-          variant="secondary"
-          icon={Plus}
-          label={t('moreNewCards', { count: queue.extraNewCount })}
-          onPress={onRequestMore}
-        />
-      )}
+      {summaryAction}
       <Button label={t('summary.close')} onPress={onClose} />
     </>
   );
@@ -79,6 +84,7 @@ export function ReviewPlayer({ queue, onRequestMore, onClose }: Props): ReactEle
             <ReviewActions
               schedule={schedule}
               isRepeat={step.isRepeat}
+              isRevision={isRevision}
               isRevealed={isRevealed}
               onReveal={revealAnswer}
               onRate={rateStep}
@@ -87,7 +93,11 @@ export function ReviewPlayer({ queue, onRequestMore, onClose }: Props): ReactEle
         </Screen>
       ) : (
         <Screen header={header} footer={summaryActions}>
-          <ReviewSummary cardCount={session.cards.length} ratingCounts={session.ratingCounts} />
+          {isRevision ? (
+            <RevisionSummary ratingCounts={session.ratingCounts} />
+          ) : (
+            <ReviewSummary cardCount={session.cards.length} ratingCounts={session.ratingCounts} />
+          )}
         </Screen>
       )}
     </DoubleTapGuard>

@@ -1,9 +1,11 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routeTypes';
 import { NothingDueState } from '@/components/flashcards/NothingDueState';
 import { ContentFailure } from '@/components/subjects/ContentFailure';
+import { Button } from '@/components/ui/Button';
 import { NotFoundState } from '@/components/ui/NotFoundState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -29,7 +31,17 @@ export function ReviewScreen({ navigation, route }: StackScreenProps<'Review'>):
   }, [failedPackCount, t]);
 
   if (queue && queue.cards.length > 0) {
-    return <ReviewPlayer queue={queue} onRequestMore={requestMore} onClose={navigation.goBack} />;
+    const moreButton = queue.extraNewCount > 0 && (
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label={t('moreNewCards', { count: queue.extraNewCount })}
+        onPress={requestMore}
+      />
+    );
+    return (
+      <ReviewPlayer cards={queue.cards} summaryAction={moreButton} onClose={navigation.goBack} />
+    );
   }
 
   function renderState(): ReactElement {

@@ -9,13 +9,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { GRADIENTS } from '@/constants/theme';
 import { listSubjectIds } from '@/domain/flashcards/packProgress';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
-import { selectDailyReviewPlan } from '@/store/flashcards/reviewPlan';
+import { selectPlannedReview } from '@/store/progress/remainingWork';
 
 export function DueCardsRow({ todayStartMs }: { todayStartMs: number }): ReactElement {
   const { t } = useTranslation(['flashcards', 'common']);
   const navigation = useNavigation();
   const { status, packs, dueCount, newCount } = useFocusedSelector((state) =>
-    selectDailyReviewPlan(state, todayStartMs),
+    selectPlannedReview(state, todayStartMs),
   );
   const icon =
     status === 'done' ? (
@@ -45,7 +45,7 @@ export function DueCardsRow({ todayStartMs }: { todayStartMs: number }): ReactEl
       title={status === 'due' ? t('dueCards', { count: dueCount }) : newCardsText}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={icon}
-      onPress={() => navigation.navigate('Review')}
+      onPress={() => navigation.navigate('Review', { mode: 'plan' })}
     />
   );
 }

@@ -4,34 +4,31 @@ import { useTranslation } from 'react-i18next';
 
 import { HomeHeader } from '@/components/home/HomeHeader';
 import { ScoreCard } from '@/components/progress/ScoreCard';
-import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { SectionHeader } from '@/components/ui/SectionHeader';
-import { findNextPaper, listExamPapers } from '@/domain/progress/examCalendar';
+import { findNextPaper } from '@/domain/progress/examCalendar';
 import { useTodayStartMs } from '@/hooks/useClockValue';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
-import { useAppSelector } from '@/hooks/useStore';
+import { selectExamPapers } from '@/store/progress/examPapers';
 import { selectScoreParts } from '@/store/progress/scoreParts';
-import { selectChosenSubjects } from '@/store/subjects/chosenSubjects';
 
 import { RunningAttempts } from '../simulations/RunningAttempts';
 import { ContinueSection } from './ContinueSection';
 import { DailyTestBanner } from './DailyTestBanner';
-import { DueCardsRow } from './DueCardsRow';
-import { MissedExercisesRow } from './MissedExercisesRow';
+import { PaceSection } from './PaceSection';
+import { SimulationSuggestion } from './SimulationSuggestion';
+import { TodaySection } from './TodaySection';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
   const todayStartMs = useTodayStartMs();
-  const chosenSubjects = useAppSelector(selectChosenSubjects);
   const scoreParts = useFocusedSelector((state) => selectScoreParts(state, todayStartMs));
-  const subjectIds = chosenSubjects.map(({ id }) => id);
-  const papers = listExamPapers(subjectIds, todayStartMs);
+  const papers = useFocusedSelector((state) => selectExamPapers(state, todayStartMs));
+  const isAfterExam = findNextPaper(papers) === undefined;
 
   return (
     <Screen header={<HomeHeader todayStartMs={todayStartMs} papers={papers} />}>
-      {!findNextPaper(papers) && (
+      {isAfterExam && (
         <Notice
           tone="success"
           icon={PartyPopper}
@@ -41,13 +38,11 @@ export function HomeScreen(): ReactElement {
       )}
       <RunningAttempts />
       <ScoreCard parts={scoreParts} />
-      <SectionHeader title={t('today.title')} />
-      <Card>
-        <DueCardsRow todayStartMs={todayStartMs} />
-        <MissedExercisesRow todayStartMs={todayStartMs} />
-      </Card>
+      <TodaySection todayStartMs={todayStartMs} isAfterExam={isAfterExam} />
+      <SimulationSuggestion todayStartMs={todayStartMs} />
       <DailyTestBanner todayStartMs={todayStartMs} />
       <ContinueSection />
+      <PaceSection todayStartMs={todayStartMs} />
     </Screen>
   );
 }

@@ -46,7 +46,7 @@ export type StackParamList = {
   NoteCard: { lessonId: string };
   ExercisePlayer: ExerciseSet;
   /** A bundled pack's id is its chapter's id. Without `packId`, reviews today's cards. */
-  Review: { packId?: string; mode?: 'extra' } | undefined;
+  Review: { packId?: string; mode?: 'extra' | 'plan' } | undefined;
   Pack: { packId: string };
   /** Without `cardId`, adds new cards. */
   CardEditor: { packId: string; cardId?: string };
@@ -58,6 +58,12 @@ export type StackParamList = {
   /** The runner, and then the result. */
   Simulation: { attemptId: string };
   SimulationItem: { attemptId: string; itemId: string };
+  Progress: undefined;
+  Search: undefined;
+  /** `scopeId` is a subject id or a chapter id. */
+  Revision: { scopeId: string };
+  /** Without `scopeId`, revises today's share of the cards that fall due after the exam. */
+  CardRevision: { scopeId?: string } | undefined;
   PastPapers: undefined;
   Works: undefined;
   Work: { workId: string };

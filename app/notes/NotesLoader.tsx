@@ -6,7 +6,7 @@ import { NotFoundState } from '@/components/ui/NotFoundState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useNotesLoad } from '@/hooks/notes/useNotesLoad';
+import { useCollectionLoad } from '@/hooks/useCollectionLoad';
 
 type Props = {
   onBack: () => void;
@@ -16,7 +16,7 @@ type Props = {
 
 export function NotesLoader({ onBack, children }: Props): ReactNode {
   const { t } = useTranslation('notes');
-  const { loadStatus, retryLoad } = useNotesLoad();
+  const { loadStatus, retryLoad } = useCollectionLoad('notes');
   if (children && loadStatus === 'loaded') return children;
 
   function renderState(): ReactElement {

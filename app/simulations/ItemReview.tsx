@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { CorrectionOffer } from '@/app/corrections/CorrectionOffer';
+import { ReportButton } from '@/app/reports/ReportButton';
 import { Markdown } from '@/components/markdown/Markdown';
 import { GuidedAssessment } from '@/components/simulations/GuidedAssessment';
 import { ItemSolution } from '@/components/simulations/ItemSolution';
@@ -127,6 +128,7 @@ export function ItemReview({
       ) : (
         <RubricScores rubric={item.rubric} requirementPoints={score.requirementPoints} />
       )}
+      <ReportButton contentType="simulationItem" contentId={item.id} />
     </Screen>
   );
 }

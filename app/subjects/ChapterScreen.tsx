@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routeTypes';
+import { RevisionLink } from '@/app/revision/RevisionLink';
 import { ChapterPractice } from '@/components/subjects/ChapterPractice';
 import { CoverageCard } from '@/components/subjects/CoverageCard';
 import { LessonList } from '@/components/subjects/LessonList';
@@ -80,6 +81,7 @@ export function ChapterScreen({ navigation, route }: StackScreenProps<'Chapter'>
         onOpenSummary={() => navigation.navigate('Summary', { chapterId })}
         onOpenCards={() => navigation.navigate('Review', { packId: chapterId })}
       />
+      <RevisionLink scopeId={chapterId} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routeTypes';
+import { ReportButton } from '@/app/reports/ReportButton';
 import { LessonActions } from '@/components/subjects/LessonActions';
 import { LinkCard } from '@/components/subjects/LinkCard';
 import { useSubjectAccent } from '@/components/subjects/useSubjectAccent';
@@ -82,7 +83,12 @@ function LessonReader({ navigation, location }: ReaderProps): ReactElement {
       <SubjectArticle
         subjectId={subject.id}
         getSource={(content) => content.lessonsById[lesson.id]?.body}
-        footer={nextLessonCard}
+        footer={
+          <>
+            {nextLessonCard}
+            <ReportButton contentType="lesson" contentId={lesson.id} />
+          </>
+        }
       />
     </Screen>
   );

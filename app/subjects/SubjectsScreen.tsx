@@ -1,9 +1,11 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TabScreenProps } from '@/app/navigation/routeTypes';
+import { RevisionLink } from '@/app/revision/RevisionLink';
 import { ChapterList } from '@/components/subjects/ChapterList';
 import { CoverageCard } from '@/components/subjects/CoverageCard';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -24,7 +26,7 @@ import { DownloadStatus } from './DownloadStatus';
 import { SubjectTools } from './SubjectTools';
 
 export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>): ReactElement {
-  const { t } = useTranslation(['subjects', 'common', 'onboarding', 'notes']);
+  const { t } = useTranslation(['subjects', 'common', 'onboarding', 'notes', 'search']);
   const chosenSubjects = useAppSelector(selectChosenSubjects);
   const subject =
     chosenSubjects.find(({ id }) => id === route.params?.subjectId) ?? chosenSubjects[0];
@@ -36,11 +38,18 @@ export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>
   const missedExerciseIds = useMissedExerciseIds();
 
   const headerActions = (
-    <IconButton
-      icon={NotebookPen}
-      accessibilityLabel={t('notes:listTitle')}
-      onPress={() => navigation.navigate('Notes')}
-    />
+    <>
+      <IconButton
+        icon={NotebookPen}
+        accessibilityLabel={t('notes:listTitle')}
+        onPress={() => navigation.navigate('Notes')}
+      />
+      <IconButton
+        icon={Search}
+        accessibilityLabel={t('search:title')}
+        onPress={() => navigation.navigate('Search')}
+      />
+    </>
   );
 
   return (
@@ -70,6 +79,7 @@ export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>
           />
           {!outline?.isBundled && <DownloadStatus subjectId={subject.id} />}
           <SubjectTools subjectId={subject.id} />
+          <RevisionLink scopeId={subject.id} />
           <ChapterList
             subjectId={subject.id}
             chapters={chapters}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routeTypes';
+import { ReportButton } from '@/app/reports/ReportButton';
 import { MarkdownArticle } from '@/components/markdown/MarkdownArticle';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -39,7 +40,10 @@ export function WorkTextScreen({ navigation, route }: StackScreenProps<'WorkText
         {textId === 'essay' && (
           <Badge label={t('common:wordCount', { count: countWords(source) })} />
         )}
-        <MarkdownArticle source={source} />
+        <MarkdownArticle
+          source={source}
+          footer={<ReportButton contentType="workText" contentId={`${workId}:${textId}`} />}
+        />
       </Screen>
     );
   }

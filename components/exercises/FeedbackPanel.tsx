@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -11,6 +11,8 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Icon } from '@/components/ui/Icon';
 import { SlideInView } from '@/components/ui/SlideInView';
 import { type ColorToken, MAX_CHROME_FONT_SCALE, SPACING } from '@/constants/theme';
+
+import { FeedbackActionContext } from './FeedbackActionContext';
 
 /** The share of the window's height beyond which the explanation scrolls. */
 const MAX_EXPLANATION_HEIGHT_RATIO = 0.22;
@@ -44,6 +46,7 @@ export function FeedbackPanel({
 }: Props): ReactElement {
   const { t } = useTranslation(['exercises', 'common']);
   const { height } = useWindowDimensions();
+  const action = useContext(FeedbackActionContext);
   const scrollViewRef = useRef<ScrollView>(null);
   const verdict = title ?? t(isCorrect ? 'feedback.correct' : 'feedback.incorrect');
   const color = isCorrect ? 'successText' : 'errorText';
@@ -74,6 +77,7 @@ export function FeedbackPanel({
             style={styles.lessonLink}
           />
         )}
+        {action && <View style={styles.action}>{action}</View>}
       </View>
       <ScrollView
         ref={scrollViewRef}
@@ -110,5 +114,6 @@ const styles = StyleSheet.create({
   panel: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   rowText: { flex: 1 },
+  action: { marginVertical: -SPACING.sm, marginRight: -SPACING.sm },
   lessonLink: { maxWidth: '50%', marginVertical: -SPACING.sm, marginRight: -SPACING.md },
 });

@@ -17,6 +17,7 @@ type Props = {
   /** Undefined for a new card. */
   schedule: CardSchedule | undefined;
   isRepeat: boolean;
+  isRevision: boolean;
   isRevealed: boolean;
   onReveal: () => void;
   onRate: (rating: Rating) => void;
@@ -25,6 +26,7 @@ type Props = {
 export function ReviewActions({
   schedule,
   isRepeat,
+  isRevision,
   isRevealed,
   onReveal,
   onRate,
@@ -35,12 +37,12 @@ export function ReviewActions({
     return <Button label={t('review.reveal')} onPress={onReveal} style={styles.revealButton} />;
   }
 
-  if (isRepeat) {
-    const repeatOptions: RatingOption[] = [
+  if (isRepeat || isRevision) {
+    const recallOptions: RatingOption[] = [
       { rating: 'again', label: t('review.notRecalled') },
-      { rating: 'good', label: t('review.recalled') },
+      { rating: 'good', label: t(isRepeat ? 'review.recalled' : 'review.known') },
     ];
-    return <RatingButtons options={repeatOptions} onRate={onRate} />;
+    return <RatingButtons options={recallOptions} onRate={onRate} />;
   }
 
   const options = RATINGS.map((rating) => {

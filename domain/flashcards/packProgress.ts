@@ -3,19 +3,22 @@ import type { SubjectId } from '../subjects/subjectIds';
 import { isDue } from '../time/dueDays';
 import type { PackOutline } from './flashcardTypes';
 
-type DueDate = Pick<CardSchedule, 'id' | 'dueAt'>;
+type ScheduleDates = Pick<CardSchedule, 'id' | 'dueAt' | 'lastReviewedAt'>;
 
 export type PackProgress = {
   pack: PackOutline;
   isOpened: boolean;
   /** One per reviewed card. */
-  schedules: readonly DueDate[];
+  schedules: readonly ScheduleDates[];
   dueCount: number;
   /** The unreviewed cards that can be introduced, before the daily limit applies. */
   availableNewCount: number;
 };
 
-function countUnreviewedCards(cardIds: readonly string[], schedules: readonly DueDate[]): number {
+function countUnreviewedCards(
+  cardIds: readonly string[],
+  schedules: readonly ScheduleDates[],
+): number {
   const unreviewedIds = new Set(cardIds);
   for (const { id } of schedules) unreviewedIds.delete(id);
   return unreviewedIds.size;

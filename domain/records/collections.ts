@@ -3,17 +3,20 @@ import type { z } from 'zod';
 import { attemptSchema } from './attemptSchema';
 import type { BaseRecord, WithoutMetadata } from './baseRecordSchema';
 import { cardGenerationSchema } from './cardGenerationSchema';
+import { cardRevisionSchema } from './cardRevisionSchema';
 import { cardScheduleSchema } from './cardScheduleSchema';
 import { cardSchema } from './cardSchema';
 import { chosenSubjectSchema } from './chosenSubjectSchema';
 import { competitionDraftSchema } from './competitionDraftSchema';
 import { conflictCopySchema } from './conflictCopySchema';
 import { correctionDraftSchema, tutorDraftSchema } from './correctionDraftSchemas';
+import { dailyPlanSchema } from './dailyPlanSchema';
 import { draftSchema } from './draftSchema';
 import { draftStateSchema } from './draftStateSchema';
 import { exerciseProgressSchema } from './exerciseProgressSchema';
 import { exerciseSessionSchema } from './exerciseSessionSchema';
 import { lessonProgressSchema } from './lessonProgressSchema';
+import { mistakeReportSchema } from './mistakeReportSchema';
 import { noteSchema } from './noteSchema';
 import { openedPackSchema } from './openedPackSchema';
 import { packSchema } from './packSchema';
@@ -21,6 +24,7 @@ import { packSummarySchema } from './packSummarySchema';
 import { playbackPositionSchema } from './playbackPositionSchema';
 import { profileSchema } from './profileSchema';
 import { queuedRequestSchema } from './queuedRequestSchema';
+import { reviewDaySchema } from './reviewDaySchema';
 import {
   simulationAnswerSchema,
   simulationAttemptRecordSchema,
@@ -58,6 +62,10 @@ const DEFINITIONS = {
   openedPacks: { schema: openedPackSchema },
   packs: { schema: packSchema },
   cards: { schema: cardSchema, isLazy: true, partitionField: 'packId', parentCollection: 'packs' },
+  cardRevisions: { schema: cardRevisionSchema },
+  reviewDays: { schema: reviewDaySchema },
+  mistakeReports: { schema: mistakeReportSchema, isLazy: true },
+  dailyPlans: { schema: dailyPlanSchema, isDeviceOnly: true },
   packSummaries: { schema: packSummarySchema, isDeviceOnly: true },
   exerciseProgress: { schema: exerciseProgressSchema, isDeviceOnly: true },
   exerciseSessions: { schema: exerciseSessionSchema, isDeviceOnly: true },

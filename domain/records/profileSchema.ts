@@ -9,6 +9,8 @@ export const profileSchema = baseRecordSchema.extend({
   language: z.enum(['ro', 'en']),
   themePreference: z.enum(['system', 'light', 'dark']),
   newCardsPerDay: z.int().nonnegative(),
+  /** Absent until the student chooses a value. */
+  minutesPerDay: z.int().positive().optional(),
 });
 
 export type Profile = z.infer<typeof profileSchema>;

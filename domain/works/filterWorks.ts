@@ -1,4 +1,4 @@
-import { normalizeText } from '../text/normalizeText';
+import { splitWords } from '../text/matchWords';
 import type { WorkOutline } from './workSchema';
 
 export type WorkFilter = {
@@ -8,10 +8,6 @@ export type WorkFilter = {
 };
 
 export const EMPTY_WORK_FILTER: WorkFilter = { query: '', genre: 'all', movement: 'all' };
-
-function splitWords(text: string): string[] {
-  return normalizeText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
-}
 
 /** Each field loses its spaces and punctuation, so that "IL" matches "I. L. Caragiale". */
 function getSearchText({ title, author, species }: WorkOutline): string {

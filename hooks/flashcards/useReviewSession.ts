@@ -12,12 +12,14 @@ import type { Rating } from '@/domain/flashcards/scheduleReview';
 import { playAnswerHaptic, playSelectionHaptic } from '@/hooks/haptics';
 import { useAppDispatch } from '@/hooks/useStore';
 import { rateCard, revertRating, type ScheduleChange } from '@/store/flashcards/ratings';
+import { recordReviewDay } from '@/store/progress/studyDays';
+import { recordCardRevision } from '@/store/revision/examCards';
 
 /** A node of the undo history, which is a linked list so that a rating copies nothing. */
 type HistoryNode = {
   session: ReviewSession;
   previous?: HistoryNode;
-  /** What the rating that led to this node saved. Absent after a repeat. */
+  /** What the rating that led to this node saved. Absent after a repeat and in a revision. */
   scheduleChange?: ScheduleChange;
 };
 
@@ -31,7 +33,11 @@ type ReviewControls = {
   undoRating: () => void;
 };
 
-export function useReviewSession(cards: readonly ReviewCard[]): ReviewControls {
+/** With `isRevision`, no rating changes a schedule. */
+export function useReviewSession(
+  cards: readonly ReviewCard[],
+  isRevision: boolean,
+): ReviewControls {
   const dispatch = useAppDispatch();
   const [history, setHistory] = useState<HistoryNode>({ session: createSession(cards) });
   const [isRevealed, setIsRevealed] = useState(false);
@@ -49,7 +55,10 @@ export function useReviewSession(cards: readonly ReviewCard[]): ReviewControls {
   function rateStep(rating: Rating): void {
     if (!step || !canRateRef.current) return;
     canRateRef.current = false;
-    const scheduleChange = step.isRepeat ? undefined : dispatch(rateCard(step.card, rating));
+    const isScheduled = !isRevision && !step.isRepeat;
+    const scheduleChange = isScheduled ? dispatch(rateCard(step.card, rating)) : undefined;
+    if (isRevision && rating !== 'again') dispatch(recordCardRevision(step.card.id));
+    dispatch(recordReviewDay());
     setHistory({ session: advanceSession(session, rating), previous: history, scheduleChange });
     setIsRevealed(false);
     playAnswerHaptic(rating !== 'again');

@@ -125,6 +125,10 @@ export const account = {
       title: 'The weekly competition',
       body: 'We store your answers. Signed-in students see the nickname that you choose, your score and the submission time, never your email address.',
     },
+    reports: {
+      title: 'Reported mistakes',
+      body: 'With an account, we store what you reported, your message and the time, until you delete the account. The content team reads them without your email address. Without an account, the app does not store the report.',
+    },
     reminders: {
       title: 'Reminders and crash reports',
       body: 'Reminders are scheduled on your device. After an error, we send its type, the app and system versions and the device model through Sentry, with nothing that you wrote.',

@@ -49,6 +49,7 @@ export const flashcards = {
     undo: 'Undo the last rating',
     repeat: 'Once more, for practice',
     notRecalled: 'Not yet',
+    known: 'I know it',
     recalled: 'I know it now',
   },
   summary: {

@@ -22,3 +22,7 @@ export { notes } from './notes';
 export { works } from './works';
 export { competition } from './competition';
 export { reminders } from './reminders';
+export { progress } from './progress';
+export { revision } from './revision';
+export { search } from './search';
+export { reports } from './reports';

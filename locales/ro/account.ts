@@ -122,6 +122,10 @@ export const account = {
       title: 'Concursul săptămânal',
       body: 'Păstrăm răspunsurile tale. Elevii conectați văd porecla pe care o alegi, punctajul și ora trimiterii, niciodată adresa de e-mail.',
     },
+    reports: {
+      title: 'Greșeli semnalate',
+      body: 'Cu un cont, păstrăm ce ai semnalat, mesajul tău și ora trimiterii, până îți ștergi contul. Echipa de conținut le citește fără adresa ta de e-mail. Fără cont, aplicația nu păstrează semnalarea.',
+    },
     reminders: {
       title: 'Mementouri și rapoarte de eroare',
       body: 'Mementourile sunt programate pe dispozitiv. Când apare o eroare, trimitem prin Sentry tipul ei, versiunea aplicației și a sistemului și modelul dispozitivului, fără nimic din ce ai scris.',

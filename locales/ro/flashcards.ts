@@ -54,6 +54,7 @@ export const flashcards = {
     undo: 'Anulează ultimul răspuns',
     repeat: 'Încă o dată, pentru fixare',
     notRecalled: 'Încă nu știu',
+    known: 'Știu',
     recalled: 'Acum știu',
   },
   summary: {

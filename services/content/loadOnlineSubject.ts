@@ -38,7 +38,7 @@ function parsePayload(payload: unknown): SubjectCopy {
   return { version, content: subjectContentSchema.parse(JSON.parse(json)) };
 }
 
-async function readStoredCopy(
+export async function readStoredCopy(
   subjectId: SubjectId,
   { keyValueStore }: ContentServices,
 ): Promise<SubjectCopy | undefined> {

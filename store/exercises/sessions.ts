@@ -5,7 +5,9 @@ import { listWorkExerciseIds, type WorkExerciseScope } from '@/domain/works/work
 import type { LessonLocation } from '@/services/content/contentIndex';
 import { findWork } from '@/services/works/workIndex';
 import type { RootState } from '@/store/createAppStore';
+import { listChapterExerciseIds } from '@/store/progress/mastery';
 import { selectRecord } from '@/store/records/recordSelectors';
+import { selectRevisionExerciseIds, selectScopeChapters } from '@/store/revision/revisionScope';
 import { selectSyllabusLessons } from '@/store/subjects/syllabus';
 
 import { selectDueMissedExercises } from './missedQueue';
@@ -13,7 +15,7 @@ import { selectDueMissedExercises } from './missedQueue';
 type WorkSet = { scope: WorkExerciseScope; scopeId: string };
 
 export type ExerciseSet =
-  { scope: 'chapter' | 'lesson'; scopeId: string } | WorkSet | { scope: 'missed' };
+  { scope: 'chapter' | 'lesson' | 'revision'; scopeId: string } | WorkSet | { scope: 'missed' };
 
 export function isWorkSet(set: ExerciseSet): set is WorkSet {
   return set.scope === 'workQuiz' || set.scope === 'workEssay';
@@ -30,12 +32,16 @@ export function selectSetLessons(state: RootState, set: ExerciseSet): LessonLoca
 
 export function selectIsKnownSet(state: RootState, set: ExerciseSet): boolean {
   if (isWorkSet(set)) return findWork(set.scopeId) !== undefined;
+  if (set.scope === 'revision') return selectScopeChapters(state, set.scopeId).length > 0;
   return set.scope === 'missed' || selectSetLessons(state, set).length > 0;
 }
 
 function selectSetExerciseIds(state: RootState, set: ExerciseSet, todayStartMs: number): string[] {
   if (set.scope === 'missed') {
     return selectDueMissedExercises(state, todayStartMs).map(({ exerciseId }) => exerciseId);
+  }
+  if (set.scope === 'revision') {
+    return selectScopeChapters(state, set.scopeId).flatMap(listChapterExerciseIds);
   }
   if (isWorkSet(set)) {
     const work = findWork(set.scopeId);
@@ -57,7 +63,16 @@ export function selectInitialSession(
     lastAnsweredAt: selectRecord(state, 'exerciseProgress', exerciseId)?.lastAnsweredAt,
   }));
   const savedSession = selectRecord(state, 'exerciseSessions', id);
-  if (!savedSession) return { id, ...startSession(candidates, nowMs) };
+
+  function createSession(startedAt: number): RecordFields<'exerciseSessions'> {
+    if (set.scope !== 'revision') {
+      return { id, ...startSession(candidates, startedAt, savedSession?.outcomesById) };
+    }
+    const exerciseIds = selectRevisionExerciseIds(state, set.scopeId, startedAt);
+    return { id, startedAt, exerciseIds, outcomesById: {} };
+  }
+
+  if (!savedSession) return createSession(nowMs);
 
   // What an earlier day's missed session answered can be due again today.
   const isExpired = set.scope === 'missed' && savedSession.startedAt < todayStartMs;
@@ -65,6 +80,5 @@ export function selectInitialSession(
   if (resumedSession) return { id, ...resumedSession };
 
   // startedAt identifies a session, so it must grow even when the clock is set back.
-  const startedAt = Math.max(nowMs, savedSession.startedAt + 1);
-  return { id, ...startSession(candidates, startedAt, savedSession.outcomesById) };
+  return createSession(Math.max(nowMs, savedSession.startedAt + 1));
 }

@@ -6,6 +6,7 @@ import type { CardSchedule } from '@/domain/records/cardScheduleSchema';
 import { getLocalDayStart } from '@/domain/time/localDays';
 import type { RootState } from '@/store/createAppStore';
 import { selectProfile } from '@/store/profile/profile';
+import { selectTodayStartMs } from '@/store/progress/examPapers';
 import { selectRecords } from '@/store/records/recordSelectors';
 import { selectSyllabusLessonsByCardId } from '@/store/subjects/syllabus';
 
@@ -13,8 +14,6 @@ import { selectPacks } from './packs';
 import { selectActiveSchedules } from './schedules';
 
 // These selectors scan every schedule. Subscribe to them with `useFocusedSelector` only.
-
-const selectTodayStartMs = (_state: RootState, todayStartMs: number): number => todayStartMs;
 
 const selectSchedulesByPackId = createSelector(
   [selectActiveSchedules, selectSyllabusLessonsByCardId],
@@ -48,21 +47,21 @@ export const selectPackProgress = createSelector(
   },
 );
 
-/** Returns `newCardsPerDay` minus the cards that were first reviewed today, in any pack. */
-export const selectNewCardLimit = createSelector(
-  [
-    (state: RootState) => selectProfile(state).newCardsPerDay,
-    (state: RootState) => selectRecords(state, 'cardSchedules'),
-    selectTodayStartMs,
-  ],
-  (newCardsPerDay, schedules, todayStartMs) => {
+/** Returns the number of cards that were first reviewed today, in any pack. */
+export const selectIntroducedCount = createSelector(
+  [(state: RootState) => selectRecords(state, 'cardSchedules'), selectTodayStartMs],
+  (schedules, todayStartMs) => {
     const tomorrowStartMs = getLocalDayStart(todayStartMs, 1);
-    const introducedCount = schedules.filter(
+    return schedules.filter(
       ({ firstReviewedAt }) => firstReviewedAt >= todayStartMs && firstReviewedAt < tomorrowStartMs,
     ).length;
-    return Math.max(0, newCardsPerDay - introducedCount);
   },
 );
+
+export function selectNewCardLimit(state: RootState, todayStartMs: number): number {
+  const { newCardsPerDay } = selectProfile(state);
+  return Math.max(0, newCardsPerDay - selectIntroducedCount(state, todayStartMs));
+}
 
 /** Returns today's review across all packs. */
 export const selectDailyReviewPlan = createSelector(

@@ -6,7 +6,8 @@ import {
   planReview,
 } from '@/domain/flashcards/reviewPlan';
 import { getLocalDayStart } from '@/domain/time/localDays';
-import type { AppThunk } from '@/store/createAppStore';
+import type { AppThunk, RootState } from '@/store/createAppStore';
+import { selectPlannedNewCardLimit } from '@/store/progress/dailyPlan';
 
 import { loadPackCards, markPackOpened, selectPack } from './packs';
 import { selectNewCardLimit, selectPackProgress } from './reviewPlan';
@@ -14,8 +15,8 @@ import { selectNewCardLimit, selectPackProgress } from './reviewPlan';
 export type ReviewRequest = {
   /** Without it, the review covers all packs. */
   packId?: string;
-  /** `extra` replaces the daily limit on new cards with `EXTRA_NEW_CARD_LIMIT`. */
-  mode?: 'extra';
+  /** Replaces the daily limit on new cards with `EXTRA_NEW_CARD_LIMIT`, or with the daily plan's. */
+  mode?: 'extra' | 'plan';
 };
 
 export type ReviewQueue = {
@@ -25,6 +26,16 @@ export type ReviewQueue = {
   extraNewCount: number;
   daysUntilFirstDue: number | null;
 };
+
+function selectModeLimit(
+  state: RootState,
+  mode: ReviewRequest['mode'],
+  todayStartMs: number,
+): number {
+  if (mode === 'extra') return EXTRA_NEW_CARD_LIMIT;
+  if (mode === 'plan') return selectPlannedNewCardLimit(state, todayStartMs);
+  return selectNewCardLimit(state, todayStartMs);
+}
 
 /**
  * Loads the cards of one review and marks its pack opened. Resolves to null for an unknown pack, and
@@ -46,9 +57,7 @@ export function loadReviewQueue({
     const packs = selectPackProgress(state, todayStartMs).filter(
       ({ pack }) => packId === undefined || pack.id === packId,
     );
-    const newCardLimit =
-      mode === 'extra' ? EXTRA_NEW_CARD_LIMIT : selectNewCardLimit(state, todayStartMs);
-    const plan = planReview(packs, newCardLimit);
+    const plan = planReview(packs, selectModeLimit(state, mode, todayStartMs));
     const results = await Promise.allSettled(
       plan.packs.map(async (plannedPack) => ({
         ...plannedPack,

@@ -3,7 +3,12 @@ import type { AppThunk, RootState } from '@/store/createAppStore';
 import { selectRecord } from '@/store/records/recordSelectors';
 import { saveRecord } from '@/store/records/recordThunks';
 
-type ProfileSettings = Pick<Profile, 'language' | 'themePreference' | 'newCardsPerDay'>;
+type ProfileSettings = Pick<
+  Profile,
+  'language' | 'themePreference' | 'newCardsPerDay' | 'minutesPerDay'
+>;
+
+const DEFAULT_MINUTES_PER_DAY = 30;
 
 const DEFAULT_SETTINGS: ProfileSettings = {
   language: 'ro',
@@ -14,6 +19,10 @@ const DEFAULT_SETTINGS: ProfileSettings = {
 /** Returns the default settings until a profile is saved. */
 export function selectProfile(state: RootState): ProfileSettings {
   return selectRecord(state, 'profile', PROFILE_ID) ?? DEFAULT_SETTINGS;
+}
+
+export function selectMinutesPerDay(state: RootState): number {
+  return selectProfile(state).minutesPerDay ?? DEFAULT_MINUTES_PER_DAY;
 }
 
 export function updateProfile(changes: Partial<ProfileSettings>): AppThunk {

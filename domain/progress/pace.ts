@@ -1,0 +1,38 @@
+import type { ExamPaper } from './examCalendar';
+import { roundUpEstimate, type StudyStep } from './studySteps';
+
+/** Each two minutes of new material are assumed to need one more for cards and missed exercises. */
+const REPETITION_MULTIPLIER = 1.5;
+const MAX_SUGGESTED_MINUTES_PER_DAY = 240;
+
+export type Pace = {
+  status: 'covered' | 'sufficient' | 'insufficient' | 'unreachable';
+  requiredMinutesPerDay: number;
+};
+
+/**
+ * Compares `minutesPerDay` with the pace that finishes each subject's `steps` before its own paper.
+ * `papers` are sorted by date, and each has a positive `daysLeft`.
+ */
+export function calculatePace(
+  steps: readonly Pick<StudyStep, 'subjectId' | 'minutes'>[],
+  papers: readonly Pick<ExamPaper, 'subjectId' | 'daysLeft'>[],
+  minutesPerDay: number,
+): Pace {
+  let cumulativeMinutes = 0;
+  let requiredMinutesPerDay = 0;
+  for (const { subjectId, daysLeft } of papers) {
+    cumulativeMinutes += steps
+      .filter((step) => step.subjectId === subjectId)
+      .reduce((sum, { minutes }) => sum + minutes * REPETITION_MULTIPLIER, 0);
+    const paperMinutesPerDay = roundUpEstimate(cumulativeMinutes / daysLeft);
+    requiredMinutesPerDay = Math.max(requiredMinutesPerDay, paperMinutesPerDay);
+  }
+  return { status: getStatus(requiredMinutesPerDay, minutesPerDay), requiredMinutesPerDay };
+}
+
+function getStatus(requiredMinutesPerDay: number, minutesPerDay: number): Pace['status'] {
+  if (requiredMinutesPerDay === 0) return 'covered';
+  if (requiredMinutesPerDay <= minutesPerDay) return 'sufficient';
+  return requiredMinutesPerDay <= MAX_SUGGESTED_MINUTES_PER_DAY ? 'insufficient' : 'unreachable';
+}

@@ -1,0 +1,44 @@
+export const progress = {
+  title: 'Progresul tău',
+  subtitle: 'Zile de studiu, ritm și capitole',
+  disclaimer: 'Arată doar munca ta. Nu prezice nota și nu te compară cu nimeni.',
+  minutesPerDay: 'Minute de studiu pe zi',
+  stats: { studyDays: 'Zile de studiu', streak: 'Zile la rând', solved: 'Exerciții corecte' },
+  calendar: {
+    weekdays: 'Lu Ma Mi Jo Vi Sâ Du',
+    previousMonth: 'Luna anterioară',
+    nextMonth: 'Luna următoare',
+    studyDay: '{{date}}: ai învățat',
+    hint: 'Ziua se colorează după o lecție, un exercițiu, un card sau o simulare.',
+  },
+  pace: {
+    title: 'Ritmul tău',
+    covered: {
+      title: 'Ai parcurs toată materia',
+      message: 'De acum, planul îți propune recapitulări.',
+    },
+    sufficient: {
+      title: 'Termini materia înainte de examen',
+      message: 'Cu {{chosenDuration}} pe zi ai timp de toate lecțiile și exercițiile rămase.',
+    },
+    insufficient: {
+      title: 'În ritmul ales nu termini materia',
+      message:
+        'Ai ales {{chosenDuration}} pe zi. Până la examen îți trebuie circa {{requiredDuration}} pe zi.',
+    },
+    unreachable: {
+      title: 'Nu mai este timp pentru toată materia',
+      message: 'Fiecare lecție contează. Planul începe cu capitolele la care greșești mai des.',
+    },
+  },
+  weak: {
+    title: 'Merită exersate',
+    accuracy: 'Corecte: {{correctCount}} din {{gradedCount}} încercate',
+  },
+  mastery: {
+    title: 'Cât stăpânești din fiecare capitol',
+    subject: 'Materia afișată',
+    solved: 'Exerciții corecte: {{correctCount}} din {{exerciseCount}}',
+    notStarted: 'Încă nu ai exersat',
+  },
+};

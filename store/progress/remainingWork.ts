@@ -1,0 +1,118 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { planReview, type ReviewPlan } from '@/domain/flashcards/reviewPlan';
+import {
+  countUnattemptedExercises,
+  estimateMinutes,
+  roundUpEstimate,
+} from '@/domain/progress/studySteps';
+import { REVISION_SET_SIZE } from '@/domain/revision/pickRevisionExercises';
+import type { LessonLocation } from '@/services/content/contentIndex';
+import type { RootState } from '@/store/createAppStore';
+import { selectDueMissedExercises } from '@/store/exercises/missedQueue';
+import { selectPackProgress } from '@/store/flashcards/reviewPlan';
+import { selectRecords } from '@/store/records/recordSelectors';
+import { selectExamCardIds } from '@/store/revision/examCards';
+import { selectSyllabusChapters, selectSyllabusLessons } from '@/store/subjects/syllabus';
+
+import { selectStudiedIds } from './coverage';
+import { selectDailyPlan, selectPlannedNewCardLimit } from './dailyPlan';
+import { selectTodayStartMs } from './examPapers';
+import { listChapterExerciseIds } from './mastery';
+
+export type PlanTask = {
+  kind: 'reading' | 'practice' | 'revision';
+  /** Lessons for `reading`, and exercises otherwise. */
+  remainingCount: number;
+  remainingMinutes: number;
+  /** The lesson to open next, or the chapter for `revision`. Undefined once the task is finished. */
+  target: { id: string; title: string } | undefined;
+};
+
+function findLessons(
+  locations: readonly LessonLocation[],
+  lessonIds: readonly string[],
+): LessonLocation['lesson'][] {
+  return lessonIds.flatMap((id) => locations.find(({ lesson }) => lesson.id === id)?.lesson ?? []);
+}
+
+const selectReadingTask = createSelector(
+  [selectDailyPlan, selectSyllabusLessons, selectStudiedIds],
+  ({ readingLessonIds }, locations, { coveredLessonIds }): PlanTask | null => {
+    if (readingLessonIds.length === 0) return null;
+    const lessons = findLessons(locations, readingLessonIds).filter(
+      ({ id }) => !coveredLessonIds.has(id),
+    );
+    return {
+      kind: 'reading',
+      remainingCount: lessons.length,
+      remainingMinutes: lessons.reduce((sum, { readingMinutes }) => sum + readingMinutes, 0),
+      target: lessons[0],
+    };
+  },
+);
+
+const selectPracticeTask = createSelector(
+  [selectDailyPlan, selectSyllabusLessons, selectStudiedIds],
+  ({ practiceLessonIds }, locations, studiedIds): PlanTask | null => {
+    if (practiceLessonIds.length === 0) return null;
+    const lessons = findLessons(locations, practiceLessonIds);
+    const exerciseCount = lessons.reduce(
+      (sum, lesson) => sum + countUnattemptedExercises(lesson, studiedIds),
+      0,
+    );
+    return {
+      kind: 'practice',
+      remainingCount: exerciseCount,
+      remainingMinutes: estimateMinutes({ exerciseCount }),
+      target: lessons.find((lesson) => countUnattemptedExercises(lesson, studiedIds) > 0),
+    };
+  },
+);
+
+const selectRevisionTask = createSelector(
+  [
+    selectDailyPlan,
+    selectSyllabusChapters,
+    (state: RootState) => selectRecords(state, 'exerciseProgress'),
+    selectTodayStartMs,
+  ],
+  ({ revisionChapterId }, locations, exerciseProgress, todayStartMs): PlanTask | null => {
+    const location = locations.find(({ chapter }) => chapter.id === revisionChapterId);
+    if (!location) return null;
+    const exerciseIds = new Set(listChapterExerciseIds(location));
+    const answeredCount = exerciseProgress.filter(
+      ({ id, lastAnsweredAt }) => lastAnsweredAt >= todayStartMs && exerciseIds.has(id),
+    ).length;
+    const setSize = Math.min(REVISION_SET_SIZE, exerciseIds.size);
+    const exerciseCount = Math.max(0, setSize - answeredCount);
+    return {
+      kind: 'revision',
+      remainingCount: exerciseCount,
+      remainingMinutes: estimateMinutes({ exerciseCount }),
+      target: exerciseCount > 0 ? location.chapter : undefined,
+    };
+  },
+);
+
+/** Returns the plan's tasks besides cards and missed exercises, finished ones included. */
+export const selectPlanTasks = createSelector(
+  [selectReadingTask, selectPracticeTask, selectRevisionTask],
+  (...tasks) => tasks.filter((task) => task !== null),
+);
+
+export const selectPlannedReview: (state: RootState, todayStartMs: number) => ReviewPlan =
+  createSelector([selectPackProgress, selectPlannedNewCardLimit], planReview);
+
+/** Returns the estimate for all that remains of today's plan. It is 0 only when nothing remains. */
+export const selectRemainingMinutes = createSelector(
+  [selectPlannedReview, selectExamCardIds, selectDueMissedExercises, selectPlanTasks],
+  ({ dueCount, newCount }, examCardIds, missedExercises, tasks) => {
+    const repetitionMinutes = estimateMinutes({
+      cardCount: dueCount + newCount + examCardIds.length,
+      exerciseCount: missedExercises.length,
+    });
+    const taskMinutes = tasks.reduce((sum, { remainingMinutes }) => sum + remainingMinutes, 0);
+    return roundUpEstimate(repetitionMinutes + taskMinutes);
+  },
+);

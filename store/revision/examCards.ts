@@ -1,0 +1,40 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { isInFinalWeeks, listExamCardIds } from '@/domain/revision/examCards';
+import { getLocalDayStart } from '@/domain/time/localDays';
+import type { AppThunk, RootState } from '@/store/createAppStore';
+import { selectPackProgress } from '@/store/flashcards/reviewPlan';
+import { selectExamPapers, selectTodayStartMs } from '@/store/progress/examPapers';
+import { selectRecords } from '@/store/records/recordSelectors';
+import { saveRecord } from '@/store/records/recordThunks';
+
+/** Returns today's share of the cards that would next fall due after their paper. */
+export const selectExamCardIds = createSelector(
+  [
+    selectExamPapers,
+    selectPackProgress,
+    (state: RootState) => selectRecords(state, 'cardRevisions'),
+    selectTodayStartMs,
+  ],
+  (papers, packs, revisions, todayStartMs): string[] => {
+    const revisedAtById = new Map(revisions.map(({ id, revisedAt }) => [id, revisedAt]));
+    // An own pack has no subject, so its cards are revised before the first paper.
+    const firstSubjectId = papers[0]?.subjectId;
+    return papers.filter(isInFinalWeeks).flatMap(({ subjectId, daysLeft }) => {
+      const schedules = packs
+        .filter(({ pack }) => (pack.subjectId ?? firstSubjectId) === subjectId)
+        .flatMap((pack) => pack.schedules);
+      return listExamCardIds({ schedules, revisedAtById, daysLeft, todayStartMs });
+    });
+  },
+);
+
+/** Stores nothing outside the final weeks, when no rule reads a revision. */
+export function recordCardRevision(cardId: string): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const nowMs = clock.getNowMs();
+    if (selectExamPapers(getState(), getLocalDayStart(nowMs)).some(isInFinalWeeks)) {
+      dispatch(saveRecord('cardRevisions', { id: cardId, revisedAt: nowMs }));
+    }
+  };
+}

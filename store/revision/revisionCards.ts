@@ -1,0 +1,34 @@
+import type { PackOutline, ReviewCard } from '@/domain/flashcards/flashcardTypes';
+import { getLocalDayStart } from '@/domain/time/localDays';
+import type { AppThunk } from '@/store/createAppStore';
+import { loadPackCards, selectPacks } from '@/store/flashcards/packs';
+import { selectPackProgress } from '@/store/flashcards/reviewPlan';
+
+import { selectExamCardIds } from './examCards';
+
+function loadCards(packs: readonly PackOutline[]): AppThunk<Promise<ReviewCard[]>> {
+  return async (dispatch) =>
+    (await Promise.all(packs.map((pack) => dispatch(loadPackCards(pack))))).flat();
+}
+
+/** Resolves to every card of a subject or a chapter, in study order. */
+export function loadScopeCards(scopeId: string): AppThunk<Promise<ReviewCard[]>> {
+  return (dispatch, getState) => {
+    const packs = selectPacks(getState()).filter(
+      ({ id, subjectId }) => id === scopeId || subjectId === scopeId,
+    );
+    return dispatch(loadCards(packs));
+  };
+}
+
+/** Resolves to the cards of `selectExamCardIds`. */
+export function loadExamCards(): AppThunk<Promise<ReviewCard[]>> {
+  return async (dispatch, getState, { clock }) => {
+    const todayStartMs = getLocalDayStart(clock.getNowMs());
+    const cardIds = new Set(selectExamCardIds(getState(), todayStartMs));
+    const packs = selectPackProgress(getState(), todayStartMs)
+      .filter(({ schedules }) => schedules.some(({ id }) => cardIds.has(id)))
+      .map(({ pack }) => pack);
+    return (await dispatch(loadCards(packs))).filter(({ id }) => cardIds.has(id));
+  };
+}
