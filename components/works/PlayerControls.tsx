@@ -1,7 +1,5 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SkipBack from 'lucide-react-native/icons/skip-back';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +14,7 @@ import { MAX_CHROME_FONT_SCALE, RADII, SHADOWS } from '@/constants/theme';
 import { getNextPlaybackRate, type PlaybackState } from '@/domain/works/playback';
 
 import { SeekBar } from './SeekBar';
+import { SkipButton } from './SkipButton';
 
 const SKIP_SECONDS = 15;
 const PLAY_BUTTON_SIZE = 64;
@@ -43,6 +42,10 @@ export function PlayerControls({
   const isBuffering = status === 'buffering';
   const canPause = status === 'playing' || isBuffering;
 
+  function seekByOffset(offsetSeconds: number): void {
+    onSeek(positionSeconds + offsetSeconds);
+  }
+
   return (
     <View>
       <SeekBar
@@ -59,11 +62,7 @@ export function PlayerControls({
             onPress={() => onSeek(0)}
           />
         </View>
-        <IconButton
-          icon={RotateCcw}
-          accessibilityLabel={t('player.skipBackward', { seconds: SKIP_SECONDS })}
-          onPress={() => onSeek(positionSeconds - SKIP_SECONDS)}
-        />
+        <SkipButton offsetSeconds={-SKIP_SECONDS} onSkip={seekByOffset} />
         <Touchable
           aria-label={t(canPause ? 'player.pause' : 'player.play')}
           aria-busy={isBuffering}
@@ -76,11 +75,7 @@ export function PlayerControls({
             <Icon icon={canPause ? Pause : Play} color="onPrimary" size={28} />
           )}
         </Touchable>
-        <IconButton
-          icon={RotateCw}
-          accessibilityLabel={t('player.skipForward', { seconds: SKIP_SECONDS })}
-          onPress={() => onSeek(positionSeconds + SKIP_SECONDS)}
-        />
+        <SkipButton offsetSeconds={SKIP_SECONDS} onSkip={seekByOffset} />
         <Touchable
           aria-label={t('player.rateLabel', { rate })}
           onPress={() => onRateChange(getNextPlaybackRate(rate))}

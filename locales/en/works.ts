@@ -36,7 +36,7 @@ export const works = {
   texts: {
     study: { title: 'Study text', subtitle: 'Context, content, themes and structure' },
     plan: { title: 'Essay plan', subtitle: 'What to write for each requirement' },
-    essay: { title: 'Model essay', subtitle: 'A complete answer, start to finish' },
+    essay: { title: 'Model essay', subtitle: 'What a complete answer looks like' },
   },
   practice: {
     workQuiz: 'Answer the grids',

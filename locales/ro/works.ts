@@ -37,7 +37,7 @@ export const works = {
   texts: {
     study: { title: 'Fișa operei', subtitle: 'Context, conținut, teme și structură' },
     plan: { title: 'Planul eseului', subtitle: 'Ce scrii la fiecare cerință' },
-    essay: { title: 'Eseu model', subtitle: 'Un răspuns complet, de la cap la coadă' },
+    essay: { title: 'Eseu model', subtitle: 'Cum arată un răspuns complet' },
   },
   practice: {
     workQuiz: 'Rezolvă grilele',
@@ -93,7 +93,7 @@ export const works = {
   problems: {
     offline: {
       title: 'Disponibil online',
-      message: 'Comentariul nu este descărcat. Conectează-te la internet sau citește transcrierea.',
+      message: 'Comentariul nu este descărcat. Pornește internetul sau citește transcrierea.',
     },
     noVoice: {
       title: 'Lipsește vocea în limba română',
