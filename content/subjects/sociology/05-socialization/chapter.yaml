@@ -1,0 +1,4 @@
+id: soc-chapter-socialization
+title: Socializarea
+schoolYear: 11
+syllabusVariants: []
