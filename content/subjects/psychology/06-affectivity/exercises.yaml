@@ -171,7 +171,7 @@
     - requirement: Precizează o deosebire între emoție și sentiment.
       maxPoints: 2
   modelAnswer: |-
-    Afecțiunea purtată „de ani întregi” este un **sentiment**, iar „se bucură” indică o **emoție curentă**. „Zâmbește larg” ține de **mimică**, iar „aleargă cu brațele deschise”, de **pantomimică**.
+    Afecțiunea purtată „de ani întregi” este un **sentiment**, iar „se bucură” indică o **emoție curentă**. „Zâmbește larg” ține de **mimică**, iar „aleargă spre el cu brațele deschise”, de **pantomimică**.
 
     Emoția este scurtă și legată de situație, pe când sentimentul este durabil și persistă în absența persoanei iubite.
   explanation: Indicațiile de timp din text te ajută să deosebești emoția de sentiment.

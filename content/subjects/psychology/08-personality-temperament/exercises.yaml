@@ -111,7 +111,7 @@
       feedback: Reușita la desen este o aptitudine.
     - text: aptitudini, temperament, caracter
       feedback: Lentoarea ține de dinamica reacțiilor.
-  explanation: Ritmul indică temperamentul, performanța indică aptitudinile, iar însușirea morală indică caracterul.
+  explanation: Ritmul indică temperamentul, performanța indică aptitudinile, iar însușirea morală ține de caracter.
 - id: psy-personality-09
   lessonId: psy-personality
   type: fillInBlank

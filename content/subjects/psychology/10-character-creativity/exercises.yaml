@@ -334,7 +334,7 @@
     - requirement: Argumentează prin rolul a cel puțin unui alt factor al creativității.
       maxPoints: 2
   modelAnswer: |-
-    „Calmă și lentă din fire” indică **temperamentul**, „pricepere tehnică ieșită din comun” indică **aptitudinile**, „muncește conștiincios” indică **caracterul**, iar „un filtru original și ieftin” indică **creativitatea**.
+    „Calmă și lentă din fire” indică **temperamentul**, „pricepere tehnică ieșită din comun” indică **aptitudinile**, „muncește conștiincios” arată **caracterul**, iar „un filtru de apă original și ieftin” arată **creativitatea**.
 
     Imaginația nu este suficientă, deoarece o idee devine produs numai prin muncă și verificare. Fără perseverență, Eliza s-ar fi oprit înaintea celor zeci de încercări.
   explanation: Caută pe rând ritmul, performanța, însușirile morale și produsul original.
