@@ -103,7 +103,7 @@
   type: multipleChoice
   difficulty: 2
   points: 3
-  prompt: O minge este aruncată vertical în sus. Ce valori au modulele vitezei și accelerației în punctul cel mai înalt?
+  prompt: O minge este aruncată vertical în sus, cu viteza $v_0$. Ce valori au modulele vitezei și accelerației în punctul cel mai înalt?
   answer: $v=0$ și $a=g$
   distractors:
     - { text: $v=0$ și $a=0$, feedback: Fără accelerație mingea ar rămâne suspendată. }

@@ -115,7 +115,7 @@
   type: multipleChoice
   difficulty: 3
   points: 3
-  prompt: Aceeași forță rezultantă imprimă unui corp 3 m/s², iar altuia 6 m/s². Ce accelerație imprimă corpurilor lipite?
+  prompt: Aceeași forță rezultantă imprimă unui corp accelerația de 3 m/s², iar altuia accelerația de 6 m/s². Ce accelerație imprimă corpurilor lipite?
   answer: 2 m/s²
   distractors:
     - { text: 9 m/s², feedback: 'Se adună masele, nu accelerațiile.' }
@@ -166,7 +166,7 @@
   type: matching
   difficulty: 1
   points: 3
-  prompt: Asociază fiecare mărime din dinamică cu unitatea ei.
+  prompt: Asociază mărimile folosite în studiul forțelor cu unitățile lor.
   pairs:
     - { left: constanta elastică, right: N/m }
     - { left: modulul lui Young, right: N/m² }

@@ -1,4 +1,4 @@
 id: phys-chapter-waves-photons
 title: Interferența și efectul fotoelectric
-schoolYear: 9
+schoolYear: 11
 syllabusVariants: [optics]
