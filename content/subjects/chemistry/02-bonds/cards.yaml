@@ -24,7 +24,7 @@
   back: Ionii ocupă poziții fixe în rețea.
 - id: chem-bonds-card-07
   lessonId: chem-bonds
-  front: De ce atomi trebuie să fie legat hidrogenul ca să formeze legături de hidrogen?
+  front: De atomii căror elemente trebuie să fie legat hidrogenul ca să formeze legături de hidrogen?
   back: De fluor, oxigen sau azot.
 - id: chem-bonds-card-08
   lessonId: chem-bonds

@@ -239,7 +239,7 @@
     right: $\mathrm{HCO_3^-}$
   - left: $\mathrm{HCO_3^-}$
     right: $\mathrm{CO_3^{2-}}$
-  explanation: Baza conjugată are un hidrogen mai puțin și sarcina mai mică cu o unitate.
+  explanation: Baza conjugată are un hidrogen mai puțin și sarcina cu o unitate mai mică.
 - id: chem-ph-05
   lessonId: chem-ph
   type: multipleChoice

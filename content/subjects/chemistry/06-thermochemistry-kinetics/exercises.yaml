@@ -317,7 +317,7 @@
   type: multipleChoice
   difficulty: 2
   points: 3
-  prompt: Două probe identice de apă oxigenată se descompun complet, una singură în prezența dioxidului de mangan. Ce dă proba catalizată?
+  prompt: Două probe identice de apă oxigenată se descompun complet, una în prezența dioxidului de mangan, iar cealaltă fără catalizator. Ce dă proba catalizată?
   answer: Tot atât oxigen, într-un timp mai scurt
   distractors:
   - text: Mai mult oxigen, într-un timp mai scurt

@@ -360,7 +360,7 @@
   type: matching
   difficulty: 1
   points: 4
-  prompt: Asociază fiecare transformare organică cu tipul reacției.
+  prompt: Asociază transformările compușilor organici cu tipul reacției.
   pairs:
   - left: din metan în clorometan
     right: substituție

@@ -255,7 +255,7 @@
     right: ramifică fără a schimba formula
   - left: reformare catalitică
     right: produce arene și hidrogen
-  explanation: Distilarea doar separă; celelalte procese schimbă moleculele, pentru o benzină mai multă sau mai bună.
+  explanation: Distilarea doar separă; celelalte procese schimbă moleculele, pentru a mări cantitatea sau calitatea benzinei.
 - id: chem-gasoline-06
   lessonId: chem-gasoline
   type: multipleChoice

@@ -157,7 +157,7 @@
   type: multipleChoice
   difficulty: 3
   points: 3
-  prompt: Un amestec de 0,5 mol de etan și etenă consumă, la întuneric, 32 g de brom (Br = 80). Care este procentul molar de etan?
+  prompt: Un amestec de etan și etenă, cu 0,5 mol de gaze în total, consumă, la întuneric, 32 g de brom (Br = 80). Care este procentul molar de etan?
   answer: 60%
   distractors:
   - text: 40%

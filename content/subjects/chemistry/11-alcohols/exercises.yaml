@@ -29,7 +29,7 @@
   prompt: Asociază alcoolul sau derivatul lui cu descrierea potrivită.
   pairs:
   - left: metanol
-    right: în doze mici poate provoca orbire
+    right: poate provoca orbire chiar în doze mici
   - left: etanol
     right: produs principal al fermentației mustului
   - left: glicerină

@@ -225,7 +225,7 @@
   points: 2
   prompt: Hidroliza grăsimilor cu hidroxid de sodiu este practic ireversibilă.
   answer: true
-  explanation: Acizii grași trec în săruri, care nu se mai esterifică cu glicerina.
+  explanation: Acizii grași trec în săruri, care nu mai formează esteri cu glicerina.
 - id: chem-fats-04
   lessonId: chem-fats
   type: matching

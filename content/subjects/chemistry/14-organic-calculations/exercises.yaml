@@ -149,7 +149,7 @@
   - text: Etena
     feedback: Aceeași cantitate de etenă ar cântări 5,6 g.
   - text: Butanul
-    feedback: Ai omis presiunea și ai obținut o masă molară dublă.
+    feedback: Ai omis presiunea și ai obținut 60 g/mol, aproape de masa molară a butanului.
   - text: Metanul
     feedback: Aceeași cantitate de metan ar cântări 3,2 g.
   explanation: Din ecuația de stare rezultă 0,2 mol, deci $M=30$ g/mol, cât are $\mathrm{C_2H_6}$.
