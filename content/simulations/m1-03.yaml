@@ -171,7 +171,7 @@ sections:
         maxPoints: 3
       modelAnswer: |-
         Soluția este unică pentru $a\notin\{1,2\}$. Cum $\Delta_y=\det(A(3))=-2$, avem $y=\frac{2}{(a-1)(a-2)}$.
-        Numitorul este un produs nenul de două numere întregi consecutive, deci este par și pozitiv. El divide pe $2$ numai dacă este egal cu $2$, de unde $a=0$ sau $a=3$.
+        Numitorul este un produs nenul de două numere întregi consecutive, deci este par și pozitiv. El îl divide pe $2$ numai dacă este egal cu $2$, de unde $a=0$ sau $a=3$.
         Soluțiile corespunzătoare sunt $(-3,1,3)$ și $(0,1,0)$, deci ambele valori convin.
       explanation: Pune condiția de divizibilitate pentru componenta cea mai simplă, apoi verifică-le pe celelalte.
   - passage: |-

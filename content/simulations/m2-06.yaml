@@ -10,7 +10,7 @@ sections:
       type: structured
       difficulty: 1
       points: 5
-      prompt: Calculați modulul numărului complex $z=(2+i)(3-i)-2i$.
+      prompt: Calculați modulul numărului complex $z=(2+i)(3-i)-2i$. În rezultat, scoateți factorii de sub radical.
       finalAnswer: { kind: number, value: '5*sqrt(2)', form: simplified }
       rubric:
       - requirement: Obții $z=7-i$.
