@@ -42,3 +42,9 @@ describe('units', () => {
   describeMathAnswer({ kind, value: '30' }, { correct: ['30°', '30%', '30 cm'] });
   describeMathAnswer({ kind, value: '-3', unit: '‰' }, { correct: ['-3', '−3‰'] });
 });
+
+it('accepts the molar symbol for mol/L', () => {
+  const answer = { kind: 'number', value: '0.6', unit: 'mol/L' };
+
+  expect(checkMathAnswer('0,6 M', answer).status).toBe('correct');
+});

@@ -56,11 +56,11 @@ function areUnitsEqual(left: string, right: string): boolean {
   return getUnitKey(left) === getUnitKey(right);
 }
 
-/** Besides `expectedUnit`, accepts degrees for an angle in radians or a temperature in °C. */
+/** Besides `expectedUnit`, accepts degrees for radians or °C, and the molar symbol for mol/L. */
 export function isUnitAccepted(unit: string, expectedUnit: string): boolean {
-  return (
-    areUnitsEqual(unit, expectedUnit) || (unit === '°' && ['rad', '°C'].includes(expectedUnit))
-  );
+  if (unit === '°' && ['rad', '°C'].includes(expectedUnit)) return true;
+  if (unit === 'M' && areUnitsEqual('mol/L', expectedUnit)) return true;
+  return areUnitsEqual(unit, expectedUnit);
 }
 
 function isKnownUnit(unit: string): boolean {
