@@ -38,7 +38,7 @@ export async function listCompetitionEntries(
 
 export async function deleteCompetitionEntries(
   uid: string,
-  { firestore }: ServerServices,
+  { firestore }: Pick<ServerServices, 'firestore'>,
 ): Promise<void> {
   const entries = await listCompetitionEntries(firestore, uid);
   await Promise.all(entries.map(({ ref }) => ref.delete()));
