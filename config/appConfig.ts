@@ -7,5 +7,6 @@ const projectId = process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID;
 export const APP_CONFIG = {
   version: Constants.expoConfig?.version ?? '',
   sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+  reportsEmail: process.env.EXPO_PUBLIC_REPORTS_EMAIL,
   firebase: apiKey && projectId ? { apiKey, projectId } : undefined,
 };

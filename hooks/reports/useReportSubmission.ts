@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { APP_CONFIG } from '@/config/appConfig';
 import type { ReportDetails, ReportTarget } from '@/domain/records/mistakeReportSchema';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -31,8 +32,9 @@ export function useReportSubmission(target: ReportTarget): ReportSubmission {
       `${t(`contentTypes.${target.contentType}`)}: ${target.contentId}`,
       t(`reasons.${details.reason}`),
       comment,
+      APP_CONFIG.reportsEmail && t('recipient', { email: APP_CONFIG.reportsEmail }),
     ];
-    return shareText(lines.join('\n').trim()).catch(() => 'failed');
+    return shareText(lines.filter(Boolean).join('\n')).catch(() => 'failed');
   }
 
   return { isGuest, submitReport };

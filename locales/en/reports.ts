@@ -23,6 +23,7 @@ export const reports = {
   },
   failure: { title: 'Could not send the report', message: 'Your text is still here. Try again.' },
   shareHeading: 'Spor la Bac: mistake report',
+  recipient: 'Send to {{email}}',
   contentTypes: {
     exercise: 'Exercise',
     lesson: 'Lesson',

@@ -26,6 +26,7 @@ export const reports = {
     message: 'Textul tău a rămas aici. Încearcă din nou.',
   },
   shareHeading: 'Spor la Bac: semnalez o greșeală',
+  recipient: 'De trimis la {{email}}',
   contentTypes: {
     exercise: 'Exercițiul',
     lesson: 'Lecția',
