@@ -129,7 +129,7 @@
   type: multipleChoice
   difficulty: 3
   points: 3
-  prompt: Ioana înapoiază un portofel numai fiindcă speră la o recompensă. Cum ar califica Kant fapta ei?
+  prompt: Ioana înapoiază un portofel numai fiindcă speră la o recompensă. Cum ar evalua Kant fapta ei?
   answer: Conformă datoriei, dar fără valoare morală
   distractors:
     - text: Făcută din datorie, deci cu valoare morală

@@ -93,7 +93,7 @@
   difficulty: 2
   points: 3
   prompt: Cum explică Spinoza credința oamenilor că voința lor este liberă?
-  answer: Își cunosc dorințele, dar le ignoră cauzele.
+  answer: Își cunosc dorințele, dar nu și cauzele lor.
   distractors:
     - text: Au înțeles pe deplin ordinea necesară a naturii.
       feedback: Această înțelegere risipește iluzia, nu o produce.
