@@ -84,7 +84,7 @@
   type: multipleChoice
   difficulty: 2
   points: 3
-  prompt: O livadă alege între culesul manual și cel mecanizat al aceleiași recolte. La ce întrebare economică răspunde?
+  prompt: Un pomicultor alege între culesul manual și cel mecanizat al aceleiași recolte. La ce întrebare economică răspunde?
   answer: Cum să producă?
   distractors:
     - text: Ce să producă?

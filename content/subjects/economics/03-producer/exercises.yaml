@@ -76,7 +76,7 @@
       feedback: Dreptul de dispoziție rămâne la proprietar.
     - text: Să îl ipotecheze pentru un credit
       feedback: Ipotecarea ține de dispoziție, pe care chiriașul nu o are.
-    - text: Să îl păstreze după încheierea chiriei
+    - text: Să îl păstreze după expirarea contractului
       feedback: Închirierea transmite atribute doar temporar.
   explanation: Închirierea transmite temporar folosința, în schimbul chiriei, fără să schimbe proprietarul.
 - id: econ-property-07

@@ -301,7 +301,7 @@
   type: multipleChoice
   difficulty: 2
   points: 3
-  prompt: Cumpărătorii de mașini uzate nu cunosc defectele pe care vânzătorii le știu. Ce condiție a concurenței perfecte este încălcată prin această neștiință?
+  prompt: Cumpărătorii de mașini la mâna a doua nu cunosc defectele pe care vânzătorii le știu. Ce condiție a concurenței perfecte este încălcată prin această neștiință?
   answer: Transparența pieței
   distractors:
     - text: Atomicitatea pieței

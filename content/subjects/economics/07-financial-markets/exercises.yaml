@@ -243,13 +243,13 @@
   difficulty: 2
   points: 3
   prompt: O societate încheie anul fără profit, dar își poate plăti datoriile. Ce venituri este obligată să le plătească deținătorilor de titluri?
-  answer: Cupoanele, dar nu și dividende
+  answer: Cupoane, dar nu și dividende
   distractors:
-    - text: Dividende, dar nu și cupoanele
+    - text: Dividende, dar nu și cupoane
       feedback: Dividendele sunt cele care depind de profit.
-    - text: Atât cupoanele, cât și dividende
+    - text: Atât cupoane, cât și dividende
       feedback: Acțiunile obișnuite nu garantează un venit.
-    - text: Nici cupoanele, nici dividende
+    - text: Nici cupoane, nici dividende
       feedback: Cuponul este o datorie, indiferent de profit.
   explanation: Obligatarii sunt creditori și au dreptul la cupon. Acționarii suportă riscul afacerii.
 - id: econ-capital-market-07
