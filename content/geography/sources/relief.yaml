@@ -7,7 +7,7 @@ units:
     description: Grupa nordică a Carpaților Orientali. Atinge 2.303 m în vârful Pietrosu din Munții Rodnei.
   - name: Carpații Moldo-Transilvani
     landform: mountains
-    description: Grupa centrală a Carpaților Orientali, cu lanțul vulcanic Căliman–Gurghiu–Harghita în vest.
+    description: Grupa centrală a Carpaților Orientali, cu lanțul vulcanic Călimani–Gurghiu–Harghita în vest.
   - name: Carpații de Curbură
     landform: mountains
     description: Grupa sudică a Carpaților Orientali, alcătuită mai ales din fliș. Cuprinde Depresiunea Brașov.
@@ -61,13 +61,13 @@ units:
     description: Fâșie discontinuă de dealuri, între Carpații Occidentali și Câmpia de Vest.
   - name: Câmpia de Vest
     landform: plain
-    description: Marginea estică a Câmpiei Panonice, formată prin colmatarea Mării Panonice.
+    description: Marginea estică a Câmpiei Panonice, formată prin colmatarea Lacului Panonic.
   - name: Câmpia Română
     landform: plain
     description: Cea mai întinsă câmpie a țării, acoperită în mare parte cu loess.
   - name: Delta Dunării
     landform: plain
-    description: Cea mai tânără unitate de relief, cu grinduri, lacuri și canale. Pe hartă include complexul lagunar Razim-Sinoie.
+    description: Cea mai tânără unitate de relief, cu grinduri, lacuri și canale. Pe hartă include complexul lagunar Razim-Sinoe.
 junctions:
   oas: [23.12, 48.2]
   baiaMare: [23.5, 47.68]
