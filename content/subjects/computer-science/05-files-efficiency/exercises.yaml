@@ -325,7 +325,7 @@
     - { text: Sortezi șirul și iei ultimele două valori., feedback: Sortarea cere memorarea întregului șir. }
     - { text: Construiești un vector de frecvență., feedback: Intervalul valorilor este prea mare. }
     - { text: Compari toate perechile de numere., feedback: Timpul ar fi pătratic. }
-  explanation: Primele două maxime se pot întreține dintr-o singură parcurgere.
+  explanation: Primele două maxime se pot afla dintr-o singură parcurgere.
 - id: cs-efficiency-08
   lessonId: cs-efficiency
   type: multipleChoice

@@ -14,5 +14,5 @@
 - { id: cs-trees-card-05, lessonId: cs-trees, front: 'Cum recunoști frunzele în vectorul de tați?', back: Sunt nodurile care nu apar ca valori. }
 - { id: cs-trees-card-06, lessonId: cs-trees, front: 'Când sunt frați două noduri ale unui arbore?', back: Când au același tată. }
 - { id: cs-trees-card-07, lessonId: cs-trees, front: 'Ce este înălțimea unui arbore cu rădăcină?', back: Numărul muchiilor celui mai lung lanț elementar de la rădăcină la o frunză. }
-- { id: cs-trees-card-08, lessonId: cs-trees, front: 'Ce se formează când adaugi o muchie între două noduri ale unui arbore?', back: Exact un ciclu elementar. }
+- { id: cs-trees-card-08, lessonId: cs-trees, front: 'Ce se formează când adaugi o muchie între două noduri neadiacente ale unui arbore?', back: Exact un ciclu elementar. }
 - { id: cs-trees-card-09, lessonId: cs-trees, front: 'Ce grad are un nod cu k fii, diferit de rădăcină?', back: $k+1$ }
