@@ -39,7 +39,7 @@
   answer: Luna este o planetă.
   distractors:
     - { text: 'Este Luna o planetă?', feedback: O întrebare nu afirmă și nu neagă nimic. }
-    - { text: Privește Luna!, feedback: Un îndemn nu este nici adevărat și nici fals. }
+    - { text: Privește Luna!, feedback: Un îndemn nu poate fi adevărat sau fals. }
     - { text: De-aș ajunge pe Lună!, feedback: O dorință nu descrie o stare de fapt. }
   explanation: Propoziția „Luna este o planetă” este falsă, iar falsul este o valoare de adevăr.
 - id: logic-argumentation-05

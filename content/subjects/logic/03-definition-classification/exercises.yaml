@@ -277,4 +277,4 @@
     - { text: 'incompletă, cu clase care se suprapun', feedback: Orice întreg este par sau impar. }
     - { text: 'completă, cu clase care se exclud', feedback: Numărul 10 intră în două clase. }
     - { text: 'incompletă, cu clase care se exclud', feedback: 'Nu lipsește niciun întreg, iar 15 intră în două clase.' }
-  explanation: Parele și imparele acoperă domeniul, iar multiplii de 5 se încrucișează cu amândouă.
+  explanation: Numerele pare și cele impare acoperă domeniul, iar clasa multiplilor de 5 se încrucișează cu ambele clase.

@@ -131,7 +131,7 @@
   prompt: |-
     „Să presupunem că există un cel mai mare număr natural. Orice număr natural are un succesor mai mare decât el, deci și acesta ar avea unul, ceea ce este absurd.”
 
-    Precizează teza, fundamentul și tipul demonstrației, după procedeu.
+    Precizează teza și fundamentul, apoi stabilește dacă demonstrația este directă sau indirectă și numește metoda folosită.
   rubric:
     - { requirement: Formulează teza că nu există un cel mai mare număr natural., maxPoints: 2 }
     - { requirement: Indică drept fundament existența unui succesor mai mare., maxPoints: 2 }

@@ -121,7 +121,7 @@
   type: multipleChoice
   difficulty: 3
   points: 2
-  prompt: Din „Paznicul a văzut turistul cu binoclul”, cineva conchide că turistul avea sigur un binoclu. Pe ce eroare se sprijină?
+  prompt: Din „Paznicul l-a văzut pe turist cu binoclul”, cineva conchide că turistul avea sigur un binoclu. Pe ce eroare se sprijină?
   answer: amfibolie
   distractors:
     - { text: echivocație, feedback: „Binoclu” și „turist” au câte un singur sens aici. }
