@@ -490,7 +490,7 @@
     > [!SOURCE]
     > Andreea, în vârstă de 30 de ani, este contabilă într-o firmă cu sute de angajați. Vineri, șeful îi cere să rămână peste program, deși familia o așteaptă la aniversarea fiului ei.
 
-    Identifică un grup primar și unul secundar și precizează o deosebire între ele. Numește un status atribuit și unul dobândit ale Andreei, apoi explică tipul conflictului de rol.
+    Identifică un grup primar și unul secundar și precizează o deosebire între ele. Numește două statusuri ale Andreei, unul atribuit și unul dobândit, apoi explică tipul conflictului de rol.
   rubric:
     - requirement: Identifică familia ca grup primar și firma ca grup secundar (câte 1 punct).
       maxPoints: 2

@@ -29,7 +29,7 @@
 - id: soc-problems-card-08
   lessonId: soc-problems
   front: Ce este corupția?
-  back: Folosirea abuzivă a unei funcții pentru un folos personal.
+  back: Folosirea abuzivă a unei funcții sau a influenței pentru un câștig personal.
 - id: soc-problems-card-09
   lessonId: soc-problems
   front: Prin ce diferă sărăcia absolută de cea relativă?

@@ -67,7 +67,7 @@
   type: multipleChoice
   difficulty: 2
   points: 3
-  prompt: Un om fără funcție publică cere bani ca să își convingă un cunoscut din primărie să elibereze o autorizație. Ce formă de corupție este?
+  prompt: Un om fără funcție publică cere bani ca să convingă un cunoscut din primărie să elibereze o autorizație. Ce formă de corupție este?
   answer: trafic de influență
   distractors:
     - text: luare de mită
