@@ -1,0 +1,4 @@
+id: hist-chapter-romanity
+title: Romanitatea românilor
+schoolYear: 12
+syllabusVariants: []

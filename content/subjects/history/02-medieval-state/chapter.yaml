@@ -1,0 +1,4 @@
+id: hist-chapter-medieval-state
+title: Autonomii locale și instituții centrale
+schoolYear: 12
+syllabusVariants: []

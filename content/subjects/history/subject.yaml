@@ -1,0 +1,2 @@
+id: history
+isBundled: true
