@@ -17,6 +17,8 @@ const omitNodeModules: Plugin = {
 };
 
 const OPTIONS_BY_NAME: Record<string, BuildOptions> = {
+  // With a `window`, MathJax reads `navigator.appVersion` on import, and throws on a phone.
+  mathjax: { define: { window: 'undefined', process: 'undefined' } },
   // Without `process`, sql.js takes the same branches under Node as on a phone.
   sqlite: { define: { process: 'undefined' }, plugins: [omitNodeModules] },
 };
