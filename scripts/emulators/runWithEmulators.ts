@@ -25,6 +25,8 @@ const POLL_INTERVAL_MS = 500;
 type EmulatorOptions = {
   /** The shell command to run once the emulators are ready. */
   command: string;
+  /** Additional environment variables for `command`. */
+  environment?: Record<string, string>;
   bindAddress: string;
   isDataPersistent: boolean;
 };
@@ -85,6 +87,7 @@ async function waitUntilReady(): Promise<boolean> {
 /** Runs `command` with the emulators, stops them, and exits with the command's exit code. */
 export async function runWithEmulators({
   command,
+  environment,
   bindAddress,
   isDataPersistent,
 }: EmulatorOptions): Promise<void> {
@@ -120,6 +123,10 @@ export async function runWithEmulators({
   }
   if (emulatorProcess.killed) return;
 
-  commandProcess = spawn(command, { shell: true, stdio: 'inherit', env: CHILD_ENVIRONMENT });
+  commandProcess = spawn(command, {
+    shell: true,
+    stdio: 'inherit',
+    env: { ...CHILD_ENVIRONMENT, ...environment },
+  });
   commandProcess.on('exit', stopProcesses);
 }
