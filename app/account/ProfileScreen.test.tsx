@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 
 import { DARK_COLORS } from '@/constants/theme';
 import { selectRecord } from '@/store/records/recordSelectors';
@@ -32,6 +33,15 @@ it('applies the dark theme', async () => {
   await pressControl('radio', 'Închisă');
 
   expect(screen.getByText('Temă')).toHaveStyle({ color: DARK_COLORS.textPrimary });
+});
+
+it('passes the dark theme to native keyboards and pickers', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await renderProfile();
+
+  await pressControl('radio', 'Închisă');
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
 });
 
 it('changes the chosen subjects', async () => {

@@ -1,8 +1,14 @@
-import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { AccountContext, type AccountContextValue } from '@/hooks/account/useAccountContext';
+import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { ServicesContext } from '@/hooks/useServices';
 
 /** Offline, a request fails instead of pausing, so that its screen can offer a retry. */
@@ -26,6 +32,11 @@ export function SessionProviders({
     onlineManager.setOnline(services.networkMonitor.isOnline());
     return services.networkMonitor.onChange((isOnline) => onlineManager.setOnline(isOnline));
   }, [services]);
+
+  // Refetches stale queries on resume. react-query itself observes only a browser's visibility.
+  useAppStateChange((isActive) => {
+    if (isActive) focusManager.onFocus();
+  });
 
   return (
     <AccountContext value={accountContext}>

@@ -28,6 +28,12 @@ const ONBOARDING_STACK_ROUTES = STACK_ROUTES.filter(
 /** Without an initial state, a change of owner would open the previous owner's link again. */
 const FIRST_SCREEN_STATE = { routes: [{ name: 'Tabs' }] };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back by default, which competes with maps and the seek bar.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
@@ -43,7 +49,7 @@ export function RootNavigator(): ReactElement {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       documentTitle={{ formatter: () => t('appName') }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {hasSubjects ? (
           <Stack.Screen name="Tabs" component={TabNavigator} />
         ) : (
