@@ -1,6 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 type DiscardGuard = {
   /** The props of the `ConfirmDialog` that asks whether to discard the changes. */
@@ -17,7 +17,6 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
 
   usePreventRemove(hasUnsavedChanges, ({ data: { action } }) => {
     if (isClosingRef.current) return navigation.dispatch(action);
-    Keyboard.dismiss();
     setBlockedAction(action);
   });
 

@@ -2,6 +2,7 @@ import { type ComponentRef, type ReactElement, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { MATH_CARET_CLEARANCE } from '@/components/exercises/math/MathAnswerField';
 import { PassageButton } from '@/components/simulations/PassageButton';
 import { QuestionCard } from '@/components/simulations/QuestionCard';
 import { RunnerActions } from '@/components/simulations/RunnerActions';
@@ -51,6 +52,7 @@ export function SimulationRunner({ attempt, questions }: Props): ReactElement {
     <Screen
       header={<RunnerStatus attempt={attempt} onOpenNavigator={() => openSheet('navigator')} />}
       headerBackdrop={<HeaderBackdrop overhang={0} />}
+      caretClearance={question.answerFormat ? MATH_CARET_CLEARANCE : undefined}
       scrollViewProps={{ ref: scrollViewRef }}
       footer={
         <RunnerActions

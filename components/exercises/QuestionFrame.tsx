@@ -20,6 +20,7 @@ import type { Exercise } from '@/domain/exercises/exerciseSchema';
 
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { FeedbackPanel, getFeedbackColor } from './FeedbackPanel';
+import { MATH_CARET_CLEARANCE } from './math/MathAnswerField';
 import type { QuestionProps } from './questionProps';
 
 /** The frame renders on each keystroke; the prompt must not. */
@@ -40,6 +41,11 @@ type Props = QuestionProps<Exercise> & {
   /** The view that must stay visible above the feedback. Defaults to the start of `children`. */
   answerRef?: RefObject<View | null>;
 };
+
+function hasMathField(exercise: Exercise): boolean {
+  if (exercise.type === 'fillInBlank') return exercise.blanks.some(({ kind }) => kind !== 'text');
+  return exercise.type === 'structured' && exercise.finalAnswer !== undefined;
+}
 
 /** The layout that all exercise types share: prompt, answer controls, then actions or feedback. */
 export function QuestionFrame({
@@ -102,6 +108,7 @@ export function QuestionFrame({
       <Screen
         footer={feedback ?? actions}
         footerColor={result && getFeedbackColor(result.isCorrect)}
+        caretClearance={hasMathField(exercise) ? MATH_CARET_CLEARANCE : undefined}
         scrollViewProps={{ ref: scrollViewRef, onLayout: scrollToAnswer }}
       >
         <View ref={contentRef} collapsable={false} style={styles.column}>

@@ -1,6 +1,7 @@
 import { lazy, type ReactElement, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -24,17 +25,20 @@ export function FormulaViewer({
       aria-label={t('viewer.title')}
       onRequestClose={onClose}
     >
-      <Screen
-        isScrollable={false}
-        width="grid"
-        header={
-          <ScreenHeader title={t('viewer.title')} subtitle={t('viewer.hint')} onBack={onClose} />
-        }
-      >
-        <Suspense>
-          <EnlargedFormula {...formulaProps} />
-        </Suspense>
-      </Screen>
+      {/* The modal fills the display, whichever insets its parent has consumed. */}
+      <SafeAreaProvider>
+        <Screen
+          isScrollable={false}
+          width="grid"
+          header={
+            <ScreenHeader title={t('viewer.title')} subtitle={t('viewer.hint')} onBack={onClose} />
+          }
+        >
+          <Suspense>
+            <EnlargedFormula {...formulaProps} />
+          </Suspense>
+        </Screen>
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { GRADIENTS, RADII, SPACING } from '@/constants/theme';
@@ -37,6 +37,12 @@ export function ConfirmDialog({
   onCancel,
 }: Props): ReactElement {
   const { t } = useTranslation();
+
+  // A Paper dialog is a view in the app's window, so an open keyboard would cover its buttons.
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
   return (
     <Portal>
       <Dialog visible={isVisible} onDismiss={onCancel} style={styles.dialog}>

@@ -23,6 +23,10 @@ import {
 } from '@/constants/theme';
 
 import { createStyleHook, useTheme } from './theme';
+import { useIsWideLayout } from './useIsWideLayout';
+
+/** The bottom padding of a text field and one line of its error text. */
+const DEFAULT_CARET_CLEARANCE = 48;
 
 type Props = {
   children: ReactNode;
@@ -36,6 +40,8 @@ type Props = {
   /** Pass false when `children` is a virtualized list or fills the screen. It then gets no padding. */
   isScrollable?: boolean;
   width?: 'reading' | 'grid';
+  /** The height below the caret that stays visible above the footer and the keyboard. */
+  caretClearance?: number;
   scrollViewProps?: ComponentProps<typeof KeyboardAwareScrollView>;
 };
 
@@ -48,15 +54,19 @@ export function Screen({
   footerColor = 'surface',
   isScrollable = true,
   width = 'reading',
+  caretClearance = DEFAULT_CARET_CLEARANCE,
   scrollViewProps,
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isWideLayout = useIsWideLayout();
 
-  // Inside the tab navigator, the navigator clears the home indicator.
-  const bottomInset = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  // The tab bar clears the home indicator, except in a wide layout, where it is a side rail.
+  const bottomInset = isTab && !isWideLayout ? 0 : insets.bottom;
+  const footerHeightAboveKeyboard = footer ? footerHeight - bottomInset : 0;
   const contentBottomInset = footer ? 0 : bottomInset;
   const columnStyle = [
     styles.column,
@@ -78,7 +88,7 @@ export function Screen({
       )}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={(footer ? footerHeight : 0) + SPACING.xxl}
+          bottomOffset={footerHeightAboveKeyboard + caretClearance}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           {...scrollViewProps}
@@ -93,7 +103,7 @@ export function Screen({
       ) : (
         <KeyboardAvoidingView
           behavior="padding"
-          keyboardVerticalOffset={footer ? footerHeight - bottomInset : 0}
+          keyboardVerticalOffset={footerHeightAboveKeyboard}
           style={[columnStyle, styles.fixedContent, { marginBottom: contentBottomInset }]}
         >
           {children}

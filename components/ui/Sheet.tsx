@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/theme';
 
@@ -11,6 +11,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { SlideInView } from './SlideInView';
 import { createStyleHook } from './theme';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 type Props = {
   isVisible: boolean;
@@ -21,48 +22,57 @@ type Props = {
   footer?: ReactNode;
 };
 
-/** A modal bottom sheet. The backdrop, the close button and Android back call `onClose`. */
-export function Sheet({ isVisible, title, onClose, children, footer }: Props): ReactElement {
+function SheetContent({
+  title,
+  onClose,
+  children,
+  footer,
+}: Omit<Props, 'isVisible'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
+  const { scrollViewRef, contentRef } = useFocusedInputScroll();
 
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.backdrop, { paddingTop: insets.top + SPACING.xl }]}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <SlideInView style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}>
+        <View style={styles.header}>
+          <AppText role="heading" variant="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon={X} variant="plain" accessibilityLabel={t('close')} onPress={onClose} />
+        </View>
+        <ScrollView ref={scrollViewRef} tabIndex={0} keyboardShouldPersistTaps="handled">
+          <View ref={contentRef} collapsable={false} style={styles.content}>
+            {children}
+          </View>
+        </ScrollView>
+        {footer && <View style={styles.content}>{footer}</View>}
+      </SlideInView>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A modal bottom sheet. The backdrop, the close button and Android back call `onClose`. */
+export function Sheet({ isVisible, ...contentProps }: Props): ReactElement {
   return (
     <Modal
       visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-label={contentProps.title}
+      onRequestClose={contentProps.onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top + SPACING.xl }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <SlideInView style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}>
-          <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton
-              icon={X}
-              variant="plain"
-              accessibilityLabel={t('close')}
-              onPress={onClose}
-            />
-          </View>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-          {footer && <View style={styles.content}>{footer}</View>}
-        </SlideInView>
-      </KeyboardAvoidingView>
+      {/* The modal fills the display, whichever insets its parent has consumed. */}
+      <SafeAreaProvider>
+        <SheetContent {...contentProps} />
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -21,6 +21,9 @@ import { useCellInputs } from './useCellInputs';
 /** The height of Paper's outlined input. */
 const INPUT_HEIGHT = 56;
 
+/** The `caretClearance` that shows a symbol row and the preview, or two symbol rows. */
+export const MATH_CARET_CLEARANCE = 120;
+
 const STATUS_APPEARANCES = {
   correct: { icon: CircleCheck, color: 'successText' },
   incorrect: { icon: CircleX, color: 'errorText' },
