@@ -1,0 +1,4 @@
+id: hist-chapter-greater-romania
+title: România Mare
+schoolYear: 12
+syllabusVariants: []

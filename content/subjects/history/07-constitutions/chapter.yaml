@@ -1,0 +1,4 @@
+id: hist-chapter-constitutions
+title: Constituțiile României
+schoolYear: 12
+syllabusVariants: []
