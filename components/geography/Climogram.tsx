@@ -1,12 +1,13 @@
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useTheme } from '@/components/ui/theme';
-import { FONT_FAMILIES, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useAxisFont } from '@/components/ui/useAxisFont';
+import { SPACING } from '@/constants/theme';
 import { getMapColors } from '@/constants/theme/mapColors';
 import {
   AXIS_SECTION_COUNT,
@@ -48,15 +49,10 @@ export const Climogram = memo(function Climogram({
   const { t } = useTranslation('geography');
   const { colors, isDark } = useTheme();
   const mapColors = getMapColors(isDark);
-  const { fontScale } = useWindowDimensions();
+  const axisFont = useAxisFont();
   const [width, setWidth] = useState(0);
   const plotWidth = width - 2 * AXIS_LABEL_WIDTH;
 
-  // The axes have no room for enlarged text, and `allowFontScaling` misses the month labels.
-  const axisFont = {
-    fontFamily: FONT_FAMILIES.regular,
-    fontSize: TYPOGRAPHY.caption.fontSize / fontScale,
-  };
   const { barHeights, lineHeights } = getPlotHeights(station, precipitationStepMm);
   const bars = barHeights.map((value, index) => ({ value, label: MONTH_NUMERALS[index] }));
   const spokenValues = listMonthlyValues(station)

@@ -6,7 +6,7 @@ import { LineChart } from 'react-native-gifted-charts';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { useTheme } from '@/components/ui/theme';
-import { TYPOGRAPHY } from '@/constants/theme';
+import { useAxisFont } from '@/components/ui/useAxisFont';
 import { SCALE_MAX } from '@/domain/simulations/paper';
 import type { FinalAttempt } from '@/domain/simulations/scorePaper';
 import { formatDate } from '@/locales/formatDate';
@@ -20,6 +20,7 @@ const EDGE_SPACING = 24;
 export function ScoreHistoryChart({ attempts }: { attempts: FinalAttempt[] }): ReactElement {
   const { t } = useTranslation('simulations');
   const { colors } = useTheme();
+  const axisFont = useAxisFont();
   const [width, setWidth] = useState(0);
 
   const points = attempts
@@ -31,7 +32,7 @@ export function ScoreHistoryChart({ attempts }: { attempts: FinalAttempt[] }): R
     }));
   const scores = points.map(({ value }) => value).join(', ');
   const plotWidth = width - AXIS_LABEL_WIDTH;
-  const labelStyle = { ...TYPOGRAPHY.caption, color: colors.textSecondary };
+  const labelStyle = { ...axisFont, color: colors.textSecondary };
 
   return (
     <Card>

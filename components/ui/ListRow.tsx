@@ -7,6 +7,7 @@ import { SPACING } from '@/constants/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useIsTextEnlarged } from './useIsTextEnlarged';
 
 type Props = {
   title: string;
@@ -26,10 +27,14 @@ export function ListRow({
   onPress,
   hasChevron = onPress !== undefined,
 }: Props): ReactElement {
+  // An enlarged badge or button would leave no width for the title, so it may move to a second line.
+  const canWrap = useIsTextEnlarged() && Boolean(trailing);
+  const rowStyle = [styles.row, canWrap && styles.wrappingRow];
+
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
+      <View style={[styles.texts, canWrap && styles.wideTexts]}>
         <AppText variant="label">{title}</AppText>
         {subtitle !== undefined && (
           <AppText variant="caption" color="textSecondary">
@@ -43,10 +48,10 @@ export function ListRow({
   );
 
   if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
+    return <View style={rowStyle}>{content}</View>;
   }
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={() => onPress()} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -54,5 +59,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  wrappingRow: { flexWrap: 'wrap' },
   texts: { flex: 1, gap: 2 },
+  wideTexts: { minWidth: '50%' },
 });

@@ -5,19 +5,29 @@ import { RADII, SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { createStyleHook } from './theme';
+import { useIsTextEnlarged } from './useIsTextEnlarged';
 
 type Props = {
   stats: readonly { value: string | number; label: string }[];
   isOnGradient?: boolean;
 };
 
-/** Two or three figures in equal tiles. */
+/** Two or three figures in equal tiles, which are stacked when the text is enlarged. */
 export function StatRow({ stats, isOnGradient = false }: Props): ReactElement {
   const styles = useStyles();
+  const isTextEnlarged = useIsTextEnlarged();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTextEnlarged && styles.wrappingRow]}>
       {stats.map(({ value, label }) => (
-        <View key={label} accessible style={[styles.tile, isOnGradient && styles.tileOnGradient]}>
+        <View
+          key={label}
+          accessible
+          style={[
+            styles.tile,
+            isTextEnlarged ? styles.fullWidthTile : styles.equalWidthTile,
+            isOnGradient && styles.tileOnGradient,
+          ]}
+        >
           <AppText
             variant="heading"
             color={isOnGradient ? 'onPrimary' : 'textPrimary'}
@@ -40,8 +50,10 @@ export function StatRow({ stats, isOnGradient = false }: Props): ReactElement {
 
 const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: 'row', gap: SPACING.sm },
+  wrappingRow: { flexWrap: 'wrap' },
+  equalWidthTile: { flex: 1 },
+  fullWidthTile: { width: '100%' },
   tile: {
-    flex: 1,
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
     backgroundColor: colors.surfaceMuted,
