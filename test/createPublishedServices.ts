@@ -6,7 +6,7 @@ import { createTestServices } from './createTestServices';
 export function createPublishedServices() {
   const services = createTestServices();
   listPublishedDocuments().forEach((fields, path) =>
-    services.remoteStore.documentsByPath.set(path, fields),
+    services.remoteStore.documentsByPath.set(path, { ...fields }),
   );
   return services;
 }

@@ -12,6 +12,7 @@ import {
 } from '@/domain/progress/studySteps';
 import { DAILY_PLAN_ID, type DailyPlan } from '@/domain/records/dailyPlanSchema';
 import { getLocalDayKey } from '@/domain/time/localDays';
+import { findLesson } from '@/services/content/contentIndex';
 import type { AppThunk, RootState } from '@/store/createAppStore';
 import { selectDailyReviewPlan, selectIntroducedCount } from '@/store/flashcards/reviewPlan';
 import { selectDueMissedExercises } from '@/store/exercises/missedQueue';
@@ -126,11 +127,22 @@ const selectNewDailyPlan = createSelector(
   },
 );
 
+/** Detects planned exercises that another device finished on an earlier day and synced later. */
+function hasEarlierPractice(state: RootState, plan: DailyPlan, todayStartMs: number): boolean {
+  const isAnsweredEarlier = (id: string): boolean =>
+    (selectRecord(state, 'exerciseProgress', id)?.lastAnsweredAt ?? Infinity) < todayStartMs;
+  return plan.practiceLessonIds.some((id) =>
+    findLesson(id)?.lesson.exerciseIds.every(isAnsweredEarlier),
+  );
+}
+
 /** Returns the stored plan while its inputs hold, and otherwise a new one that is not saved yet. */
 export function selectDailyPlan(state: RootState, todayStartMs: number): DailyPlan {
   const storedPlan = selectRecord(state, 'dailyPlans', DAILY_PLAN_ID);
-  if (storedPlan?.inputKey === selectInputKey(state, todayStartMs)) return storedPlan;
-  return selectNewDailyPlan(state, todayStartMs);
+  const isCurrent =
+    storedPlan?.inputKey === selectInputKey(state, todayStartMs) &&
+    !hasEarlierPractice(state, storedPlan, todayStartMs);
+  return isCurrent ? storedPlan : selectNewDailyPlan(state, todayStartMs);
 }
 
 /** Stores today's plan, unless it is stored already. */
