@@ -150,3 +150,24 @@ test('pasted notes become a pack of the accepted cards', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: /\[Exemplu\]/ })).toHaveCount(2);
 });
+
+test("a correction replaces a simulation's self-assessment", async ({ page }) => {
+  await signInStudent(page, { isPremium: true });
+  await openTab(page, 'Simulări');
+  await pressButton(page, /^Începe: Simularea 1 /);
+  await page.getByLabel('Răspunsul tău').fill('Textul prezintă o amintire.', FUNCTION_WAIT);
+  await pressButton(page, 'Predă lucrarea');
+  await pressButton(page, 'Predă acum');
+  await expect(page.getByText(/^Provizoriu · nota/)).toBeVisible(FUNCTION_WAIT);
+  await inspectScreen(page, 'corrections-simulation-link');
+
+  await pressButton(page, /Corectează răspunsurile scrise/);
+  await pressButton(page, /^Corectează$/);
+  await expect(page.getByText(/^Corectare automată/)).toBeVisible(FUNCTION_WAIT);
+  await pressButton(page, 'Înapoi');
+  await expect(page.getByText('Ultima corectare')).toBeVisible();
+  await inspectScreen(page, 'corrections-simulation-item');
+  await pressButton(page, 'Înapoi');
+
+  await expect(page.getByText(/^Nota .* după barem$/)).toBeVisible(FUNCTION_WAIT);
+});

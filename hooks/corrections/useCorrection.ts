@@ -28,7 +28,7 @@ const POLL_INTERVAL_MS = 4_000;
 
 const storedCorrectionSchema = correctionSchema.nullable();
 
-export type CorrectionView =
+type CorrectionView =
   | { status: 'loading' | 'notFound' }
   | { status: 'unavailable'; error: Error; retryLoad: () => void }
   | { status: 'editing'; draft: CorrectionDraft; failure: RequestFailure | undefined }
