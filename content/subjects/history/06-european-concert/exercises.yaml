@@ -86,7 +86,7 @@
       right: pierderea Cadrilaterului
     - left: tratatul de la Adrianopol
       right: libertatea comerțului
-  explanation: Primele trei acte au destrămat România Mare în 1940. Tratatul din 1829 a înlăturat monopolul comercial otoman.
+  explanation: Ultimatumul sovietic și actele de la Viena și Craiova au destrămat România Mare în 1940. Tratatul din 1829 a înlăturat monopolul comercial otoman.
 
 - id: hist-alliances-07
   lessonId: hist-alliances
