@@ -99,32 +99,32 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: „Nici Sanda, nici Pavel nu bănuiau că se văd ultima oară.” Ce fel de narator relatează?
-  answer: omniscient
+  prompt: „Am sărit gardul și, spre rușinea mea, am fost prins cu merele în sân.” Cine relatează?
+  answer: un narator-personaj
   distractors:
-    - text: protagonist
-      feedback: Naratorul nu își spune propria poveste.
-    - text: limitat la ce știe Sanda
-      feedback: Sanda nu știe ce va urma.
-    - text: limitat la gesturi
-      feedback: Naratorul cunoaște și gândurile.
-  explanation: Naratorul cunoaște mintea ambelor personaje și viitorul lor.
+    - text: un narator omniscient
+      feedback: Vocea spune doar ce a trăit ea însăși.
+    - text: un simplu martor
+      feedback: Cel care povestește săvârșește fapta.
+    - text: un narator obiectiv
+      feedback: Vocea își mărturisește rușinea.
+  explanation: Verbele la persoana I arată că naratorul este chiar eroul întâmplării.
 
 - id: competition-02-08
   lessonId: ro-junimea
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Un oraș deschide o academie fără să aibă niciun savant. Ce formulă critică descrie situația?
-  answer: forme fără fond
+  prompt: Un orator înșiră vorbe pompoase care nu spun nimic. Ce formulă a lui Maiorescu i se potrivește?
+  answer: beția de cuvinte
   distractors:
-    - text: artă pentru artă
-      feedback: Formula privește autonomia artei.
-    - text: beție de cuvinte
-      feedback: Formula privește vorbăria goală.
-    - text: specific național
-      feedback: Formula privește originalitatea unei culturi.
-  explanation: Maiorescu critică instituțiile create înaintea culturii care să le susțină.
+    - text: direcția nouă
+      feedback: Formula îi numește pe scriitorii prețuiți de critic.
+    - text: emoția impersonală
+      feedback: Formula privește efectul artei adevărate.
+    - text: condiția ideală
+      feedback: Formula privește sentimentul exprimat de poezie.
+  explanation: În „Beția de cuvinte”, Maiorescu ironizează vorbăria lipsită de idei.
 
 - id: competition-02-09
   lessonId: ro-modernism

@@ -115,16 +115,16 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Ce moștenire lasă urmașului vocea lirică din „Testament”?
-  answer: o carte
+  prompt: Cum se încheie primul vers din „Testament”, „Nu-ți voi lăsa drept bunuri, după …”?
+  answer: moarte
   distractors:
-    - text: un ogor
-      feedback: Munca pământului a fost a străbunilor.
-    - text: o sabie
-      feedback: Revolta se exprimă prin cuvânt.
-    - text: o turmă
-      feedback: Moștenirea nu este materială.
-  explanation: La Arghezi opera adună truda străbunilor și devine o treaptă pentru urmași.
+    - text: carte
+      feedback: Acest cuvânt încheie al doilea vers.
+    - text: mine
+      feedback: Cuvântul nu rimează cu versul următor.
+    - text: viață
+      feedback: Versul următor se termină în „carte”.
+  explanation: Rima „moarte” – „carte” opune sfârșitul omului dăinuirii operei.
 
 - id: competition-06-09
   lessonId: ro-poetic-language

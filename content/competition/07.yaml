@@ -99,16 +99,16 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Ce curent european marchează primele volume ale lui Blaga prin elan vital și sete de absolut?
-  answer: expresionismul
+  prompt: Ce poet modernist a fost și filosof, autor al eseului „Spațiul mioritic”?
+  answer: Lucian Blaga
   distractors:
-    - text: parnasianismul
-      feedback: Parnasienii cultivă forma impersonală.
-    - text: naturalismul
-      feedback: Naturaliștii urmăresc ereditatea.
-    - text: dadaismul
-      feedback: Dadaiștii cultivă hazardul.
-  explanation: Eul amplificat la scară cosmică este o marcă expresionistă.
+    - text: Ion Barbu
+      feedback: El a fost și matematician.
+    - text: Tudor Arghezi
+      feedback: El a fost și pamfletar.
+    - text: George Bacovia
+      feedback: El nu a construit un sistem filosofic.
+  explanation: „Spațiul mioritic” face parte din „Trilogia culturii” a lui Blaga.
 
 - id: competition-07-08
   lessonId: ro-fairy-tale

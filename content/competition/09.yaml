@@ -83,7 +83,7 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: 'Completează: „I-am dus flori … mele.”'
+  prompt: 'Completează: „I-am dus flori … mele mai mici.”'
   answer: surorii
   distractors:
     - text: sorei

@@ -115,16 +115,16 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Cu ce sunt scrise pe tencuială stihurile din „Flori de mucigai”?
-  answer: cu unghia
+  prompt: Care dintre aceste titluri îi aparține lui Tudor Arghezi?
+  answer: „Flori de mucigai”
   distractors:
-    - text: cu cărbunele
-      feedback: Creatorul nu are nicio unealtă.
-    - text: cu pana
-      feedback: Condițiile obișnuite ale scrisului lipsesc.
-    - text: cu un cui
-      feedback: Unealta este propriul trup.
-  explanation: Scrisul cu unghia exprimă chinul creației în recluziune.
+    - text: „Floare albastră”
+      feedback: Poezia este a lui Eminescu.
+    - text: „Scântei galbene”
+      feedback: Volumul este al lui Bacovia.
+    - text: „În marea trecere”
+      feedback: Volumul este al lui Blaga.
+  explanation: „Flori de mucigai” este al doilea volum de versuri al lui Arghezi, din 1931.
 
 - id: competition-11-09
   lessonId: ro-poetic-language

@@ -115,16 +115,16 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Cu lumina cărui astru își aseamănă Blaga cunoașterea care sporește taina?
-  answer: a lunii
+  prompt: Cu ce spune Blaga că NU ucide tainele întâlnite în cale?
+  answer: cu mintea
   distractors:
-    - text: a soarelui
-      feedback: Lumina din comparație este nocturnă.
-    - text: a luceafărului
-      feedback: Acesta este un simbol eminescian.
-    - text: a stelei polare
-      feedback: Ea nu apare în poezie.
-  explanation: Razele lunii măresc misterul nopții în loc să-l risipească.
+    - text: cu sabia
+      feedback: Violența din poezie este una a gândirii.
+    - text: cu tăcerea
+      feedback: La Blaga, tăcerea ocrotește misterul.
+    - text: cu uitarea
+      feedback: Poetul respinge explicarea tainelor.
+  explanation: În „Eu nu strivesc corola de minuni a lumii”, mintea reprezintă cunoașterea rațională.
 
 - id: competition-17-09
   lessonId: ro-poetic-language

@@ -115,16 +115,16 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Cine „sosi pe vremuri”, în poezia lui Ion Pillat?
-  answer: bunica, pe când era tânără
+  prompt: Ce poezie pune în oglindă două povești de iubire din generații diferite?
+  answer: „Aci sosi pe vremuri”
   distractors:
-    - text: tatăl, întors de la război
-      feedback: Poezia nu evocă un război.
-    - text: poetul, pe când era copil
-      feedback: Sosirea îi precedă nașterea.
-    - text: un haiduc, fugit din codru
-      feedback: Haiducii țin doar de decorul evocat.
-  explanation: Tânăra Calyopi vine la conacul unde o așteaptă bunicul.
+    - text: „Leoaică tânără, iubirea”
+      feedback: Aici apare o singură experiență a iubirii.
+    - text: „Floare albastră”
+      feedback: Aici este evocată o singură pereche.
+    - text: „Testament”
+      feedback: Aici generațiile sunt legate prin creație.
+  explanation: La Ion Pillat, nepotul retrăiește povestea bunicilor.
 
 - id: competition-20-09
   lessonId: ro-poetic-language

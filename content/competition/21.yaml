@@ -67,16 +67,16 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Care sintagmă despre scris este pleonastică?
-  answer: caligrafie frumoasă a scrisului
+  prompt: Ce sintagmă dintr-o știre economică este pleonastică?
+  answer: monopol exclusiv
   distractors:
-    - text: ortografie veche a numelui
-      feedback: Ortografia se schimbă în timp.
-    - text: semnătură indescifrabilă
-      feedback: O semnătură poate fi și lizibilă.
-    - text: manuscris pierdut al romanului
-      feedback: Fiecare termen aduce o informație.
-  explanation: Caligrafia este deja arta scrisului frumos.
+    - text: monopol temporar
+      feedback: Un monopol poate fi și de durată.
+    - text: contract exclusiv
+      feedback: Nu orice contract este exclusiv.
+    - text: monopol de stat
+      feedback: Există și monopoluri private.
+  explanation: Monopolul este, prin definiție, un drept exclusiv.
 
 - id: competition-21-06
   lessonId: ro-language-norms

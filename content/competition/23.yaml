@@ -99,16 +99,16 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Ce poet francez, autor al „Florilor răului”, îl precedă pe Arghezi în estetica urâtului?
-  answer: Baudelaire
+  prompt: Cum se numește orientarea poetică a limbajului încifrat, accesibil doar inițiaților?
+  answer: ermetism
   distractors:
-    - text: Lamartine
-      feedback: El a scris „Lacul”.
-    - text: La Fontaine
-      feedback: El este fabulist.
-    - text: Boileau
-      feedback: El este teoreticianul clasicismului.
-  explanation: Titlul „Flori de mucigai” amintește de volumul lui Charles Baudelaire.
+    - text: retorism
+      feedback: Retorismul înseamnă ton oratoric.
+    - text: idilism
+      feedback: Idilismul înfrumusețează viața.
+    - text: exotism
+      feedback: Exotismul evocă ținuturi îndepărtate.
+  explanation: Poezia ermetică, precum cea din ciclul „Joc secund”, își ascunde sensul în simboluri foarte concentrate.
 
 - id: competition-23-08
   lessonId: ro-interwar-novel

@@ -115,16 +115,16 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Ce volum arghezian se deschide cu „Testament”?
-  answer: „Cuvinte potrivite”
+  prompt: Ce poezie a primit de la autorul ei forma unui cântec bătrânesc, spus la o nuntă?
+  answer: „Riga Crypto și lapona Enigel”
   distractors:
-    - text: „Flori de mucigai”
-      feedback: El se deschide cu poezia omonimă.
-    - text: „Cărticică de seară”
-      feedback: Este un volum mai târziu.
-    - text: „Cântare omului”
-      feedback: Este un volum postbelic.
-  explanation: Arta poetică deschide volumul de debut din 1927.
+    - text: „Aci sosi pe vremuri”
+      feedback: Aici vocea lirică evocă trecutul familiei.
+    - text: „Leoaică tânără, iubirea”
+      feedback: Aceasta este o confesiune.
+    - text: „Floare albastră”
+      feedback: Aici alternează vocile a doi îndrăgostiți.
+  explanation: În balada lui Ion Barbu, un nuntaș îi cere menestrelului să-și spună cântecul.
 
 - id: competition-24-09
   lessonId: ro-poetic-language
