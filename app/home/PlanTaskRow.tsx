@@ -43,7 +43,7 @@ export function PlanTaskRow({ task }: { task: PlanTask }): ReactElement {
   return (
     <ListRow
       title={t(`today.tasks.${kind}`, { count: remainingCount })}
-      subtitle={t('today.nextTarget', { title: target.title })}
+      subtitle={t(`today.targets.${kind}`, { title: target.title })}
       leading={<IconTile {...TILES_BY_KIND[kind]} />}
       onPress={() => openTarget(target.id)}
     />

@@ -24,16 +24,18 @@ export function MasterySection({ chapters }: Props): ReactElement | null {
   return (
     <>
       <SectionHeader title={t('mastery.title')} />
-      <ChipGroup
-        accessibilityLabel={t('mastery.subject')}
-        options={subjectIds.map((id) => ({
-          value: id,
-          label: t(`common:subjects.${id}`),
-          color: SUBJECT_THEMES[id].color,
-        }))}
-        selectedValue={subjectId}
-        onSelect={setSelectedId}
-      />
+      {subjectIds.length > 1 && (
+        <ChipGroup
+          accessibilityLabel={t('mastery.subject')}
+          options={subjectIds.map((id) => ({
+            value: id,
+            label: t(`common:subjects.${id}`),
+            color: SUBJECT_THEMES[id].color,
+          }))}
+          selectedValue={subjectId}
+          onSelect={setSelectedId}
+        />
+      )}
       <Card>
         {subjectChapters.map(({ chapter, mastery }) => (
           <MasteryRow

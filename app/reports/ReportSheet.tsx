@@ -52,12 +52,12 @@ export function ReportSheet({ target, isVisible, onClose }: Props): ReactElement
         />
       }
     >
-      <AppText color="textSecondary">{t(isGuest ? 'guestIntro' : 'intro')}</AppText>
       <ReportFields
         details={details}
         isProblemVisible={status === 'invalid'}
         onChange={setDetails}
       />
+      <AppText color="textSecondary">{t(isGuest ? 'guestNote' : 'accountNote')}</AppText>
       {status === 'failed' && (
         <Notice
           tone="error"

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectRecords } from '@/store/records/recordSelectors';
+import { loadScopeCards } from '@/store/revision/revisionCards';
 import { saveSchedules } from '@/test/flashcardFixtures';
 import { pressAfterGuard } from '@/test/pressAfterGuard';
 import { BIOLOGY, CHAPTERS, LESSONS } from '@/test/progressFixtures';
@@ -36,6 +37,16 @@ it('neither changes nor creates a schedule', async () => {
   await rateCurrentCard('Știu');
 
   expect(await readSchedules(services)).toEqual(schedules);
+});
+
+it('continues after the last known card', async () => {
+  const services = await renderApp({ subjects, path: 'card-revision/biology' });
+
+  await rateCurrentCard('Știu');
+
+  const { dispatch } = await startTestStore(services);
+  const [firstCard] = await dispatch(loadScopeCards('biology'));
+  expect(firstCard.id).toBe(LESSONS[0].cardIds[1]);
 });
 
 it('removes a revised card from the plan of the final weeks', async () => {

@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
   panel: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   rowText: { flex: 1 },
-  action: { marginVertical: -SPACING.sm, marginRight: -SPACING.sm },
+  action: { marginVertical: -SPACING.sm, marginLeft: SPACING.xs, marginRight: -SPACING.sm },
   lessonLink: { maxWidth: '50%', marginVertical: -SPACING.sm, marginRight: -SPACING.md },
 });

@@ -1,6 +1,6 @@
 import { baseRecordSchema, instantSchema } from './baseRecordSchema';
 
-/** `id` is the card id. Its latest revision during the final weeks before a paper. */
+/** `id` is the card id. `revisedAt` is when the student last knew the card in a revision. */
 export const cardRevisionSchema = baseRecordSchema.extend({
   revisedAt: instantSchema,
 });

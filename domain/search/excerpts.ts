@@ -2,7 +2,7 @@ import { getPlainText } from '../markdown/getPlainText';
 import { parseMarkdown } from '../markdown/parseMarkdown';
 import { parsePlainText } from '../markdown/parsePlainText';
 import { getWordSource } from '../text/matchWords';
-import type { SearchDocument } from './searchIndex';
+import { removeHiddenWords, type SearchDocument } from './searchIndex';
 
 const LEADING_CONTEXT_LENGTH = 40;
 const MAX_EXCERPT_LENGTH = 200;
@@ -45,7 +45,7 @@ function cropText(text: string, words: readonly string[]): string {
 }
 
 /** Returns the first paragraph that has the most of `words`, preferring body text to a heading. */
-function findBestParagraph(body: string, words: readonly string[]): string {
+function findBestParagraph({ body, textFormat }: SearchDocument, words: readonly string[]): string {
   const paragraphs = body.split(BLANK_LINE_PATTERN);
   const isHeading = (paragraph: string): boolean => paragraph.trimStart().startsWith('#');
   const candidates = [
@@ -54,7 +54,8 @@ function findBestParagraph(body: string, words: readonly string[]): string {
   ];
   let best = { paragraph: '', wordCount: -1 };
   for (const paragraph of candidates) {
-    const wordCount = words.filter((word) => findMatches(paragraph, [word]).length > 0).length;
+    const visibleText = removeHiddenWords(paragraph, textFormat);
+    const wordCount = words.filter((word) => findMatches(visibleText, [word]).length > 0).length;
     if (wordCount === words.length) return paragraph;
     if (wordCount > best.wordCount) best = { paragraph, wordCount };
   }
@@ -68,11 +69,12 @@ function removeMarkup(source: string, textFormat: SearchDocument['textFormat']):
 
 /** Returns a result's title and an excerpt of its body, with the matches of `words` marked. */
 export function highlightDocument(
-  { kind, title, body, textFormat }: SearchDocument,
+  document: SearchDocument,
   words: readonly string[],
 ): { title: TextSegment[]; excerpt: TextSegment[] } {
+  const { kind, title, textFormat } = document;
   const titleText = kind === 'card' ? removeMarkup(title, textFormat) : title;
-  const paragraph = removeMarkup(findBestParagraph(body, words), textFormat);
+  const paragraph = removeMarkup(findBestParagraph(document, words), textFormat);
   return {
     title: splitSegments(titleText, words),
     excerpt: splitSegments(cropText(paragraph, words), words),

@@ -26,13 +26,22 @@ export type IndexEntry = {
   bodyKey: string;
 };
 
-/** TeX commands, figure paths, callout types and code languages, which the student never sees. */
-const MARKUP_PATTERN =
-  /\\(?:begin|end)\{\w+\}|\\[a-zA-Z]+|\]\(figures\/[^)]*\)|\[![A-Z]+\]|```\w+/g;
+const TEX_COMMAND_PATTERN = /\\(?:(?:begin|end)\{\w+\}|[a-zA-Z]+)/g;
+/** A figure's path, and its alternative text when a quoted caption is shown instead. */
+const FIGURE_PATTERN = /!\[[^\]]*\]\(figures\/\S+ "|\]\(figures\/\S+\)/g;
+const BLOCK_TYPE_PATTERN = /\[![A-Z]+\]|```\w+/g;
+
+/** Removes the words of the markup, which the student never sees. */
+export function removeHiddenWords(text: string, textFormat: SearchDocument['textFormat']): string {
+  if (textFormat === 'plain') return text;
+  return text
+    .replace(TEX_COMMAND_PATTERN, ' ')
+    .replace(FIGURE_PATTERN, ' ')
+    .replace(BLOCK_TYPE_PATTERN, ' ');
+}
 
 function createSearchKey(text: string, textFormat: SearchDocument['textFormat']): string {
-  const visibleText = textFormat === 'markdown' ? text.replace(MARKUP_PATTERN, ' ') : text;
-  return ` ${splitWords(visibleText).join(' ')} `;
+  return ` ${splitWords(removeHiddenWords(text, textFormat)).join(' ')} `;
 }
 
 export function createIndexEntry(document: SearchDocument): IndexEntry {

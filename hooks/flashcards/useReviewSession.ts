@@ -13,7 +13,7 @@ import { playAnswerHaptic, playSelectionHaptic } from '@/hooks/haptics';
 import { useAppDispatch } from '@/hooks/useStore';
 import { rateCard, revertRating, type ScheduleChange } from '@/store/flashcards/ratings';
 import { recordReviewDay } from '@/store/progress/studyDays';
-import { recordCardRevision } from '@/store/revision/examCards';
+import { recordCardRevision } from '@/store/revision/revisionCards';
 
 /** A node of the undo history, which is a linked list so that a rating copies nothing. */
 type HistoryNode = {

@@ -50,7 +50,7 @@ export const home = {
       practice: 'You did today’s exercises',
       revision: 'You did today’s revision',
     },
-    nextTarget: 'Next: {{title}}',
+    targets: { reading: '“{{title}}”', practice: 'From “{{title}}”', revision: 'From “{{title}}”' },
     missed_one: '{{count}} missed exercise',
     missed_other: '{{count}} missed exercises',
     noMissed: 'No missed exercises due',

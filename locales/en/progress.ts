@@ -3,7 +3,7 @@ export const progress = {
   subtitle: 'Study days, pace and chapters',
   disclaimer: 'It shows only your work. It predicts no grade and compares you with nobody.',
   minutesPerDay: 'Minutes of study a day',
-  stats: { studyDays: 'Study days', streak: 'Days in a row', solved: 'Correct exercises' },
+  stats: { studyDays: 'Study days', streak: 'Days in a row', solved: 'Solved' },
   calendar: {
     weekdays: 'Mo Tu We Th Fr Sa Su',
     previousMonth: 'Previous month',

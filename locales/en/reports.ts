@@ -1,8 +1,7 @@
 export const reports = {
   title: 'Report a mistake',
-  intro: 'Tell us what is wrong, so that we can correct it.',
-  guestIntro:
-    'Without an account, you send the message through an app of your choice. If there is none to choose, we copy it for you.',
+  accountNote: 'The report reaches the content team, without your email address.',
+  guestNote: 'Without an account, you send the message through an app of your choice.',
   reasonLabel: 'Type of mistake',
   reasons: {
     incorrect: 'Wrong content',

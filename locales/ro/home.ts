@@ -54,7 +54,7 @@ export const home = {
       practice: 'Ai lucrat exercițiile de azi',
       revision: 'Ai făcut recapitularea de azi',
     },
-    nextTarget: 'Urmează: {{title}}',
+    targets: { reading: '„{{title}}”', practice: 'Din „{{title}}”', revision: 'Din „{{title}}”' },
     missed_one: '{{count}} greșeală de reluat',
     missed_few: '{{count}} greșeli de reluat',
     missed_other: '{{count}} de greșeli de reluat',

@@ -3,7 +3,7 @@ export const progress = {
   subtitle: 'Zile de studiu, ritm și capitole',
   disclaimer: 'Arată doar munca ta. Nu prezice nota și nu te compară cu nimeni.',
   minutesPerDay: 'Minute de studiu pe zi',
-  stats: { studyDays: 'Zile de studiu', streak: 'Zile la rând', solved: 'Exerciții corecte' },
+  stats: { studyDays: 'Zile de studiu', streak: 'Zile la rând', solved: 'Rezolvate' },
   calendar: {
     weekdays: 'Lu Ma Mi Jo Vi Sâ Du',
     previousMonth: 'Luna anterioară',

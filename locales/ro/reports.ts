@@ -1,8 +1,7 @@
 export const reports = {
   title: 'Semnalează o greșeală',
-  intro: 'Spune-ne ce nu este în regulă, ca să putem corecta.',
-  guestIntro:
-    'Fără cont, trimiți mesajul prin aplicația pe care o alegi. Dacă nu ai de unde alege, îl copiem pentru tine.',
+  accountNote: 'Semnalarea ajunge la echipa de conținut, fără adresa ta de e-mail.',
+  guestNote: 'Fără cont, trimiți mesajul prin aplicația pe care o alegi.',
   reasonLabel: 'Tipul greșelii',
   reasons: {
     incorrect: 'Conținut greșit',

@@ -1,12 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { isInFinalWeeks, listExamCardIds } from '@/domain/revision/examCards';
-import { getLocalDayStart } from '@/domain/time/localDays';
-import type { AppThunk, RootState } from '@/store/createAppStore';
+import type { RootState } from '@/store/createAppStore';
 import { selectPackProgress } from '@/store/flashcards/reviewPlan';
 import { selectExamPapers, selectTodayStartMs } from '@/store/progress/examPapers';
 import { selectRecords } from '@/store/records/recordSelectors';
-import { saveRecord } from '@/store/records/recordThunks';
 
 /** Returns today's share of the cards that would next fall due after their paper. */
 export const selectExamCardIds = createSelector(
@@ -28,13 +26,3 @@ export const selectExamCardIds = createSelector(
     });
   },
 );
-
-/** Stores nothing outside the final weeks, when no rule reads a revision. */
-export function recordCardRevision(cardId: string): AppThunk {
-  return (dispatch, getState, { clock }) => {
-    const nowMs = clock.getNowMs();
-    if (selectExamPapers(getState(), getLocalDayStart(nowMs)).some(isInFinalWeeks)) {
-      dispatch(saveRecord('cardRevisions', { id: cardId, revisedAt: nowMs }));
-    }
-  };
-}

@@ -3,21 +3,35 @@ import { getLocalDayStart } from '@/domain/time/localDays';
 import type { AppThunk } from '@/store/createAppStore';
 import { loadPackCards, selectPacks } from '@/store/flashcards/packs';
 import { selectPackProgress } from '@/store/flashcards/reviewPlan';
+import { selectRecord } from '@/store/records/recordSelectors';
+import { saveRecord } from '@/store/records/recordThunks';
 
 import { selectExamCardIds } from './examCards';
+
+export function recordCardRevision(cardId: string): AppThunk {
+  return (dispatch, _getState, { clock }) => {
+    dispatch(saveRecord('cardRevisions', { id: cardId, revisedAt: clock.getNowMs() }));
+  };
+}
 
 function loadCards(packs: readonly PackOutline[]): AppThunk<Promise<ReviewCard[]>> {
   return async (dispatch) =>
     (await Promise.all(packs.map((pack) => dispatch(loadPackCards(pack))))).flat();
 }
 
-/** Resolves to every card of a subject or a chapter, in study order. */
+/**
+ * Resolves to every card of a subject or a chapter, the least recently revised first, so that an
+ * interrupted revision continues where it stopped.
+ */
 export function loadScopeCards(scopeId: string): AppThunk<Promise<ReviewCard[]>> {
-  return (dispatch, getState) => {
+  return async (dispatch, getState) => {
     const packs = selectPacks(getState()).filter(
       ({ id, subjectId }) => id === scopeId || subjectId === scopeId,
     );
-    return dispatch(loadCards(packs));
+    const cards = await dispatch(loadCards(packs));
+    const getRevisedAt = ({ id }: ReviewCard): number =>
+      selectRecord(getState(), 'cardRevisions', id)?.revisedAt ?? 0;
+    return cards.sort((first, second) => getRevisedAt(first) - getRevisedAt(second));
   };
 }
 
