@@ -27,3 +27,9 @@ it('crops a long paragraph around its match', () => {
 
   expect(excerpt).toMatch(/^…(text ){1,10}\[nucleu\]( text)+…$/);
 });
+
+it('skips a paragraph whose only match is in a figure path', () => {
+  const body = '![Schema](figures/acid.svg)\n\nUn acid.';
+
+  expect(formatExcerpt(body, ['acid'])).toBe('Un [acid].');
+});

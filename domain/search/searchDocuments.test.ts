@@ -26,14 +26,13 @@ it.each([
   ['only some of the words', 'celula nucleu', 'Celula funcționează.'],
   ['a TeX command', 'frac', '$\\frac{1}{2}$'],
   ['a figure path', 'figures', '![Celula](figures/cell.svg)'],
-  ['a hidden alternative text', 'celula', '![Celula](figures/cell.svg "Nucleul")'],
   ['a single letter', 'c', 'Celula'],
 ])('does not match %s', (_name, query, body) => {
   expect(findIds(query, { body })).toEqual([]);
 });
 
 it('matches the caption of a figure', () => {
-  const body = '![Celula](figures/cell.svg "Nucleul")';
+  const body = '![Nucleul](figures/cell.svg)';
 
   expect(findIds('nucleul', { id: 'match', body })).toEqual(['match']);
 });

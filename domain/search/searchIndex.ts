@@ -27,8 +27,7 @@ export type IndexEntry = {
 };
 
 const TEX_COMMAND_PATTERN = /\\(?:(?:begin|end)\{\w+\}|[a-zA-Z]+)/g;
-/** A figure's path, and its alternative text when a quoted caption is shown instead. */
-const FIGURE_PATTERN = /!\[[^\]]*\]\(figures\/\S+ "|\]\(figures\/\S+\)/g;
+const FIGURE_PATH_PATTERN = /\]\(figures\/[^)]*\)/g;
 const BLOCK_TYPE_PATTERN = /\[![A-Z]+\]|```\w+/g;
 
 /** Removes the words of the markup, which the student never sees. */
@@ -36,7 +35,7 @@ export function removeHiddenWords(text: string, textFormat: SearchDocument['text
   if (textFormat === 'plain') return text;
   return text
     .replace(TEX_COMMAND_PATTERN, ' ')
-    .replace(FIGURE_PATTERN, ' ')
+    .replace(FIGURE_PATH_PATTERN, ' ')
     .replace(BLOCK_TYPE_PATTERN, ' ');
 }
 
