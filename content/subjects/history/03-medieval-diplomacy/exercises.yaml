@@ -118,7 +118,7 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Ce a provocat campania lui Mahomed al II-lea în Țara Românească, în 1462?
+  prompt: Care a fost cauza campaniei lui Mahomed al II-lea în Țara Românească, în 1462?
   answer: refuzul tributului și atacurile de la Dunăre
   distractors:
     - text: atacul de noapte de lângă Târgoviște

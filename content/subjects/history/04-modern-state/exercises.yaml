@@ -233,7 +233,7 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Ce a determinat lovitura de stat din 2 mai 1864?
+  prompt: Care a fost cauza loviturii de stat din 2 mai 1864?
   answer: opoziția Adunării față de reforma agrară
   distractors:
     - text: refuzul puterilor de a accepta dubla alegere
