@@ -131,7 +131,7 @@
   type: multipleChoice
   difficulty: 3
   points: 2
-  prompt: Ce figură construiește ordinea cuvintelor din „Trăiesc ca să cânt și cânt ca să trăiesc”?
+  prompt: Ce figură rezultă din ordinea cuvintelor în „Trăiesc ca să cânt și cânt ca să trăiesc”?
   answer: chiasmul
   distractors:
     - text: anafora

@@ -23,7 +23,7 @@
   answer: paj
   distractors:
     - text: prinț
-      feedback: Cătălin nu are origine nobilă declarată.
+      feedback: Cătălin este un copil din flori, fără rang.
     - text: astrolog
       feedback: Pe el nu îl preocupă stelele.
     - text: vistiernic

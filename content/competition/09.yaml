@@ -87,12 +87,12 @@
   answer: surorii
   distractors:
     - text: sorei
-      feedback: Substantivul își schimbă tema la dativ.
+      feedback: „Sorei” se folosește pentru sora medicală, nu pentru rudă.
     - text: sorii
       feedback: Forma nu este literară.
     - text: surori
       feedback: Lipsește articolul hotărât.
-  explanation: Genitiv-dativul articulat al lui „soră” este „surorii”.
+  explanation: Cu sensul de rudă, „soră” are genitiv-dativul articulat „surorii”.
 
 - id: competition-09-07
   lessonId: ro-symbolism

@@ -92,7 +92,7 @@
       feedback: În interiorul cuvântului se scrie â.
     - text: ântâi
       feedback: La începutul cuvântului se scrie î.
-  explanation: Prima zi a lunii se exprimă prin „întâi”.
+  explanation: „Întâi” se scrie cu î la început și cu â în interior, iar în dată nu primește forma de feminin.
 
 - id: competition-12-07
   lessonId: ro-modernism

@@ -83,7 +83,7 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Care este abrevierea corectă pentru „doamna”?
+  prompt: Care dintre aceste abrevieri pentru „doamna” este corectă?
   answer: dna
   distractors:
     - text: dna.
@@ -91,7 +91,7 @@
     - text: d.na
       feedback: Punctul nu stă în interior.
     - text: dn-a
-      feedback: Cratima nu desparte astfel cuvântul.
+      feedback: Varianta cu cratimă este „d-na”.
   explanation: Abrevierile care păstrează finalul cuvântului nu primesc punct.
 
 - id: competition-17-07

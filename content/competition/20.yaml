@@ -19,7 +19,7 @@
   type: multipleChoice
   difficulty: 1
   points: 2
-  prompt: Cu ce nume i se adresează Creatorul Luceafărului?
+  prompt: Cum îl numește Demiurgul pe Luceafăr în poemul lui Eminescu?
   answer: Hyperion
   distractors:
     - text: Cătălin

@@ -19,7 +19,7 @@
   type: multipleChoice
   difficulty: 1
   points: 2
-  prompt: Ce sentiment îl macină pe Gheorghidiu în prima parte a romanului său?
+  prompt: Ce sentiment îl macină pe Gheorghidiu în prima parte a romanului lui Camil Petrescu?
   answer: gelozia
   distractors:
     - text: zgârcenia

@@ -155,5 +155,5 @@
     - text: o muncă reluată la nesfârșit
       feedback: Aceasta este munca lui Sisif.
     - text: un izvor al tuturor relelor
-      feedback: Acesta este cutia Pandorei.
+      feedback: Aceasta este cutia Pandorei.
   explanation: Tâlharul mitic își silea victimele să se potrivească lungimii patului.

@@ -147,7 +147,7 @@
   type: multipleChoice
   difficulty: 3
   points: 2
-  prompt: 'Completează: „Elevii … în clasă s-au prezentat”, cu sensul „veniți de curând”.'
+  prompt: 'Completează: „Elevii … s-au prezentat”, cu sensul „veniți de curând”.'
   answer: nou-veniți
   distractors:
     - text: noi-veniți

@@ -39,7 +39,7 @@
   answer: un motiv de ceartă
   distractors:
     - text: o plăcere interzisă
-      feedback: Aceasta este „fructul oprit”.
+      feedback: Acesta este „fructul oprit”.
     - text: un dar de împăcare
       feedback: Discordia este neînțelegere.
     - text: o idee genială
