@@ -117,3 +117,12 @@ it('exportAccountData returns only the caller’s server-written documents', asy
 
   expect(Object.keys(documents)).toEqual([`users/${uid}/entitlements/premium`]);
 });
+
+it('exportAccountData includes a simulation result, which a device may never have opened', async () => {
+  const { services, uid, userDocument } = await createStudent();
+  const result = await userDocument.collection('simulationResults').add({ itemResults: {} });
+
+  const { documents } = await callHandler(exportAccountData, services, { uid });
+
+  expect(Object.keys(documents)).toContain(result.path);
+});

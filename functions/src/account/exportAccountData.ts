@@ -1,11 +1,11 @@
 import { EXPORT_ACCOUNT_DATA } from '@/domain/account/accountContracts';
-import { COLLECTION_NAMES } from '@/domain/records/collections';
+import { SYNCED_COLLECTION_NAMES } from '@/domain/sync/syncedCollections';
 
 import { listCompetitionEntries } from '../competition/entries';
 import { defineCallable } from '../platform/defineCallable';
 
-/** The device exports its own copy of the study records, which can exceed a response's size limit. */
-const OMITTED_COLLECTIONS = new Set<string>([...COLLECTION_NAMES, 'sync']);
+/** The device exports its own copy of the synced records, which can exceed a response's size limit. */
+const OMITTED_COLLECTIONS = new Set<string>([...SYNCED_COLLECTION_NAMES, 'sync']);
 
 export const exportAccountData = defineCallable(
   EXPORT_ACCOUNT_DATA,
