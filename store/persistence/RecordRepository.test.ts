@@ -42,7 +42,7 @@ beforeEach(async () => {
 
 describe('saveBatches', () => {
   it('refuses a record that is too long to read back', () => {
-    const card = { id: 'card', packId: 'pack', front: 'a'.repeat(300_000) };
+    const card = { id: 'card', packId: 'pack', front: 'a'.repeat(400_000) };
 
     expect(() => repository.saveBatches([{ collection: 'cards', records: [card] }])).toThrow(
       RangeError,

@@ -12,8 +12,8 @@ const SCHEMA_VERSION = 1;
  */
 const MIN_VALUE_LENGTH = 1_025;
 
-/** At most 900 KB of UTF-8. Android stores a row over 2 MB but cannot read it back. */
-const MAX_VALUE_LENGTH = 300_000;
+/** At most 1.2 MB of UTF-8. Android stores a row over 2 MB but cannot read it back. */
+const MAX_VALUE_LENGTH = 400_000;
 
 export type CollectionDefinitions = Record<string, CollectionDefinition>;
 

@@ -88,7 +88,7 @@ it('retries after a server failure', async () => {
 });
 
 it('stops retrying when the response is too long to store', async () => {
-  handleRequest.mockResolvedValue({ score: 7, comment: 'a'.repeat(300_000) });
+  handleRequest.mockResolvedValue({ score: 7, comment: 'a'.repeat(400_000) });
 
   await submitAnswer();
 
