@@ -1,9 +1,9 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { refreshAttempts } from '@/store/simulations/fetchAttempts';
+import { refreshAttempts, refreshClockOffsets } from '@/store/simulations/fetchAttempts';
 import { runInBackground } from '@/store/simulations/runInBackground';
 import { selectCompletedRequests, storeQueuedResponses } from '@/store/simulations/storeResponses';
 
@@ -22,15 +22,21 @@ export function useAttemptSync(): void {
     [auth, dispatch],
   );
 
+  // The student sets the clock in another app, and the network sets it on reconnect.
+  const refreshAttemptsAndTimers = useCallback(() => {
+    dispatch(runInBackground(refreshAttempts()));
+    dispatch(runInBackground(refreshClockOffsets()));
+  }, [dispatch]);
+
   useEffect(
     () =>
       networkMonitor.onChange((isOnline) => {
-        if (isOnline) dispatch(runInBackground(refreshAttempts()));
+        if (isOnline) refreshAttemptsAndTimers();
       }),
-    [dispatch, networkMonitor],
+    [networkMonitor, refreshAttemptsAndTimers],
   );
 
   useAppStateChange((isActive) => {
-    if (isActive) dispatch(runInBackground(refreshAttempts()));
+    if (isActive) refreshAttemptsAndTimers();
   });
 }

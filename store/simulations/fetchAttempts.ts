@@ -6,6 +6,7 @@ import { selectRecord } from '@/store/records/recordSelectors';
 import { saveRecord } from '@/store/records/recordThunks';
 import { assertSession } from '@/store/sync/assertSession';
 
+import { selectRunningAttempts } from './attemptSelectors';
 import { storeResponse } from './storeResponses';
 
 /** Resolves to the id of the paper's running attempt, which is `newAttemptId` when it had none. */
@@ -43,6 +44,24 @@ export function refreshAttempts(): AppThunk<Promise<void>> {
       const hasSession = selectRecord(getState(), 'simulationSessions', attempt.id) !== undefined;
       if (hasSession || attempt.state === 'in_progress') await dispatch(fetchAttempt(attempt.id));
       else dispatch(saveRecord('simulationAttempts', attempt));
+    }
+  };
+}
+
+/** Corrects the timers of the running attempts after the device's clock was changed. */
+export function refreshClockOffsets(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { clock, functionsClient }) => {
+    for (const { id: attemptId } of selectRunningAttempts(getState())) {
+      const sentAt = clock.getNowMs();
+      const { serverNowMs } = await functionsClient.callFunction(GET_SIMULATION, { attemptId });
+      const session = selectRecord(getState(), 'simulationSessions', attemptId);
+      if (!session) continue;
+
+      // The server read its clock at some time during the call, so a slow call changes nothing.
+      const minOffsetMs = serverNowMs - clock.getNowMs();
+      const maxOffsetMs = serverNowMs - sentAt;
+      const clockOffsetMs = Math.min(Math.max(session.clockOffsetMs, minOffsetMs), maxOffsetMs);
+      dispatch(saveRecord('simulationSessions', { ...session, clockOffsetMs }));
     }
   };
 }

@@ -16,7 +16,7 @@ import { startTwoDevices, type SyncDevice } from '@/test/syncDevice';
 import { saveAnswer, selectAnswer } from './answers';
 import { assessItem } from './assessments';
 import { selectRunningAttempts } from './attemptSelectors';
-import { refreshAttempts, startAttempt } from './fetchAttempts';
+import { refreshAttempts, refreshClockOffsets, startAttempt } from './fetchAttempts';
 import { storeQueuedResponses } from './storeResponses';
 import { submitAttempt } from './submitAttempt';
 
@@ -75,6 +75,28 @@ it("corrects the deadline by the second device's own clock offset", async () => 
   expect(selectRunningAttempts(tablet.store.getState())).toMatchObject([
     { deviceDeadlineAt: tablet.services.clock.getNowMs() + PAPER_DURATION_MS },
   ]);
+});
+
+it.each([-1, 1])('keeps the remaining time when the clock is moved by %i h', async (hourCount) => {
+  const { clock } = phone.services;
+  clock.setNowMs(clock.getNowMs() + hourCount * millisecondsInHour);
+
+  await phone.store.dispatch(refreshClockOffsets());
+
+  expect(selectRunningAttempts(phone.store.getState())).toMatchObject([
+    { deviceDeadlineAt: clock.getNowMs() + PAPER_DURATION_MS },
+  ]);
+});
+
+it("keeps the deadline when the response with the server's time is delayed", async () => {
+  const { clock } = phone.services;
+  const deviceDeadlineAt = clock.getNowMs() + PAPER_DURATION_MS;
+
+  const refresh = phone.store.dispatch(refreshClockOffsets());
+  clock.setNowMs(clock.getNowMs() + millisecondsInMinute);
+  await refresh;
+
+  expect(selectRunningAttempts(phone.store.getState())).toMatchObject([{ deviceDeadlineAt }]);
 });
 
 describe('when the first device reconnects after the second submitted', () => {
