@@ -9,7 +9,6 @@ import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { ToastHost } from '@/components/ui/toast';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useSync } from '@/hooks/sync/useSync';
-import { useTakeOverHandler } from '@/hooks/sync/useTakeOverHandler';
 import { useAppearance } from '@/hooks/useAppearance';
 import { useAreFontsSettled } from '@/hooks/useAreFontsSettled';
 import { useStudyData } from '@/hooks/useStudyData';
@@ -30,7 +29,6 @@ export function AppContent(): ReactElement | null {
   const { isDark } = useAppearance();
   const isReady = areFontsSettled && (loadStatus === 'loaded' || loadStatus === 'failed');
 
-  useTakeOverHandler();
   useSync(isReady && loadStatus === 'loaded');
 
   useEffect(() => {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { useAccountControllers } from '@/hooks/account/useAccountControllers';
+import { useTakeOverHandler } from '@/hooks/sync/useTakeOverHandler';
 import { useAreFontsSettled } from '@/hooks/useAreFontsSettled';
 import { useObservableState } from '@/hooks/useObservableState';
 import type { AppServices } from '@/services/appServices';
@@ -15,6 +16,7 @@ export function SessionHost({ services, children }: Props): ReactElement | null 
   const areFontsSettled = useAreFontsSettled();
   const { sessionManager, signInFlow } = useAccountControllers(services);
   const { status, session } = useObservableState(sessionManager.state);
+  useTakeOverHandler(sessionManager);
 
   if (session) {
     return (

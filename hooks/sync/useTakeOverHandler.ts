@@ -1,23 +1,16 @@
 import { createContext, type RefObject, useContext, useEffect } from 'react';
 
-import { useAppDispatch } from '@/hooks/useStore';
-import { closeStore, flushWrites } from '@/store/persistence/persistenceThunks';
+import type { SessionManager } from '@/store/account/SessionManager';
 
 export type TakeOverHandlerRef = RefObject<(() => Promise<void>) | null>;
 
 export const TakeOverHandlerContext = createContext<TakeOverHandlerRef | null>(null);
 
-/** Closes the store before another browser tab reads the data. */
-export function useTakeOverHandler(): void {
-  const dispatch = useAppDispatch();
+/** Closes `sessionManager` before another browser tab reads the data. */
+export function useTakeOverHandler(sessionManager: SessionManager): void {
   const handlerRef = useContext(TakeOverHandlerContext);
 
   useEffect(() => {
-    if (!handlerRef) return;
-    handlerRef.current = async () => {
-      // The repository has reported a failure, and the other tab must get the data regardless.
-      await dispatch(flushWrites()).catch(() => undefined);
-      await dispatch(closeStore());
-    };
-  }, [dispatch, handlerRef]);
+    if (handlerRef) handlerRef.current = () => sessionManager.close();
+  }, [handlerRef, sessionManager]);
 }

@@ -3,6 +3,7 @@ import { saveSubjectChoices, selectChosenSubjects } from '@/store/subjects/chose
 import { createTestServices } from '@/test/createTestServices';
 
 import { SessionManager } from './SessionManager';
+import { saveStoredOwner } from './storedOwner';
 
 jest.mock('./eraseAccountData', () => ({
   eraseAccountData: jest.requireActual('@/store/persistence/ownerData').eraseOwnerData,
@@ -53,6 +54,26 @@ it('finishes an interrupted sign-out at the next start', async () => {
 
   expect(keyValueStore.findKeys('ana/')).not.toEqual([]);
   expect(restartedServices.keyValueStore.findKeys('ana/')).toEqual([]);
+});
+
+it('finishes the guest merge in progress before close resolves', async () => {
+  const { keyValueStore } = await startGuestWithHistory();
+  await saveStoredOwner(keyValueStore, { account: ACCOUNT });
+  const manager = new SessionManager(createTestServices({ keyValueStore }));
+  void manager.openSession();
+
+  await manager.close();
+
+  expect(keyValueStore.findKeys('guest/records/')).toEqual([]);
+});
+
+it('opens no session after close', async () => {
+  const manager = new SessionManager(createTestServices());
+  await manager.close();
+
+  await manager.openSession();
+
+  expect(manager.state.getValue().session).toBeUndefined();
 });
 
 it('fails instead of opening as a guest when the stored owner is unreadable', async () => {

@@ -36,6 +36,8 @@ export class SessionManager {
   /** Distinguishes a Firebase session that the student is ending from one that expired. */
   isSigningOut = false;
   private pendingAction: Continuation['action'];
+  private lastTransition: Promise<unknown> = Promise.resolve();
+  private isClosed = false;
 
   constructor(private readonly services: AppServices) {}
 
@@ -46,26 +48,19 @@ export class SessionManager {
   }
 
   /** Finishes an interrupted erase or merge first. Never rejects: a failure sets `state`. */
-  async openSession({ navigationState, action, change }: SessionStart = {}): Promise<void> {
-    const { keyValueStore, crashReporter } = this.services;
-    try {
-      const { account, uidToErase } = await loadStoredOwner(keyValueStore);
-      if (uidToErase) {
-        await eraseAccountData(this.services, uidToErase);
-        await saveStoredOwner(keyValueStore, { account });
-      }
-      if (account) await mergeGuestData(this.services, account.uid);
+  openSession(start: SessionStart = {}): Promise<void> {
+    return this.enqueueTransition(() => this.createSession(start));
+  }
 
-      const functionsClient = bindFunctionsClient(this.services, account?.uid);
-      const services = { ...this.services, functionsClient };
-      const store = createAppStore(services, account?.uid);
-      const session = { id: nanoid(), account, services, store, navigationState, change };
-      this.pendingAction = action;
-      this.state.setValue({ status: 'open', session });
-    } catch (error) {
-      crashReporter.reportError(error, { operation: 'openSession' });
-      this.state.setValue({ status: 'failed' });
-    }
+  /** Resolves when a merge, an erase and the store's writes have ended. No session opens later. */
+  close(): Promise<void> {
+    return this.enqueueTransition(async () => {
+      this.isClosed = true;
+      const store = this.state.getValue().session?.store;
+      // The repository has reported a failure, and the data must be released regardless.
+      await store?.dispatch(flushWrites()).catch(() => undefined);
+      await store?.dispatch(closeStore());
+    });
   }
 
   /** Returns the action that asked for sign-in, once, if its id is `actionId`. */
@@ -110,11 +105,44 @@ export class SessionManager {
     }
   }
 
-  private async switchOwner(owner: StoredOwner, start: SessionStart): Promise<void> {
-    const { store } = this.getSession();
-    await saveStoredOwner(this.services.keyValueStore, owner);
-    this.state.setValue({ status: 'switching' });
-    await store.dispatch(closeStore());
-    await this.openSession(start);
+  private switchOwner(owner: StoredOwner, start: SessionStart): Promise<void> {
+    return this.enqueueTransition(async () => {
+      const { store } = this.getSession();
+      await saveStoredOwner(this.services.keyValueStore, owner);
+      this.state.setValue({ status: 'switching' });
+      await store.dispatch(closeStore());
+      await this.createSession(start);
+    });
+  }
+
+  /** Runs `runTransition` after the earlier transitions, unless one of them was `close`. */
+  private enqueueTransition(runTransition: () => Promise<void>): Promise<void> {
+    const transition = this.lastTransition.then(() =>
+      this.isClosed ? undefined : runTransition(),
+    );
+    this.lastTransition = transition.catch(() => undefined);
+    return transition;
+  }
+
+  private async createSession({ navigationState, action, change }: SessionStart): Promise<void> {
+    const { keyValueStore, crashReporter } = this.services;
+    try {
+      const { account, uidToErase } = await loadStoredOwner(keyValueStore);
+      if (uidToErase) {
+        await eraseAccountData(this.services, uidToErase);
+        await saveStoredOwner(keyValueStore, { account });
+      }
+      if (account) await mergeGuestData(this.services, account.uid);
+
+      const functionsClient = bindFunctionsClient(this.services, account?.uid);
+      const services = { ...this.services, functionsClient };
+      const store = createAppStore(services, account?.uid);
+      const session = { id: nanoid(), account, services, store, navigationState, change };
+      this.pendingAction = action;
+      this.state.setValue({ status: 'open', session });
+    } catch (error) {
+      crashReporter.reportError(error, { operation: 'openSession' });
+      this.state.setValue({ status: 'failed' });
+    }
   }
 }
