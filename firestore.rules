@@ -97,6 +97,24 @@ service cloud.firestore {
           && isText(getData().finalAnswer, 20000);
       }
 
+      match /draftStates/{id} {
+        allow create, update: if isRecordWrite(uid, [
+            'isOnPaper', 'paperWordCount', 'isSubmitted', 'claimedPoints'
+          ])
+          && getData().isOnPaper is bool
+          && (getData().paperWordCount == null || getData().paperWordCount is number)
+          && getData().isSubmitted is bool
+          && getData().claimedPoints is list
+          && getData().claimedPoints.size() <= 50;
+      }
+
+      match /dailyTestSessions/{id} {
+        allow create, update: if isRecordWrite(uid, ['startedAt', 'exerciseIds', 'outcomesById'])
+          && getData().startedAt is number
+          && isTextList(getData().exerciseIds, 50, 10000)
+          && isTextMap(getData().outcomesById, 50, 500);
+      }
+
       match /notes/{id} {
         allow create, update: if isRecordWrite(uid, ['html'])
           && isText(getData().html, 100000);

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { baseRecordSchema, idSchema, instantSchema } from './baseRecordSchema';
 
 /**
- * The latest run through an exercise set. `id` is `missed`, `chapter:<id>`, `lesson:<id>` or
- * `dailyTest:<date>`.
+ * The latest run through an exercise set. `id` is `missed` or `<scope>:<scopeId>` in
+ * `exerciseSessions`, and a local date, `YYYY-MM-DD`, in `dailyTestSessions`.
  */
 export const exerciseSessionSchema = baseRecordSchema.extend({
   startedAt: instantSchema,

@@ -1,4 +1,5 @@
 import { recordAttempt } from '@/store/exercises/attempts';
+import { selectDraft, updateDraft } from '@/store/exercises/drafts';
 import { eraseOwnerData } from '@/store/persistence/ownerData';
 import { loadCollection } from '@/store/persistence/persistenceThunks';
 import { selectRecords } from '@/store/records/recordSelectors';
@@ -40,6 +41,15 @@ it('applies a delete from another device', async () => {
   await syncInOrder(phone, tablet);
 
   expect(await tablet.loadRecords('packs')).toEqual([]);
+});
+
+it('continues a self-assessment from another device', async () => {
+  const draft = { text: 'Celula', isSubmitted: true, claimedPoints: [2, null] };
+  phone.store.dispatch(updateDraft('exercise', draft));
+
+  await syncInOrder(phone, tablet);
+
+  expect(selectDraft(tablet.store.getState(), 'exercise')).toMatchObject(draft);
 });
 
 it('adds pulled records to a partition that is loaded', async () => {
