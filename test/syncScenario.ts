@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { BackendError } from '@/domain/backend/BackendError';
+import type { CollectionName } from '@/domain/records/collections';
 import { SYNCED_COLLECTION_NAMES } from '@/domain/sync/syncedCollections';
 import type { AppServices } from '@/services/appServices';
 import type { RemoteStore } from '@/services/remoteStore/remoteStore';
@@ -136,12 +137,21 @@ export const stepsArbitrary: fc.Arbitrary<Step[]> = fc.array(
   { maxLength: 80, size: 'max' },
 );
 
+/** Omits the cards of deleted packs, which do not upload. */
+async function loadVisibleRecords(device: Device, collection: CollectionName) {
+  if (collection !== 'cards') return device.loadRecords(collection);
+  const cards = await device.loadRecords('cards');
+  return cards.filter(({ packId }) => selectRecord(device.store.getState(), 'packs', packId));
+}
+
 async function loadSnapshot(device: Device) {
   const progress = await device.loadRecords('exerciseProgress');
   return {
     pendingCount: await device.countPendingChanges(),
     progress: progress.map((record) => ({ ...record, updatedAt: undefined })),
-    records: await Promise.all(SYNCED_COLLECTION_NAMES.map((name) => device.loadRecords(name))),
+    records: await Promise.all(
+      SYNCED_COLLECTION_NAMES.map((name) => loadVisibleRecords(device, name)),
+    ),
   };
 }
 

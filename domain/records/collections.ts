@@ -42,7 +42,7 @@ export type CollectionDefinition = {
   isDeviceOnly?: boolean;
   /** An immutable string field. Records with the same value are stored and loaded together. */
   partitionField?: string;
-  /** Holds the record that `partitionField` refers to. Records upload only once that one exists. */
+  /** Holds the record that `partitionField` refers to. Records upload only while that one exists. */
   parentCollection?: string;
   /** String fields that the student writes. Text that loses a conflict is kept as a copy. */
   textFields?: readonly string[];

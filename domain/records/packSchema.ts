@@ -4,6 +4,12 @@ import { baseRecordSchema, instantSchema } from './baseRecordSchema';
 
 export const MAX_PACK_TITLE_LENGTH = 100;
 
+/** How long the cards of a deleted pack are kept. A later rename on another device restores it. */
+export const DELETED_PACK_RETENTION_MS = 30 * 24 * 60 * 60_000;
+
+/** The collections whose records have a `packId`, and are erased with their pack. */
+export const PACK_CONTENT_COLLECTIONS = ['cards', 'cardSchedules'] as const;
+
 /**
  * A student's own pack. It holds nothing about its cards, so that a change to a card on one device
  * cannot revert a rename or a delete made on another.

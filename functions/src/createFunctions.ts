@@ -13,6 +13,7 @@ import { correctAnswer } from './corrections/correctAnswer';
 import { deletePhotoPage } from './corrections/deletePhotoPage';
 import { transcribePhotoPage } from './corrections/transcribePhotoPage';
 import { generateCards } from './flashcards/generateCards';
+import { purgeDeletedPacks } from './flashcards/purgeDeletedPacks';
 import { getAudioUrl } from './media/getAudioUrl';
 import { getPhotoUploadUrl } from './media/getPhotoUploadUrl';
 import { getPhotoUrl } from './media/getPhotoUrl';
@@ -52,6 +53,7 @@ const FUNCTION_DEFINITIONS: FunctionDefinition[] = [
   deletePhotoPage,
   askTutor,
   generateCards,
+  purgeDeletedPacks,
   getCompetitionWeek,
   submitCompetitionAnswers,
 ];

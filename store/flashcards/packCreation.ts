@@ -14,6 +14,7 @@ import {
   saveRecord,
 } from '@/store/records/recordThunks';
 
+import { purgeDeletedPacks } from './deletedPacks';
 import { listPackIds, refreshPackSummary } from './packSummaries';
 
 const CARDS_PER_WRITE = 500;
@@ -83,7 +84,7 @@ export function createPackWithCards(
   };
 }
 
-/** Erases packs whose creation a crash interrupted, and adds missing summaries. Run it at start. */
+/** Erases interrupted and long-deleted packs, and adds missing summaries. Run it at start. */
 export function repairOwnPacks(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { crashReporter }) => {
     const state = getState();
@@ -93,7 +94,8 @@ export function repairOwnPacks(): AppThunk<Promise<void>> {
     const refreshes = selectRecords(state, 'packs')
       .filter(({ id }) => !selectRecord(state, 'packSummaries', id))
       .map(({ id }) => dispatch(refreshPackSummary(id)));
-    await Promise.all([...erasures, ...refreshes]).catch((error: unknown) =>
+    const purge = dispatch(purgeDeletedPacks());
+    await Promise.all([...erasures, ...refreshes, purge]).catch((error: unknown) =>
       crashReporter.reportError(error, { operation: 'repairOwnPacks' }),
     );
   };

@@ -100,6 +100,11 @@ export class RecordRepository {
     });
   }
 
+  /** Erases one partition, synced records included, and leaves no tombstones. */
+  erasePartition(collection: string, partitionId: string): Promise<void> {
+    return this.enqueueRead((shardStore) => shardStore.erasePartition(collection, partitionId));
+  }
+
   /** Runs `runTask` after the earlier reads and writes. Rejects after `close`. */
   enqueueTask<Result>(runTask: () => Promise<Result>): Promise<Result> {
     if (this.isClosed) return Promise.reject(new Error('The repository is closed'));

@@ -135,7 +135,7 @@ export class ShardStore {
   }
 
   async prunePartitions(collection: string, retainedIds: readonly string[]): Promise<void> {
-    const { ownerId, keyValueStore } = this.options;
+    const { ownerId } = this.options;
     const retainedPrefixes = new Set(
       retainedIds.map((id) => getShardPrefix(ownerId, collection, id)),
     );
@@ -146,17 +146,26 @@ export class ShardStore {
       if (retainedPrefixes.has(prefix)) continue;
       if (await this.hasSyncedRecords(collection, prefix)) retainedPrefixes.add(prefix);
     }
-    const isPruned = (key: string): boolean =>
-      key.startsWith(collectionPrefix) && !retainedPrefixes.has(getKeyPrefix(key));
 
-    const keys = this.keyIndex.getKeys(collectionPrefix).filter(isPruned);
+    const keys = this.keyIndex.getKeys(collectionPrefix);
+    await this.eraseShards(keys.filter((key) => !retainedPrefixes.has(getKeyPrefix(key))));
+  }
+
+  erasePartition(collection: string, partitionId: string): Promise<void> {
+    const prefix = getShardPrefix(this.options.ownerId, collection, partitionId);
+    return this.eraseShards(this.keyIndex.getKeys(prefix));
+  }
+
+  /** `keys` must cover whole partitions. */
+  private async eraseShards(keys: string[]): Promise<void> {
     if (keys.length === 0) return;
     for (const shard of this.unsavedShards) {
-      if (isPruned(shard.key)) this.unsavedShards.delete(shard);
+      if (keys.includes(shard.key)) this.unsavedShards.delete(shard);
     }
     keys.forEach((key) => this.partitionsByPrefix.delete(getKeyPrefix(key)));
     this.keyIndex.removeKeys(keys);
-    await keyValueStore.removeMany(keys);
+    await this.syncMarkers.removeMarkers(keys);
+    await this.options.keyValueStore.removeMany(keys);
   }
 
   private async hasSyncedRecords(collection: string, prefix: string): Promise<boolean> {

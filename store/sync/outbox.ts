@@ -2,16 +2,16 @@ import type { BaseRecord } from '@/domain/records/baseRecordSchema';
 import { COLLECTIONS, type CollectionName, getPartitionId } from '@/domain/records/collections';
 import { SYNCED_COLLECTION_NAMES } from '@/domain/sync/syncedCollections';
 import type { AppThunk, RootState } from '@/store/createAppStore';
-import { findRecord } from '@/store/records/recordBuckets';
+import { selectRecord } from '@/store/records/recordSelectors';
 
 export type OutboxEntry = { collection: CollectionName; record: BaseRecord };
 
-/** Returns true for a record of a bulk write that is unfinished or was interrupted. */
+/** Returns true for a record of an unfinished or interrupted bulk write, or of a deleted parent. */
 function isParentMissing(state: RootState, { collection, record }: OutboxEntry): boolean {
   const definition = COLLECTIONS[collection];
   const parentId = getPartitionId(definition, record);
   if (definition.parentCollection === undefined || parentId === undefined) return false;
-  return !findRecord(state.records[definition.parentCollection as CollectionName], parentId);
+  return !selectRecord(state, definition.parentCollection as CollectionName, parentId);
 }
 
 /** Resolves to the dirty records, loaded or not, in upload order. */
