@@ -5,6 +5,8 @@ import { saveRecord } from '@/store/records/recordThunks';
 import { createTestServices, TEST_NOW_MS } from '@/test/createTestServices';
 import { pressAfterGuard } from '@/test/pressAfterGuard';
 import { pressButton, renderApp, restartApp } from '@/test/renderApp';
+import { TEST_ACCOUNT } from '@/test/signInActions';
+import { createSignedInServices, SyncDevice } from '@/test/syncDevice';
 
 const SUBJECTS = [{ id: 'geography', syllabusVariants: [] }];
 
@@ -18,8 +20,8 @@ function seedNineAnswers(dispatch) {
     .map(({ id }) => id);
   const outcomesById = Object.fromEntries(exerciseIds.slice(0, 9).map((id) => [id, 'incorrect']));
   dispatch(
-    saveRecord('exerciseSessions', {
-      id: 'dailyTest:2027-02-15',
+    saveRecord('dailyTestSessions', {
+      id: '2027-02-15',
       startedAt: TEST_NOW_MS,
       exerciseIds,
       outcomesById,
@@ -60,6 +62,17 @@ it('resumes at the next question after a restart', async () => {
   await pressButton(/Ai răspuns la 1 din 10/);
 
   expect(await screen.findByText('2 / 10')).toBeOnTheScreen();
+});
+
+it('shows the progress made on another device', async () => {
+  const phone = await new SyncDevice(createSignedInServices()).start();
+  seedNineAnswers(phone.store.dispatch);
+  await phone.runSync();
+
+  const services = createSignedInServices(phone.services);
+  await renderApp({ services, account: TEST_ACCOUNT, subjects: SUBJECTS });
+
+  expect(await screen.findByText('Ai răspuns la 9 din 10')).toBeOnTheScreen();
 });
 
 it('shows the score on Home after the last question', async () => {

@@ -21,13 +21,12 @@ type DailyTestSession = {
 export function useDailyTestSession(date: string): DailyTestSession {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
-  const id = `dailyTest:${date}`;
-  const session = useAppSelector((state) => selectRecord(state, 'exerciseSessions', id));
+  const session = useAppSelector((state) => selectRecord(state, 'dailyTestSessions', date));
   const isUnlocked = useClockValue((nowMs) => isDailyTestUnlocked(date, nowMs));
 
   function saveSession(exerciseIds: string[], outcomesById: OutcomesById): void {
     const startedAt = session?.startedAt ?? clock.getNowMs();
-    dispatch(saveRecord('exerciseSessions', { id, startedAt, exerciseIds, outcomesById }));
+    dispatch(saveRecord('dailyTestSessions', { id: date, startedAt, exerciseIds, outcomesById }));
   }
 
   return { session, progress: getDailyTestProgress(session, isUnlocked), saveSession };
