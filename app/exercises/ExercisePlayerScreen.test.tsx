@@ -7,7 +7,7 @@ import { playAnswerHaptic } from '@/hooks/haptics';
 import { findLesson, getSubjectOutline } from '@/services/content/contentIndex';
 import { loadSubjectContent } from '@/services/content/loadSubjectContent';
 import { recordAttempt } from '@/store/exercises/attempts';
-import type { TestServices } from '@/test/createTestServices';
+import { createTestServices, type TestServices } from '@/test/createTestServices';
 import { pressAfterGuard } from '@/test/pressAfterGuard';
 import { renderApp, restartApp } from '@/test/renderApp';
 
@@ -226,4 +226,42 @@ it.each([
   await renderApp({ subjects, path });
 
   expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+describe('a missed queue with an online subject that is not downloaded', () => {
+  const onlineExerciseId = getSubjectOutline('philosophy').chapters[0]!.lessons[0]!.exerciseIds[0]!;
+
+  function openMissedQueue(exerciseIds: string[]) {
+    const services = createTestServices();
+    services.networkMonitor.setIsOnline(false);
+    return renderApp({
+      services,
+      subjects: [...subjects, { id: 'philosophy', syllabusVariants: [] }],
+      path: 'exercises/missed',
+      seed: (dispatch) => {
+        for (const exerciseId of exerciseIds) {
+          dispatch(recordAttempt({ exerciseId, isCorrect: false, answerText: '' }));
+        }
+        services.clock.setNowMs(getLocalDayStart(services.clock.getNowMs(), 1));
+      },
+    });
+  }
+
+  it('plays the exercises of the other subjects', async () => {
+    await openMissedQueue([onlineExerciseId, question.id]);
+
+    expect(await screen.findByText('1 / 1')).toBeOnTheScreen();
+  });
+
+  it('says that it omitted exercises', async () => {
+    await openMissedQueue([onlineExerciseId, question.id]);
+
+    expect(await screen.findByText(/Unele exerciții nu s-au încărcat/)).toBeOnTheScreen();
+  });
+
+  it('offers a retry when no other exercise is due', async () => {
+    await openMissedQueue([onlineExerciseId]);
+
+    expect(await screen.findByRole('button', { name: /din nou|Reîncearcă/ })).toBeOnTheScreen();
+  });
 });

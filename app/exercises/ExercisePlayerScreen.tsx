@@ -1,5 +1,5 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routeTypes';
@@ -10,9 +10,11 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StateView } from '@/components/ui/StateView';
+import { showToast } from '@/components/ui/toast';
 import { GRADIENTS } from '@/constants/theme';
 import { useExerciseItems } from '@/hooks/exercises/useExerciseItems';
 import { useExerciseSession } from '@/hooks/exercises/useExerciseSession';
+import { usePlayableItems } from '@/hooks/exercises/usePlayableItems';
 import { useStudyPositionUpdate } from '@/hooks/exercises/useStudyPositionUpdate';
 import { useAppSelector } from '@/hooks/useStore';
 import { isWorkSet, selectIsKnownSet } from '@/store/exercises/sessions';
@@ -26,12 +28,18 @@ function SessionPlayer({ navigation, route }: Props): ReactElement {
   const { t } = useTranslation('exercises');
   const { exerciseIds, outcomesById, saveOutcomes } = useExerciseSession(route.params);
   const content = useExerciseItems(exerciseIds);
+  const items = usePlayableItems(content, outcomesById);
+  const hasOmittedItems = content.status === 'failed' && items.length > 0;
   useStudyPositionUpdate(route.params);
 
-  if (content.status === 'loaded' && content.items.length > 0) {
+  useEffect(() => {
+    if (hasOmittedItems) showToast({ tone: 'error', message: t('omittedItems') });
+  }, [hasOmittedItems, t]);
+
+  if (items.length > 0) {
     return (
       <ExerciseRunner
-        items={content.items}
+        items={items}
         savedOutcomesById={outcomesById}
         onOutcomesChange={saveOutcomes}
         onOpenLesson={(lessonId) => navigation.navigate('Lesson', { lessonId })}

@@ -18,7 +18,7 @@ export type RunnerItem = Omit<ExerciseItem, 'exercise'> & {
 
 export type ExerciseItemsState =
   | { status: 'loading' }
-  | { status: 'failed'; error?: unknown; retry: () => void }
+  | { status: 'failed'; error?: unknown; retry: () => void; loadedItems?: RunnerItem[] }
   | { status: 'loaded'; items: RunnerItem[] };
 
 /** Loads exercises in the given order. Omits ids outside the syllabus and the question banks. */
@@ -32,14 +32,6 @@ export function useExerciseItems(exerciseIds: readonly string[]): ExerciseItemsS
   const bankQueries = useQueries({ queries: banks.map((bank) => getQuestionBankQuery(bank)) });
   const queries = [...contentQueries, ...bankQueries];
 
-  const error = queries.find((query) => query.isError)?.error;
-  if (error) {
-    return {
-      status: 'failed',
-      error,
-      retry: () => queries.forEach((query) => void query.refetch()),
-    };
-  }
   if (queries.some((query) => query.isPending)) return { status: 'loading' };
 
   const bankQuestions = bankQueries.flatMap((query) => query.data ?? []);
@@ -50,5 +42,12 @@ export function useExerciseItems(exerciseIds: readonly string[]): ExerciseItemsS
       content?.exercisesById[exerciseId] ?? bankQuestions.find(({ id }) => id === exerciseId);
     return exercise ? { exercise, figuresByPath: content?.figuresByPath } : [];
   });
-  return { status: 'loaded', items };
+  const error = queries.find((query) => query.isError)?.error;
+  if (!error) return { status: 'loaded', items };
+  return {
+    status: 'failed',
+    error,
+    retry: () => queries.forEach((query) => void query.refetch()),
+    loadedItems: items,
+  };
 }

@@ -24,6 +24,8 @@ function getSubjectContentQuery(
     // The module registry keeps the content in memory, so eviction would free nothing.
     gcTime: Infinity,
     retry: false,
+    // Refetching a failed subject would unmount a session that is playing without it.
+    refetchOnWindowFocus: false,
   };
 }
 

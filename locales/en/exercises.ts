@@ -76,6 +76,7 @@ export const exercises = {
     open: { lesson: 'Open the lesson', exercises: 'Keep practising' },
     close: 'Done',
   },
+  omittedItems: 'Some exercises did not load. Continuing with the rest.',
   empty: {
     missed: {
       title: 'Nothing to retry today',

@@ -77,6 +77,7 @@ export const exercises = {
     open: { lesson: 'Deschide lecția', exercises: 'Exersează mai departe' },
     close: 'Gata',
   },
+  omittedItems: 'Unele exerciții nu s-au încărcat. Continuăm cu restul.',
   empty: {
     missed: {
       title: 'Nimic de reluat azi',
