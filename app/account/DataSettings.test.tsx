@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { EXPORT_ACCOUNT_DATA } from '@/domain/account/accountContracts';
+import { saveRecord } from '@/store/records/recordThunks';
 import { createTestServices } from '@/test/createTestServices';
 import { pressButton, renderApp } from '@/test/renderApp';
 import { TEST_ACCOUNT } from '@/test/signInActions';
@@ -62,6 +63,36 @@ describe('sign-out', () => {
     await pressButton(/Ieși din cont/);
 
     expect(await screen.findByText(/O modificare nu a ajuns încă în cont/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [
+      'photographed pages',
+      saveRecord('correctionDrafts', {
+        id: 'correction',
+        exerciseId: 'exercise',
+        simulationAttemptId: null,
+        typedText: '',
+        finalAnswer: '',
+        pages: [{ id: 'page', status: 'transcribed', transcript: 'Eseu' }],
+        isSubmitting: false,
+      }),
+    ],
+    [
+      'generated cards',
+      saveRecord('cardGenerations', {
+        id: 'lesson',
+        notes: null,
+        draftCards: [{ id: 'card', front: 'Marea Unire', back: '1918', isAccepted: true }],
+      }),
+    ],
+  ])('warns about %s that only this device holds', async (_name, saveDraft) => {
+    const seed = (dispatch) => dispatch(saveDraft);
+    await renderApp({ account: TEST_ACCOUNT, subjects: SUBJECTS, path: 'profile', seed });
+
+    await pressButton(/Ieși din cont/);
+
+    expect(await screen.findByText(/doar pe acest dispozitiv și se pierd/)).toBeOnTheScreen();
   });
 
   it('keeps the account when the warning is declined', async () => {

@@ -9,13 +9,14 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { showToast } from '@/components/ui/toast';
 import { GRADIENTS } from '@/constants/theme';
 import { useAccountContext } from '@/hooks/account/useAccountContext';
-import { useAppDispatch } from '@/hooks/useStore';
-import { prepareSignOut } from '@/store/account/prepareSignOut';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { prepareSignOut, selectHasDeviceOnlyWork } from '@/store/account/prepareSignOut';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
   const { sessionManager } = useAccountContext();
+  const hasDeviceOnlyWork = useAppSelector(selectHasDeviceOnlyWork);
 
   function showFailure(): void {
     showToast({ tone: 'error', message: t('signOut.failed') });
@@ -27,12 +28,16 @@ export function SignOutRow(): ReactElement {
   });
   const signOut = useMutation({ mutationFn: () => sessionManager.signOut(), onError: showFailure });
   const pendingCount = preparation.data?.pendingCount ?? 0;
+  const warnings = [
+    pendingCount > 0 && t('signOut.pendingMessage', { count: pendingCount }),
+    hasDeviceOnlyWork && t('signOut.deviceOnlyMessage'),
+  ].filter(Boolean);
   const dialogContent =
-    pendingCount > 0
+    warnings.length > 0
       ? {
           icon: CloudAlert,
           title: t('signOut.pendingQuestion'),
-          message: t('signOut.pendingMessage', { count: pendingCount }),
+          message: warnings.join(' '),
           confirmLabel: t('signOut.pendingConfirm'),
           isDestructive: true,
         }

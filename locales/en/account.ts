@@ -70,6 +70,8 @@ export const account = {
       'One change has not reached your account and is lost if you sign out now. To keep it, sync first.',
     pendingMessage_other:
       '{{count}} changes have not reached your account and are lost if you sign out now. To keep them, sync first.',
+    deviceOnlyMessage:
+      'Photos not yet sent for correction and unsaved generated cards are only on this device, and will be lost.',
     pendingConfirm: 'Sign out anyway',
     failed: 'Could not sign out. Try again.',
   },

@@ -1,7 +1,16 @@
-import type { AppThunk } from '@/store/createAppStore';
+import type { AppThunk, RootState } from '@/store/createAppStore';
+import { selectRecords } from '@/store/records/recordSelectors';
 import { countPendingChanges, syncNow } from '@/store/sync/syncThunks';
 
 const SYNC_TIMEOUT_MS = 8_000;
+
+/** Returns true when the device holds photographed pages or generated cards, which never sync. */
+export function selectHasDeviceOnlyWork(state: RootState): boolean {
+  return (
+    selectRecords(state, 'correctionDrafts').some(({ pages }) => pages.length > 0) ||
+    selectRecords(state, 'cardGenerations').some(({ draftCards }) => draftCards.length > 0)
+  );
+}
 
 /** Sends the waiting changes, and counts those that a sign-out would still lose. */
 export function prepareSignOut(): AppThunk<Promise<{ pendingCount: number }>> {
