@@ -5,7 +5,7 @@ import { SettingField } from '@/components/account/SettingField';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectMinutesPerDay, updateProfile } from '@/store/profile/profile';
 
-const MINUTE_OPTIONS = [15, 30, 45, 60, 120].map((value) => ({ value, label: String(value) }));
+const MINUTE_OPTIONS = [15, 30, 60, 120, 240].map((value) => ({ value, label: String(value) }));
 
 export function MinutesPerDayField(): ReactElement {
   const { t } = useTranslation(['progress', 'common']);
