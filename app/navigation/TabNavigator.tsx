@@ -8,6 +8,7 @@ import { useReminderNavigation } from '@/hooks/reminders/useReminderNavigation';
 
 import type { TabParamList } from './routeTypes';
 import { TAB_ROUTES } from './tabRoutes';
+import { useFormulaPreload } from './useFormulaPreload';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -15,6 +16,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const isWideLayout = useIsWideLayout();
   useReminderNavigation();
+  useFormulaPreload();
 
   function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
     const tabs = TAB_ROUTES.map(({ name, icon }, index) => ({
