@@ -2,12 +2,12 @@ import type { BaseRecord } from '@/domain/records/baseRecordSchema';
 import { isNewerVersion } from '@/domain/sync/recordVersions';
 
 /** An immutable hash table by record id. A change copies one bucket, not the whole collection. */
-export type RecordBuckets = readonly (readonly BaseRecord[])[];
+export type RecordBuckets = readonly ReadonlyMap<string, BaseRecord>[];
 
 const BUCKET_COUNT = 509;
 const HASH_MULTIPLIER = 31;
 
-export const EMPTY_BUCKETS: RecordBuckets = Array.from({ length: BUCKET_COUNT }, () => []);
+export const EMPTY_BUCKETS: RecordBuckets = Array.from({ length: BUCKET_COUNT }, () => new Map());
 
 function getBucketIndex(id: string): number {
   let hash = 0;
@@ -19,7 +19,7 @@ function getBucketIndex(id: string): number {
 
 /** Returns the record or tombstone with this `id`. */
 export function findRecord(buckets: RecordBuckets, id: string): BaseRecord | undefined {
-  return buckets[getBucketIndex(id)]?.find((record) => record.id === id);
+  return buckets[getBucketIndex(id)]?.get(id);
 }
 
 /** Returns `buckets` with `records` added. A record replaces only an older version. */
@@ -32,7 +32,7 @@ export function mergeRecords(
     const bucketIndex = getBucketIndex(record.id);
     let recordsById = changedBuckets.get(bucketIndex);
     if (!recordsById) {
-      recordsById = new Map(buckets[bucketIndex]?.map((existing) => [existing.id, existing]));
+      recordsById = new Map(buckets[bucketIndex]);
       changedBuckets.set(bucketIndex, recordsById);
     }
     const existing = recordsById.get(record.id);
@@ -40,8 +40,6 @@ export function mergeRecords(
   }
 
   const nextBuckets = [...buckets];
-  for (const [bucketIndex, recordsById] of changedBuckets) {
-    nextBuckets[bucketIndex] = [...recordsById.values()];
-  }
+  for (const [bucketIndex, recordsById] of changedBuckets) nextBuckets[bucketIndex] = recordsById;
   return nextBuckets;
 }

@@ -11,7 +11,7 @@ function isLiveRecord(record: BaseRecord): boolean {
 }
 
 const listBucketRecords = weakMapMemoize((bucket: RecordBuckets[number]) =>
-  bucket.filter(isLiveRecord),
+  [...bucket.values()].filter(isLiveRecord),
 );
 
 const listCollectionRecords = weakMapMemoize((buckets: RecordBuckets) =>

@@ -3,6 +3,7 @@ import { createTestServices, TEST_NOW_MS } from '@/test/createTestServices';
 import { buildDraftFields, buildScheduleFields } from '@/test/recordBuilders';
 import { startTestStore } from '@/test/startTestStore';
 
+import { findRecord } from './recordBuckets';
 import { selectRecord, selectRecords } from './recordSelectors';
 import { deleteRecord, saveRecord, saveRecords } from './recordThunks';
 
@@ -75,9 +76,10 @@ describe('deleteRecord', () => {
   it('leaves a dirty tombstone', () => {
     store.dispatch(deleteRecord('drafts', DRAFT.id));
 
-    expect(store.getState().records.drafts.flat()).toMatchObject([
-      { id: DRAFT.id, deletedAt: TEST_NOW_MS, isDirty: true },
-    ]);
+    expect(findRecord(store.getState().records.drafts, DRAFT.id)).toMatchObject({
+      deletedAt: TEST_NOW_MS,
+      isDirty: true,
+    });
   });
 });
 
