@@ -73,7 +73,8 @@ test('two accounts compete and see the ranking', async ({ page, browser }) => {
   await pressDevMenuControl(page, 'switch', 'Offline');
   await expect(page.getByText('7 / 10')).toBeVisible(FUNCTION_WAIT);
 
-  const secondPage = await browser.newPage();
+  const secondContext = await browser.newContext();
+  const secondPage = await secondContext.newPage();
   await openCompetition(secondPage);
   await signInNewStudent(secondPage);
   await answerQuiz(secondPage, 0);
@@ -83,7 +84,7 @@ test('two accounts compete and see the ranking', async ({ page, browser }) => {
     FUNCTION_WAIT,
   );
   await expect(secondPage.getByLabel('Sânziana, 7 puncte')).toBeVisible();
-  await secondPage.close();
+  await secondContext.close();
 
   await pressButton(page, 'Actualizează clasamentul');
   await expect(page.getByLabel('Locul 1: Făt-Frumos, 10 puncte')).toBeVisible(FUNCTION_WAIT);
