@@ -33,6 +33,13 @@ jest.mock('expo-crypto', () => {
 });
 jest.mock('react-native-webview', () => jest.requireActual('./webViewMock'));
 
+// A phone has this `navigator`. Without it, a library that expects a browser's would pass here.
+Object.defineProperty(globalThis, 'navigator', {
+  value: { product: 'ReactNative' },
+  configurable: true,
+  writable: true,
+});
+
 setUpTests();
 // A cold Babel cache compiles a lazily loaded screen while a query waits for it.
 configure({ asyncUtilTimeout: 20_000 });

@@ -15,7 +15,9 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: Props): ReactElement 
   return (
     <ListRow
       {...rowProps}
-      trailing={<Switch aria-label={rowProps.title} value={isOn} onValueChange={onChange} />}
+      trailing={
+        <Switch accessible aria-label={rowProps.title} value={isOn} onValueChange={onChange} />
+      }
     />
   );
 }
