@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_NOTE_HTML_LENGTH } from '@/domain/records/noteSchema';
@@ -7,6 +9,11 @@ import { webViewHandle } from '@/test/webViewMock';
 
 const LESSON_ID = 'bio-cell';
 const SUBJECTS = [{ id: 'biology', syllabusVariants: [] }];
+
+/** On Android, TenTap starts a 200 ms timer at each render and never clears it. */
+const EDITOR_TIMER_MS = 250;
+
+afterAll(() => setTimeout(EDITOR_TIMER_MS));
 
 function renderWithNote(path, html = '<p>Ribozomii fac proteine</p>') {
   return renderApp({
