@@ -12,11 +12,17 @@ type Props = {
 };
 
 export function SwitchRow({ isOn, onChange, ...rowProps }: Props): ReactElement {
+  // Unlike View, the native Switch does not translate aria-label.
   return (
     <ListRow
       {...rowProps}
       trailing={
-        <Switch accessible aria-label={rowProps.title} value={isOn} onValueChange={onChange} />
+        <Switch
+          accessible
+          accessibilityLabel={rowProps.title}
+          value={isOn}
+          onValueChange={onChange}
+        />
       }
     />
   );
