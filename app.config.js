@@ -13,9 +13,6 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.READ_MEDIA_VIDEO',
   'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
   'android.permission.RECORD_AUDIO',
-  // Biometric unlock, from expo-secure-store.
-  'android.permission.USE_BIOMETRIC',
-  'android.permission.USE_FINGERPRINT',
   // The IP address lookup of expo-network.
   'android.permission.ACCESS_WIFI_STATE',
   // React Native's debug overlay.
