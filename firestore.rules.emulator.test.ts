@@ -12,7 +12,7 @@ import { createSampleDocuments } from '@/test/schemaSamples';
 
 type Firestore = Parameters<typeof commitRecord>[0];
 
-const EVERYONE = ['owner', 'otherUser', 'guest', 'deletedUser'];
+const ALL_CALLERS = ['owner', 'otherUser', 'guest', 'deletedUser'];
 
 let environment: RulesTestEnvironment;
 let serverFirestore: AdminFirestore;
@@ -93,9 +93,9 @@ describe.each([
   ['users/{uid}/tutorMessages/1', { role: 'tutor' }, ['owner']],
   ['users/{uid}/competitionSubmissions/2027-W07', { answers: {} }, ['owner']],
   ['competitions/2027-W07/entries/{uid}', { score: 10 }, ['owner', 'otherUser']],
-  ['simulations/{uid}', { title: 'M1' }, EVERYONE],
-  ['pastPapers/{uid}', { year: 2026 }, EVERYONE],
-  ['onlineContent/{uid}', { version: 1 }, EVERYONE],
+  ['simulations/{uid}', { title: 'M1' }, ALL_CALLERS],
+  ['pastPapers/{uid}', { year: 2026 }, ALL_CALLERS],
+  ['onlineContent/{uid}', { version: 1 }, ALL_CALLERS],
   ['signInCodes/{uid}', { uid: 'ana' }, []],
   ['purchases/{uid}', { uid: 'ana' }, []],
   ['purchaseAccounts/{uid}', { accountToken: 'token' }, []],

@@ -137,7 +137,7 @@ test('a lesson plays through every exercise type to its summary', async ({ page 
     (first, second) => countTypes(second) - countTypes(first),
   )[0]!;
   const inspectedStates = new Set<string>();
-  const inspectOnce: Inspect = async (state) => {
+  const inspectStateOnce: Inspect = async (state) => {
     if (!inspectedStates.has(state)) await inspectScreen(page, `exercises-${state}`);
     inspectedStates.add(state);
   };
@@ -145,11 +145,11 @@ test('a lesson plays through every exercise type to its summary', async ({ page 
   await page.goto(`/exercises/lesson/${exercises[0]!.lessonId}`);
 
   for (const exercise of exercises) {
-    await answerExercise(page, exercise, inspectOnce);
-    await inspectOnce(`${exercise.type}-feedback`);
+    await answerExercise(page, exercise, inspectStateOnce);
+    await inspectStateOnce(`${exercise.type}-feedback`);
     await pressButton(page, /^Continuă$/);
   }
 
   await expect(page.getByText(`din ${exercises.length}`, { exact: true })).toBeVisible();
-  await inspectOnce('summary');
+  await inspectStateOnce('summary');
 });

@@ -155,7 +155,7 @@ async function loadSnapshot(device: Device) {
   };
 }
 
-async function assertNothingLost(device: Device, scenario: SyncScenario) {
+async function assertNoDataLoss(device: Device, scenario: SyncScenario) {
   const { drafts, copies } = await device.loadDraftTexts();
   const schedules = await device.loadRecords('cardSchedules');
   const packIds = (await device.loadRecords('packs')).map(({ id }) => id);
@@ -181,7 +181,7 @@ export async function assertConvergence(devices: Device[], steps: Step[]) {
 
     const snapshots = await Promise.all(devices.map(loadSnapshot));
     expect(snapshots).toEqual(devices.map(() => ({ ...snapshots[0], pendingCount: 0 })));
-    await assertNothingLost(devices[0]!, scenario);
+    await assertNoDataLoss(devices[0]!, scenario);
   } finally {
     await Promise.all(devices.map((device) => device.close()));
   }

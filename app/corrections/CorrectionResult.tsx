@@ -33,7 +33,7 @@ export function CorrectionResult({ uid, correction }: Props): ReactElement {
   const isFollowingRef = useRef(false);
   const { awardedPoints, maxPoints } = summarizeCorrection(correction);
 
-  function followConversation(): void {
+  function scrollToLatestMessage(): void {
     if (chat.unansweredQuestion) isFollowingRef.current = true;
     if (isFollowingRef.current) scrollViewRef.current?.scrollToEnd();
   }
@@ -48,7 +48,7 @@ export function CorrectionResult({ uid, correction }: Props): ReactElement {
           onBack={goBack}
         />
       }
-      scrollViewProps={{ ref: scrollViewRef, onContentSizeChange: followConversation }}
+      scrollViewProps={{ ref: scrollViewRef, onContentSizeChange: scrollToLatestMessage }}
       footer={
         <QuestionComposer
           text={chat.composerText}

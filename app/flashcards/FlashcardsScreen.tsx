@@ -85,7 +85,7 @@ export function FlashcardsScreen({ navigation }: TabScreenProps<'Flashcards'>): 
       <DailyReviewCard
         plan={plan}
         onStart={() => navigation.navigate('Review')}
-        onRequestMore={() => navigation.navigate('Review', { mode: 'extra' })}
+        onStartExtraReview={() => navigation.navigate('Review', { mode: 'extra' })}
         onOpenNextPack={nextPack && (() => openPack(nextPack))}
       />
       {subjectSections.length > 1 && (

@@ -22,7 +22,8 @@ export function ReviewScreen({ navigation, route }: StackScreenProps<'Review'>):
   const { packId, mode } = route.params ?? {};
   const { data: queue, error, refetch } = useReviewQueue({ packId, mode });
   const packTitle = useAppSelector((state) => packId && selectPack(state, packId)?.title);
-  const requestMore = (): void => navigation.replace('Review', { ...route.params, mode: 'extra' });
+  const startExtraReview = (): void =>
+    navigation.replace('Review', { ...route.params, mode: 'extra' });
   const failedPackCount = queue?.failedPackCount ?? 0;
 
   useEffect(() => {
@@ -36,7 +37,7 @@ export function ReviewScreen({ navigation, route }: StackScreenProps<'Review'>):
         variant="secondary"
         icon={Plus}
         label={t('moreNewCards', { count: queue.extraNewCount })}
-        onPress={requestMore}
+        onPress={startExtraReview}
       />
     );
     return (
@@ -52,7 +53,7 @@ export function ReviewScreen({ navigation, route }: StackScreenProps<'Review'>):
       <NothingDueState
         extraNewCount={queue.extraNewCount}
         daysUntilFirstDue={queue.daysUntilFirstDue}
-        onRequestMore={requestMore}
+        onStartExtraReview={startExtraReview}
         onShowPacks={() => navigation.popTo('Tabs', { screen: 'Flashcards' })}
       />
     );

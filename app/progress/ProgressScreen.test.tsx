@@ -9,7 +9,7 @@ jest.useFakeTimers();
 
 const subjects = [BIOLOGY];
 const STUDIED_TODAY_LABEL = 'Luni, 15 februarie: ai învățat';
-const makeMistakes = (dispatch) =>
+const recordIncorrectAttempts = (dispatch) =>
   dispatch(answerExercises(LESSONS[0].exerciseIds.slice(0, 3), false));
 
 it('opens from Profile', async () => {
@@ -21,7 +21,7 @@ it('opens from Profile', async () => {
 });
 
 it('marks a day with an answered exercise', async () => {
-  await renderApp({ subjects, seed: makeMistakes, path: 'progress' });
+  await renderApp({ subjects, seed: recordIncorrectAttempts, path: 'progress' });
 
   expect(await screen.findByLabelText(STUDIED_TODAY_LABEL)).toBeOnTheScreen();
 });
@@ -37,7 +37,7 @@ it('marks a day with only a card review', async () => {
 });
 
 it('links a weak chapter to a set of its exercises', async () => {
-  await renderApp({ subjects, seed: makeMistakes, path: 'progress' });
+  await renderApp({ subjects, seed: recordIncorrectAttempts, path: 'progress' });
 
   await pressButton(/Corecte: 0 din 3 încercate/);
 

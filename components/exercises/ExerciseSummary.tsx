@@ -34,7 +34,7 @@ export function ExerciseSummary({ outcomes, nextStep, onClose }: Props): ReactEl
   const correctCount = outcomes.filter((outcome) => outcome === 'correct').length;
   const missedCount = outcomes.filter((outcome) => outcome === 'incorrect').length;
   const skippedCount = outcomes.length - correctCount - missedCount;
-  const isPerfect = correctCount === outcomes.length;
+  const areAllCorrect = correctCount === outcomes.length;
   const stats = [
     { value: correctCount, label: t('summary.correct') },
     { value: missedCount, label: t('summary.missed') },
@@ -84,11 +84,11 @@ export function ExerciseSummary({ outcomes, nextStep, onClose }: Props): ReactEl
               </ProgressRing>
             </View>
             <AppText role="heading" variant="title" color="onPrimary" align="center">
-              {t(isPerfect ? 'summary.perfectTitle' : 'summary.title')}
+              {t(areAllCorrect ? 'summary.perfectTitle' : 'summary.title')}
             </AppText>
             <StatRow stats={stats} isOnGradient />
           </SummaryCard>
-          {(nextStep || !isPerfect) && (
+          {(nextStep || !areAllCorrect) && (
             <Card>
               {missedCount > 0 && (
                 <ListRow

@@ -47,7 +47,7 @@ export function MatchingQuestion(props: QuestionProps<MatchingExercise>): ReactE
 
   function renderOpenOption(option: string, index: number): ReactElement {
     const pairIndex = matches.indexOf(option);
-    const isUsedElsewhere = pairIndex !== -1 && pairIndex !== openIndex;
+    const isUsedInOtherPair = pairIndex !== -1 && pairIndex !== openIndex;
     return (
       <OptionButton
         key={option}
@@ -55,7 +55,7 @@ export function MatchingQuestion(props: QuestionProps<MatchingExercise>): ReactE
         index={index}
         status={pairIndex === openIndex ? 'selected' : 'idle'}
         trailing={
-          isUsedElsewhere && (
+          isUsedInOtherPair && (
             <Badge tone="neutral" label={t('matching.usedAt', { number: pairIndex + 1 })} />
           )
         }

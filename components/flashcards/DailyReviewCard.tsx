@@ -15,7 +15,7 @@ import type { ReviewPlan } from '@/domain/flashcards/reviewPlan';
 type Props = {
   plan: ReviewPlan;
   onStart: () => void;
-  onRequestMore: () => void;
+  onStartExtraReview: () => void;
   /** Undefined when no pack has an unreviewed card. */
   onOpenNextPack: (() => void) | undefined;
 };
@@ -23,7 +23,7 @@ type Props = {
 export function DailyReviewCard({
   plan,
   onStart,
-  onRequestMore,
+  onStartExtraReview,
   onOpenNextPack,
 }: Props): ReactElement {
   const { t } = useTranslation('flashcards');
@@ -34,7 +34,7 @@ export function DailyReviewCard({
     }
     if (plan.extraNewCount > 0) {
       const label = t('moreNewCards', { count: plan.extraNewCount });
-      return { label, icon: Plus, onPress: onRequestMore };
+      return { label, icon: Plus, onPress: onStartExtraReview };
     }
     if (!onOpenNextPack) return undefined;
     return { label: t(`today.${plan.status}.action`), icon: Layers, onPress: onOpenNextPack };

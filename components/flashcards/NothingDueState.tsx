@@ -11,14 +11,14 @@ type Props = {
   extraNewCount: number;
   /** Null when no card has a schedule. */
   daysUntilFirstDue: number | null;
-  onRequestMore: () => void;
+  onStartExtraReview: () => void;
   onShowPacks: () => void;
 };
 
 export function NothingDueState({
   extraNewCount,
   daysUntilFirstDue,
-  onRequestMore,
+  onStartExtraReview,
   onShowPacks,
 }: Props): ReactElement {
   const { t } = useTranslation(['flashcards', 'common']);
@@ -31,7 +31,7 @@ export function NothingDueState({
       <StateView
         {...doneProps}
         message={t('nothingDue.limitReached')}
-        action={{ label, icon: Plus, onPress: onRequestMore }}
+        action={{ label, icon: Plus, onPress: onStartExtraReview }}
       />
     );
   }

@@ -22,7 +22,7 @@ import { PropositionCard } from './PropositionCard';
 import { getTermLabels } from './termLabels';
 import { VocabularyForm } from './VocabularyForm';
 
-function StepCard({
+function InferenceStepCard({
   step: { rule, premise, result },
   vocabulary,
 }: {
@@ -55,7 +55,7 @@ export function InferenceChain({ source, steps }: Props): ReactElement {
       <PropositionCard proposition={source.proposition} vocabulary={vocabulary} />
       {steps.map((step, index) => (
         <SlideInView key={index}>
-          <StepCard step={step} vocabulary={vocabulary} />
+          <InferenceStepCard step={step} vocabulary={vocabulary} />
         </SlideInView>
       ))}
       {hasOwnTerms(source.vocabulary) && (

@@ -14,7 +14,7 @@ import { Markdown } from './Markdown';
 import { preloadFormulaRenderer } from './useFormulaRenderer';
 
 const SUBJECT_TIMEOUT_MS = 300_000;
-const LEFTOVER_MARKUP = /\$|\*\*|`|\{\{|\[!|!\[|\\[a-zA-Z]{2}|^#+ |\| ?:?---/m;
+const UNPARSED_MARKUP_PATTERN = /\$|\*\*|`|\{\{|\[!|!\[|\\[a-zA-Z]{2}|^#+ |\| ?:?---/m;
 
 const SUBJECT_IDS_WITH_CONTENT = SUBJECT_OUTLINES.filter(({ chapters }) => chapters.length > 0).map(
   ({ id }) => id,
@@ -53,7 +53,7 @@ function inspectRendering(source, figuresByPath) {
   return {
     source,
     missingImageCount: imageNodes.length - countImages(tree),
-    leftoverTexts: listTextsOutsideCode(tree).filter((text) => LEFTOVER_MARKUP.test(text)),
+    unparsedTexts: listTextsOutsideCode(tree).filter((text) => UNPARSED_MARKUP_PATTERN.test(text)),
   };
 }
 
@@ -61,7 +61,7 @@ function listDefects(sources, figuresByPath = {}) {
   render(<Markdown source="" />);
   return [...new Set(sources)]
     .map((source) => inspectRendering(source, figuresByPath))
-    .filter((result) => result.missingImageCount > 0 || result.leftoverTexts.length > 0);
+    .filter((result) => result.missingImageCount > 0 || result.unparsedTexts.length > 0);
 }
 
 beforeAll(async () => {

@@ -34,8 +34,8 @@ function createScope(parent: Scope, attributes: Attributes): Scope {
 function cropSegment(segment: (string | number)[], cropBox: number[]): void {
   const [minX = 0, minY = 0, width = 0, height = 0] = cropBox;
   for (let index = 1; index < segment.length; index += 1) {
-    const isY = segment[0] === 'V' || index % 2 === 0;
-    const [min, max] = isY ? [minY, minY + height] : [minX, minX + width];
+    const isYCoordinate = segment[0] === 'V' || index % 2 === 0;
+    const [min, max] = isYCoordinate ? [minY, minY + height] : [minX, minX + width];
     segment[index] = Math.min(max, Math.max(min, Number(segment[index])));
   }
 }

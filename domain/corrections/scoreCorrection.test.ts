@@ -3,7 +3,7 @@ import { STRUCTURED } from '@/test/exerciseFixtures';
 import type { Requirement } from '../exercises/rubricSchema';
 import { scoreCorrection } from './scoreCorrection';
 
-const [LEVELLED_REQUIREMENT, LENGTH_REQUIREMENT] = STRUCTURED.rubric;
+const [REQUIREMENT_WITH_LEVELS, LENGTH_REQUIREMENT] = STRUCTURED.rubric;
 const OPEN_REQUIREMENT = { requirement: 'Calcul', maxPoints: 4 };
 
 function scoreGrade(requirement: Requirement, points: number, options = {}) {
@@ -24,7 +24,7 @@ it.each([
 });
 
 it('lowers points to a level that the rubric allows', () => {
-  expect(scoreGrade(LEVELLED_REQUIREMENT!, 2)?.awardedPoints).toBe(1);
+  expect(scoreGrade(REQUIREMENT_WITH_LEVELS!, 2)?.awardedPoints).toBe(1);
 });
 
 it.each([

@@ -33,7 +33,7 @@ export function resumeSession(
   const openIds = new Set(
     candidates.filter(({ lastAnsweredAt = 0 }) => lastAnsweredAt <= startedAt).map(({ id }) => id),
   );
-  const keptIds = exerciseIds.filter((id) => id in outcomesById || openIds.has(id));
-  if (keptIds.every((id) => id in outcomesById)) return undefined;
-  return { startedAt, exerciseIds: keptIds, outcomesById };
+  const retainedIds = exerciseIds.filter((id) => id in outcomesById || openIds.has(id));
+  if (retainedIds.every((id) => id in outcomesById)) return undefined;
+  return { startedAt, exerciseIds: retainedIds, outcomesById };
 }

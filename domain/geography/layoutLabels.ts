@@ -19,19 +19,19 @@ export type MapLabel = { featureId: string; lines: string[]; box: Box };
 function listLabelBoxes(
   lines: string[],
   anchor: Point,
-  isBeside: boolean,
+  isOffset: boolean,
   viewWidth: number,
 ): Box[] {
   const halfWidth = (Math.max(...lines.map((line) => line.length)) * CHARACTER_WIDTH_PX) / 2;
   const halfHeight = (lines.length * LABEL_LINE_HEIGHT_PX) / 2;
   const x = Math.min(viewWidth - halfWidth, Math.max(halfWidth, anchor[0]));
   const offset = halfHeight + MARKER_CLEARANCE_PX;
-  const yValues = isBeside ? [anchor[1] - offset, anchor[1] + offset] : [anchor[1]];
+  const yValues = isOffset ? [anchor[1] - offset, anchor[1] + offset] : [anchor[1]];
   return yValues.map((y) => [x - halfWidth, y - halfHeight, x + halfWidth, y + halfHeight]);
 }
 
 /** A label that covers another anchor, or is nearer to one, reads as that feature's name. */
-function isMisleading(box: Box, ownAnchor: Point, anchors: Point[]): boolean {
+function isLabelAmbiguous(box: Box, ownAnchor: Point, anchors: Point[]): boolean {
   const center: Point = [(box[0] + box[2]) / 2, (box[1] + box[3]) / 2];
   const ownDistance = getDistance(center, ownAnchor);
   return anchors
@@ -64,10 +64,11 @@ export function layoutLabels(
 
   for (const { feature, isHighlighted, anchor } of candidates) {
     const lines = feature.name.match(LINE_PATTERN) ?? [];
-    const isLow = (feature.box[3] - feature.box[1]) * pixelsPerUnit < MIN_COVERABLE_HEIGHT_PX;
-    const isBeside = feature.hasMarker || (isHighlighted && isLow);
-    const box = listLabelBoxes(lines, anchor, isBeside, width)
-      .filter((candidate) => isHighlighted || !isMisleading(candidate, anchor, anchors))
+    const isTooShortToCover =
+      (feature.box[3] - feature.box[1]) * pixelsPerUnit < MIN_COVERABLE_HEIGHT_PX;
+    const isOffset = feature.hasMarker || (isHighlighted && isTooShortToCover);
+    const box = listLabelBoxes(lines, anchor, isOffset, width)
+      .filter((candidate) => isHighlighted || !isLabelAmbiguous(candidate, anchor, anchors))
       .find((candidate) => !labels.some((label) => areBoxesOverlapping(label.box, candidate)));
     if (box) labels.push({ featureId: feature.id, lines, box });
   }

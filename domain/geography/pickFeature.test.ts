@@ -7,7 +7,7 @@ import { pickFeature } from './pickFeature';
 /** The whole map on a phone that is 320 wide. */
 const PIXELS_PER_UNIT = 0.28;
 
-function pickNear(layerId, featureId, offsetPx = [0, 0]) {
+function pickFeatureAtOffset(layerId, featureId, offsetPx = [0, 0]) {
   const scene = getMapScene(layerId);
   const point = getFeature(scene, featureId).anchor.map(
     (value, axis) => value + offsetPx[axis] / PIXELS_PER_UNIT,
@@ -18,21 +18,21 @@ function pickNear(layerId, featureId, offsetPx = [0, 0]) {
 it.each(LAYER_IDS)('can pick every feature of %s without zooming', (layerId) => {
   const featureIds = getMapScene(layerId).features.map(({ id }) => id);
 
-  expect(featureIds.map((id) => pickNear(layerId, id))).toEqual(featureIds);
+  expect(featureIds.map((id) => pickFeatureAtOffset(layerId, id))).toEqual(featureIds);
 });
 
 it('prefers a nearby micro-state to the large state around it', () => {
-  expect(pickNear('states', 'andorra', [0, -9])).toBe('andorra');
+  expect(pickFeatureAtOffset('states', 'andorra', [0, -9])).toBe('andorra');
 });
 
 it('picks a point from half a finger away', () => {
-  expect(pickNear('capitals', 'reykjavik', [20, 0])).toBe('reykjavik');
+  expect(pickFeatureAtOffset('capitals', 'reykjavik', [20, 0])).toBe('reykjavik');
 });
 
 it('picks a river from beside it', () => {
-  expect(pickNear('rivers', 'dunarea', [0, 15])).toBe('dunarea');
+  expect(pickFeatureAtOffset('rivers', 'dunarea', [0, 15])).toBe('dunarea');
 });
 
 it('picks nothing far from every feature', () => {
-  expect(pickNear('capitals', 'reykjavik', [0, 40])).toBeUndefined();
+  expect(pickFeatureAtOffset('capitals', 'reykjavik', [0, 40])).toBeUndefined();
 });

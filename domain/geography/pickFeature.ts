@@ -1,11 +1,11 @@
 import { getDistance, getDistanceToGeometry, isInArea, isInBox } from './geometry';
 import type { MapFeature, Point } from './mapTypes';
 
-const FINGER_WIDTH_PX = 44;
-/** How far a micro-state's marker reaches into a wide neighbour, and into a narrow one. */
-const MARKER_REACH_PX = { wide: 12, narrow: 5 };
+const TOUCH_TARGET_PX = 44;
+/** The hit radius of a micro-state's marker inside a wide neighbour, and inside a narrow one. */
+const MARKER_HIT_RADIUS_PX = { wide: 12, narrow: 5 };
 
-function findNearest(
+function findNearestFeature(
   features: readonly MapFeature[],
   measureDistance: (feature: MapFeature) => number,
   maxDistance: number,
@@ -22,18 +22,18 @@ export function pickFeature(
   point: Point,
   pixelsPerUnit: number,
 ): MapFeature | undefined {
-  const fingerRadius = FINGER_WIDTH_PX / 2 / pixelsPerUnit;
-  const candidates = features.filter(({ box }) => isInBox(point, box, fingerRadius));
+  const touchRadius = TOUCH_TARGET_PX / 2 / pixelsPerUnit;
+  const candidates = features.filter(({ box }) => isInBox(point, box, touchRadius));
   const area = candidates.find(({ geometry }) => isInArea(point, geometry));
   if (!area) {
     const measureDistance = ({ geometry }: MapFeature): number =>
       getDistanceToGeometry(point, geometry);
-    return findNearest(candidates, measureDistance, fingerRadius);
+    return findNearestFeature(candidates, measureDistance, touchRadius);
   }
 
-  // A full reach would leave nothing of Ilfov around București.
-  const isNarrow = (area.box[2] - area.box[0]) * pixelsPerUnit < FINGER_WIDTH_PX;
-  const reach = MARKER_REACH_PX[isNarrow ? 'narrow' : 'wide'] / pixelsPerUnit;
-  const rivals = [area, ...candidates.filter(({ hasMarker }) => hasMarker)];
-  return findNearest(rivals, ({ anchor }) => getDistance(point, anchor), reach) ?? area;
+  // The wide hit radius of București would cover all of Ilfov.
+  const isNarrow = (area.box[2] - area.box[0]) * pixelsPerUnit < TOUCH_TARGET_PX;
+  const hitRadius = MARKER_HIT_RADIUS_PX[isNarrow ? 'narrow' : 'wide'] / pixelsPerUnit;
+  const targets = [area, ...candidates.filter(({ hasMarker }) => hasMarker)];
+  return findNearestFeature(targets, ({ anchor }) => getDistance(point, anchor), hitRadius) ?? area;
 }

@@ -18,7 +18,7 @@ function getPriority(progress: Progress | undefined): number {
 }
 
 /** Orders missed questions first, then new ones, then those answered longest ago. */
-function sortByNeed<Question extends GeographyQuestion>(
+function sortByPriority<Question extends GeographyQuestion>(
   questions: readonly Question[],
   progressById: ProgressById,
 ): Question[] {
@@ -36,7 +36,7 @@ export function pickRound(
   progressById: ProgressById,
 ): GeographyQuestion[] {
   const questionsByTopic = new Map<string, GeographyQuestion>();
-  for (const question of sortByNeed(questions, progressById)) {
+  for (const question of sortByPriority(questions, progressById)) {
     const topic = question.type === 'climogram' ? question.topic : question.id;
     if (!questionsByTopic.has(topic)) questionsByTopic.set(topic, question);
   }

@@ -42,7 +42,7 @@ export function isConclusionShown(steps: readonly VennStep[], conclusion: Propos
   );
 }
 
-function drawPremises(syllogism: Syllogism): VennStep[] {
+function buildPremiseSteps(syllogism: Syllogism): VennStep[] {
   const lines = ['major', 'minor'] as const;
   const shadeSteps = lines
     .filter((line) => isUniversal(syllogism[line].type))
@@ -62,7 +62,7 @@ function drawPremises(syllogism: Syllogism): VennStep[] {
  * only when the conclusion depends on it.
  */
 export function buildVennSteps(syllogism: Syllogism): VennStep[] {
-  const premiseSteps = drawPremises(syllogism);
+  const premiseSteps = buildPremiseSteps(syllogism);
   if (isConclusionShown(premiseSteps, syllogism.conclusion)) return premiseSteps;
 
   const existenceStep = VENN_CIRCLES.map((circle): VennStep => {

@@ -33,25 +33,25 @@ function addReals(left: number, right: number): number {
   return removeRoundingError(left + right, left);
 }
 
-export function negate({ re, im }: Complex): Complex {
+export function negateComplex({ re, im }: Complex): Complex {
   return { re: -re, im: -im };
 }
 
-export function add(left: Complex, right: Complex): Complex {
+export function addComplex(left: Complex, right: Complex): Complex {
   return { re: addReals(left.re, right.re), im: addReals(left.im, right.im) };
 }
 
-export function multiply(left: Complex, right: Complex): Complex {
+export function multiplyComplex(left: Complex, right: Complex): Complex {
   return {
     re: addReals(left.re * right.re, -left.im * right.im),
     im: addReals(left.re * right.im, left.im * right.re),
   };
 }
 
-export function divide(left: Complex, right: Complex): Complex {
+export function divideComplex(left: Complex, right: Complex): Complex {
   if (right.im === 0) return { re: left.re / right.re, im: left.im / right.re };
-  const numerator = multiply(left, { re: right.re, im: -right.im });
-  return divide(numerator, createReal(right.re ** 2 + right.im ** 2));
+  const numerator = multiplyComplex(left, { re: right.re, im: -right.im });
+  return divideComplex(numerator, createReal(right.re ** 2 + right.im ** 2));
 }
 
 /** Takes constant time for any exponent. An underflow to 0 is undefined, like an overflow. */
@@ -62,7 +62,7 @@ export function raiseToPower(base: Complex, exponent: Complex): Complex {
     return power === 0 ? UNDEFINED_VALUE : createReal(power);
   }
   const logarithm = { re: Math.log(getModulus(base)), im: Math.atan2(base.im, base.re) };
-  const { re: logModulus, im: angle } = multiply(exponent, logarithm);
+  const { re: logModulus, im: angle } = multiplyComplex(exponent, logarithm);
   const modulus = Math.exp(logModulus);
   if (modulus === 0) return UNDEFINED_VALUE;
   return { re: modulus * getCosine(angle), im: modulus * getSine(angle) };

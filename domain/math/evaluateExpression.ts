@@ -1,13 +1,13 @@
 import {
-  add,
+  addComplex,
   createReal,
-  divide,
+  divideComplex,
   getCosine,
   getModulus,
   getSine,
   isFiniteValue,
-  multiply,
-  negate,
+  multiplyComplex,
+  negateComplex,
   raiseToPower,
   UNDEFINED_VALUE,
   type Complex,
@@ -53,7 +53,7 @@ function restrictToReals(
 }
 
 const UNARY_FUNCTIONS: Record<UnaryOperator, (operand: Complex) => Complex> = {
-  unaryMinus: negate,
+  unaryMinus: negateComplex,
   abs: (operand) => createReal(getModulus(operand)),
   exp: (operand) => raiseToPower(CONSTANTS.e, operand),
   sqrt: restrictToReals(Math.sqrt),
@@ -73,10 +73,10 @@ const UNARY_FUNCTIONS: Record<UnaryOperator, (operand: Complex) => Complex> = {
 };
 
 const BINARY_FUNCTIONS: Record<BinaryOperator, (left: Complex, right: Complex) => Complex> = {
-  add,
-  subtract: (left, right) => add(left, negate(right)),
-  multiply,
-  divide,
+  add: addComplex,
+  subtract: (left, right) => addComplex(left, negateComplex(right)),
+  multiply: multiplyComplex,
+  divide: divideComplex,
   pow: raiseToPower,
   root: restrictToReals(getRoot),
   log: restrictToReals((base, operand) => (base > 0 ? Math.log(operand) / Math.log(base) : NaN)),
@@ -88,7 +88,7 @@ function requireFinite(value: Complex): Complex {
 
 function evaluateUnary({ operator, operand }: UnaryExpression, scope?: Scope): Complex {
   const value = evaluateExpression(operand, scope);
-  if (operator === 'unaryMinus') return negate(value);
+  if (operator === 'unaryMinus') return negateComplex(value);
   if (!isFiniteValue(value)) return UNDEFINED_VALUE;
   // √(-4) is 2i, but √x is a real function, which is undefined for x < 0.
   if (operator === 'sqrt' && value.re < 0 && value.im === 0 && isConstant(operand)) {

@@ -79,8 +79,8 @@ function sortByName(elements: Chain[]): Chain[] {
 }
 
 export function parseTuple(text: string, expectedUnit?: string): Chain[] {
-  const unlabelledText = stripSetNotation(text).replace(TUPLE_LABEL_PATTERN, '');
-  const listText = isEnclosed(unlabelledText, ROW_BRACKETS) ? unlabelledText.slice(1, -1) : text;
+  const unlabeledText = stripSetNotation(text).replace(TUPLE_LABEL_PATTERN, '');
+  const listText = isEnclosed(unlabeledText, ROW_BRACKETS) ? unlabeledText.slice(1, -1) : text;
   const elementTexts = splitList(listText.trim());
   if (elementTexts.length < 2 || text.includes('∨')) throw new MathInputError('wrongShape');
   return sortByName(

@@ -4,7 +4,7 @@ import { calculateMastery, type ResultsById } from '../progress/mastery';
 export const REVISION_SET_SIZE = 10;
 
 const UNSTARTED_CHAPTER_WEIGHT = 0.5;
-const FLAWLESS_CHAPTER_WEIGHT = 1;
+const BASE_CHAPTER_WEIGHT = 1;
 const ERROR_RATE_WEIGHT = 6;
 const INCORRECT_EXERCISE_MULTIPLIER = 2;
 const HASH_VALUE_COUNT = 2 ** 16;
@@ -12,7 +12,7 @@ const HASH_VALUE_COUNT = 2 ** 16;
 function getChapterWeight(exerciseIds: readonly string[], resultsById: ResultsById): number {
   const { gradedCount, accuracy } = calculateMastery(exerciseIds, resultsById);
   if (gradedCount === 0) return UNSTARTED_CHAPTER_WEIGHT;
-  return FLAWLESS_CHAPTER_WEIGHT + ERROR_RATE_WEIGHT * (1 - accuracy);
+  return BASE_CHAPTER_WEIGHT + ERROR_RATE_WEIGHT * (1 - accuracy);
 }
 
 /**

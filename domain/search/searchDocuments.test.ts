@@ -41,8 +41,12 @@ it.each([
   ['a title above a body', 'celula', { title: 'Celula vie' }, { body: 'celula '.repeat(50) }],
   ['a whole word above a prefix', 'ion', { title: 'Ion' }, { title: 'Iona' }],
   ['a phrase above its words', 'acid tare', { body: 'un acid tare' }, { body: 'tare e un acid' }],
-])('ranks %s', (_name, query, betterFields, worseFields) => {
-  const ids = findIds(query, { id: 'worse', ...worseFields }, { id: 'better', ...betterFields });
+])('ranks %s', (_name, query, higherRankFields, lowerRankFields) => {
+  const ids = findIds(
+    query,
+    { id: 'lower', ...lowerRankFields },
+    { id: 'higher', ...higherRankFields },
+  );
 
-  expect(ids).toEqual(['better', 'worse']);
+  expect(ids).toEqual(['higher', 'lower']);
 });

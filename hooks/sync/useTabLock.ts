@@ -15,7 +15,7 @@ export function useTabLock(): TabLock {
   const [status, setStatus] = useState<TabLock['status']>('acquiring');
   const takeOverHandlerRef: TakeOverHandlerRef = useRef(null);
 
-  const holdLock = useCallback((isTakeOver: boolean) => {
+  const requestLock = useCallback((isTakeOver: boolean) => {
     void acquireTabLock(isTakeOver).then(async (lock) => {
       if (lock) {
         setStatus('held');
@@ -27,11 +27,11 @@ export function useTabLock(): TabLock {
     });
   }, []);
 
-  useEffect(() => holdLock(false), [holdLock]);
+  useEffect(() => requestLock(false), [requestLock]);
 
   function takeOver(): void {
     setStatus('takingOver');
-    holdLock(true);
+    requestLock(true);
   }
 
   return { status, takeOver, takeOverHandlerRef };

@@ -14,8 +14,8 @@ function isSelected({ groupName, filePath }: ExerciseFile, input: string): boole
 
 /** Maps `content/subjects/logic/01-terms/exercises.yaml` to `logic-01-terms.txt`. */
 function getWorksheetName({ groupName, filePath }: ExerciseFile): string {
-  const { dir, name } = path.parse(filePath);
-  return `${groupName}-${name === 'exercises' ? path.basename(dir) : name}.txt`;
+  const { dir: directory, name } = path.parse(filePath);
+  return `${groupName}-${name === 'exercises' ? path.basename(directory) : name}.txt`;
 }
 
 const { inputs, outputDirectory } = parseOutputArguments(USAGE);

@@ -63,13 +63,13 @@ it("plans a covered lesson's cards for the next day", async () => {
 
 describe('after mistakes in the last chapter', () => {
   const [weakLesson] = CHAPTERS.at(-1).lessons;
-  const makeMistakes = () => answerExercises(weakLesson.exerciseIds.slice(0, 3), false);
+  const recordIncorrectAttempts = () => answerExercises(weakLesson.exerciseIds.slice(0, 3), false);
 
   it("keeps today's tasks", async () => {
     const { dispatch, getState } = await startPlannedDay();
     const tasks = selectPlanTasks(getState(), TODAY_START_MS);
 
-    dispatch(makeMistakes());
+    dispatch(recordIncorrectAttempts());
 
     expect(selectPlanTasks(getState(), TODAY_START_MS)).toEqual(tasks);
   });
@@ -77,7 +77,7 @@ describe('after mistakes in the last chapter', () => {
   it('starts the next day with that chapter', async () => {
     const { dispatch, getState } = await startPlannedDay();
 
-    dispatch(makeMistakes());
+    dispatch(recordIncorrectAttempts());
 
     expect(selectDailyPlan(getState(), TOMORROW_START_MS).readingLessonIds[0]).toBe(weakLesson.id);
   });

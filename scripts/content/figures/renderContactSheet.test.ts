@@ -12,8 +12,8 @@ describe('renderContactSheet', () => {
   });
 
   it('draws labels without a system font', () => {
-    const labelledSvg = buildSvg('<text y="20" fill="#1A1A2E" font-size="12">nucleu</text>');
+    const labeledSvg = buildSvg('<text y="20" fill="#1A1A2E" font-size="12">nucleu</text>');
 
-    expect(renderContactSheet([labelledSvg])).not.toEqual(renderContactSheet([buildSvg()]));
+    expect(renderContactSheet([labeledSvg])).not.toEqual(renderContactSheet([buildSvg()]));
   });
 });

@@ -32,10 +32,10 @@ function isGivenValue(input: string, { kind, unit }: MathAnswer): boolean {
 /** Fails when copying a formula of `prompt`, or one side of an equality, is a correct answer. */
 export function checkPromptRejected(prompt: string, answer: TypedAnswer): string[] {
   if (answer.kind === 'text') return [];
-  const remedy = answer.form === undefined ? 'set form: simplified' : 'rewrite the item';
+  const suggestedFix = answer.form === undefined ? 'set form: simplified' : 'rewrite the item';
   return getFormulas(prompt)
     .flatMap((tex) => convertTexToInput(tex).split('='))
     .map((side) => side.trim())
     .filter((input) => isInputAccepted(input, answer) && !isGivenValue(input, answer))
-    .map((input) => `the prompt's own "${input}" is accepted as the answer; ${remedy}`);
+    .map((input) => `the prompt's own "${input}" is accepted as the answer; ${suggestedFix}`);
 }
