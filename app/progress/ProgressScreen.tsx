@@ -12,6 +12,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StatRow } from '@/components/ui/StatRow';
 import { SummaryCard } from '@/components/ui/SummaryCard';
+import { sumBy } from '@/domain/numbers/sumBy';
 import { countStreakDays } from '@/domain/progress/studyDays';
 import { useTodayStartMs } from '@/hooks/useClockValue';
 import { useCollectionLoad } from '@/hooks/useCollectionLoad';
@@ -29,7 +30,7 @@ function ProgressContent(): ReactElement {
   const todayStartMs = useTodayStartMs();
   const studyDayKeys = useFocusedSelector(selectStudyDayKeys);
   const chapters = useFocusedSelector(selectChapterMasteries);
-  const correctCount = chapters.reduce((sum, { mastery }) => sum + mastery.correctCount, 0);
+  const correctCount = sumBy(chapters, ({ mastery }) => mastery.correctCount);
 
   return (
     <>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createStyleHook } from '@/components/ui/theme';
 import { SPACING } from '@/constants/theme';
 import type { TableNode } from '@/domain/markdown/markdownTypes';
+import { sumBy } from '@/domain/numbers/sumBy';
 
 import { estimateColumnWidths } from './estimateColumnWidths';
 import { HorizontalScroll } from './HorizontalScroll';
@@ -25,7 +26,7 @@ export function Table({ table }: { table: TableNode }): ReactElement {
     const { minWidth, unwrappedWidth } = estimateColumnWidths(cells, metrics);
     return { width: minWidth + 2 * CELL_PADDING, flexGrow: unwrappedWidth };
   });
-  const minTableWidth = columnStyles.reduce((sum, { width }) => sum + width, 0);
+  const minTableWidth = sumBy(columnStyles, ({ width }) => width);
 
   return (
     <HorizontalScroll isFramed>

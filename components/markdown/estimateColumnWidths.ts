@@ -1,3 +1,5 @@
+import { sumBy } from '@/domain/numbers/sumBy';
+
 import { type Span, splitIntoLines } from './spans';
 import { getFormulaSize, type TextMetrics } from './textMetrics';
 
@@ -25,9 +27,9 @@ function estimateCharacterWidthEm(character: string): number {
 function estimateSpanWidth(span: Span, metrics: TextMetrics): number {
   if (span.type === 'formula') return getFormulaSize(span.formula, metrics).width;
   if (span.style === 'code') return span.text.length * CODE_CHARACTER_WIDTH_EM * metrics.fontSize;
-  return [...span.text].reduce(
-    (sum, character) => sum + estimateCharacterWidthEm(character) * metrics.fontSize,
-    0,
+  return sumBy(
+    [...span.text],
+    (character) => estimateCharacterWidthEm(character) * metrics.fontSize,
   );
 }
 
@@ -37,7 +39,7 @@ function estimateSpanWidth(span: Span, metrics: TextMetrics): number {
  */
 export function estimateColumnWidths(cells: readonly Span[][], metrics: TextMetrics): ColumnWidths {
   const estimateWidth = (spans: Span[]): number =>
-    spans.reduce((sum, span) => sum + estimateSpanWidth(span, metrics), 0);
+    sumBy(spans, (span) => estimateSpanWidth(span, metrics));
 
   const words = cells.flatMap((spans) => splitIntoLines(spans).flat());
   const unwrappedWidth = Math.max(metrics.fontSize, ...cells.map(estimateWidth));

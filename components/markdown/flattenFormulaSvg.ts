@@ -1,5 +1,7 @@
 import svgpath from 'svgpath';
 
+import { clampValue } from '@/domain/numbers/clampValue';
+
 type Attributes = Record<string, string | undefined>;
 
 /** The accumulated transform of an element, and the `viewBox` of the nested `<svg>` around it. */
@@ -36,7 +38,7 @@ function cropSegment(segment: (string | number)[], cropBox: number[]): void {
   for (let index = 1; index < segment.length; index += 1) {
     const isYCoordinate = segment[0] === 'V' || index % 2 === 0;
     const [min, max] = isYCoordinate ? [minY, minY + height] : [minX, minX + width];
-    segment[index] = Math.min(max, Math.max(min, Number(segment[index])));
+    segment[index] = clampValue(Number(segment[index]), min, max);
   }
 }
 

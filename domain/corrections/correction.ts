@@ -1,5 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 
+import { sumBy } from '../numbers/sumBy';
 import { MODEL_FUNCTION_TIMEOUT_SECONDS } from './correctionContracts';
 import type { Correction, CorrectionSummary, TutorMessage } from './correctionSchemas';
 
@@ -12,8 +13,8 @@ export function isRetryable({ status, startedAt }: Correction, nowMs: number): b
 
 export function summarizeCorrection(correction: Correction): CorrectionSummary {
   const { id, subjectId, title, status, createdAt, items } = correction;
-  const awardedPoints = items.reduce((sum, item) => sum + item.awardedPoints, 0);
-  const maxPoints = items.reduce((sum, item) => sum + item.maxPoints, 0);
+  const awardedPoints = sumBy(items, (item) => item.awardedPoints);
+  const maxPoints = sumBy(items, (item) => item.maxPoints);
   return { id, subjectId, title, status, createdAt, awardedPoints, maxPoints };
 }
 

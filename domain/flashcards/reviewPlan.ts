@@ -1,3 +1,4 @@
+import { sumBy } from '../numbers/sumBy';
 import { getDaysUntilDue } from '../time/dueDays';
 import type { PackProgress } from './packProgress';
 
@@ -17,10 +18,6 @@ export type ReviewPlan = {
   /** The cards that have been reviewed at least once. */
   startedCount: number;
 };
-
-function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
 
 /** Allocates round-robin, so that a large pack cannot use the whole limit. */
 function allocateNewCards(packs: readonly PackProgress[], newCardLimit: number): PlannedPack[] {

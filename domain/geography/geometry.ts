@@ -1,3 +1,4 @@
+import { clampValue } from '../numbers/clampValue';
 import type { Box, MapGeometry, Point } from './mapTypes';
 
 export function getDistance(first: Point, second: Point): number {
@@ -63,7 +64,7 @@ function projectOntoSegment(point: Point, start: Point, end: Point): Point {
   const squaredLength = deltaX ** 2 + deltaY ** 2;
   if (squaredLength === 0) return start;
   const dotProduct = (point[0] - start[0]) * deltaX + (point[1] - start[1]) * deltaY;
-  const ratio = Math.min(1, Math.max(0, dotProduct / squaredLength));
+  const ratio = clampValue(dotProduct / squaredLength, 0, 1);
   return [start[0] + ratio * deltaX, start[1] + ratio * deltaY];
 }
 

@@ -1,3 +1,4 @@
+import { clampValue } from '../numbers/clampValue';
 import { areBoxesOverlapping, getDistance, isInBox } from './geometry';
 import type { Box, MapFeature, Point } from './mapTypes';
 import { getFitScale, getPixel, type MapFrame, type Viewport } from './viewport';
@@ -24,7 +25,7 @@ function listLabelBoxes(
 ): Box[] {
   const halfWidth = (Math.max(...lines.map((line) => line.length)) * CHARACTER_WIDTH_PX) / 2;
   const halfHeight = (lines.length * LABEL_LINE_HEIGHT_PX) / 2;
-  const x = Math.min(viewWidth - halfWidth, Math.max(halfWidth, anchor[0]));
+  const x = clampValue(anchor[0], halfWidth, viewWidth - halfWidth);
   const offset = halfHeight + MARKER_CLEARANCE_PX;
   const yValues = isOffset ? [anchor[1] - offset, anchor[1] + offset] : [anchor[1]];
   return yValues.map((y) => [x - halfWidth, y - halfHeight, x + halfWidth, y + halfHeight]);

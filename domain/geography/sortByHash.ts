@@ -1,4 +1,4 @@
-import { hashText } from '../exercises/shuffleOptions';
+import { hashText } from '../text/hashText';
 
 /** Returns `items` in a random-looking order that depends only on their ids. */
 export function sortByHash<Item extends { id: string }>(items: readonly Item[]): Item[] {

@@ -1,3 +1,4 @@
+import { clampValue } from '../numbers/clampValue';
 import type { MapFeature, MapScene, Point, Size } from './mapTypes';
 
 /** `x` and `y` are the map point at the centre of the view. At `zoom` 1 the whole map fits. */
@@ -18,11 +19,6 @@ const FOCUS_FILL_RATIO = 0.55;
 export function getFitScale({ viewSize, mapSize }: MapFrame): number {
   'worklet';
   return Math.min(viewSize.width / mapSize.width, viewSize.height / mapSize.height);
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
 }
 
 function clampViewport({ x, y, zoom }: Viewport, frame: MapFrame): Viewport {

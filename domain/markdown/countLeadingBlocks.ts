@@ -1,3 +1,4 @@
+import { sumBy } from '../numbers/sumBy';
 import { getPlainText } from './getPlainText';
 import type { BlockNode } from './markdownTypes';
 
@@ -9,9 +10,8 @@ const MIN_LINE_COUNTS: Partial<Record<BlockNode['type'], number>> = {
 };
 
 function estimateLineCount(block: BlockNode): number {
-  const textLineCount = getPlainText([block])
-    .split('\n')
-    .reduce((sum, line) => sum + Math.ceil(line.length / CHARACTERS_PER_LINE), 0);
+  const lines = getPlainText([block]).split('\n');
+  const textLineCount = sumBy(lines, (line) => Math.ceil(line.length / CHARACTERS_PER_LINE));
   return Math.max(textLineCount, MIN_LINE_COUNTS[block.type] ?? 1);
 }
 

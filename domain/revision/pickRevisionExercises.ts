@@ -1,5 +1,5 @@
-import { hashText } from '../exercises/shuffleOptions';
 import { calculateMastery, type ResultsById } from '../progress/mastery';
+import { hashText } from '../text/hashText';
 
 export const REVISION_SET_SIZE = 10;
 

@@ -1,3 +1,4 @@
+import { sumBy } from '../numbers/sumBy';
 import { splitWords } from '../text/matchWords';
 import type { IndexEntry, SearchDocument } from './searchIndex';
 
@@ -22,7 +23,7 @@ function scoreWord(key: string, word: string): number {
 }
 
 function scoreKey(key: string, words: readonly string[]): number {
-  const wordPoints = words.reduce((sum, word) => sum + scoreWord(key, word), 0);
+  const wordPoints = sumBy(words, (word) => scoreWord(key, word));
   const hasPhrase = words.length > 1 && key.includes(` ${words.join(' ')}`);
   return hasPhrase ? wordPoints + PHRASE_POINTS : wordPoints;
 }

@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
+import { clampValue } from '../numbers/clampValue';
 import { areAnswersEqual, EMPTY_ANSWER, isAnswered } from './answers';
 import type { Assessment, AttemptSnapshot, ItemAnswer, ItemResults } from './attemptSchemas';
 import { listPaperItems, type Paper, type PaperSection } from './paper';
@@ -55,7 +56,7 @@ export function acceptSubmission(
   const changedResults = findChangedResults(sections, itemResults, answers);
   if (attempt.state !== 'in_progress' && Object.keys(changedResults).length === 0) return snapshot;
 
-  const clampedSubmittedAt = Math.min(Math.max(submittedAt, attempt.startedAt), attempt.deadlineAt);
+  const clampedSubmittedAt = clampValue(submittedAt, attempt.startedAt, attempt.deadlineAt);
   return {
     attempt: {
       ...attempt,

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
+import { clampValue } from '@/domain/numbers/clampValue';
+
 /** Progress changes in steps, so that most scroll events cause no render. */
 const STEP_COUNT = 50;
 const SCROLL_THROTTLE_MS = 50;
@@ -16,7 +18,7 @@ export function useReadingProgress(): ReadingProgress {
 
   const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
     const scrollRange = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
-    const ratio = Math.min(1, Math.max(0, nativeEvent.contentOffset.y / Math.max(1, scrollRange)));
+    const ratio = clampValue(nativeEvent.contentOffset.y / Math.max(1, scrollRange), 0, 1);
     setProgress(Math.round(ratio * STEP_COUNT) / STEP_COUNT);
   };
 

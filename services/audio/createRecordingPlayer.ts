@@ -1,5 +1,6 @@
 import { createVideoPlayer, type VideoMetadata } from 'expo-video';
 
+import { clampValue } from '@/domain/numbers/clampValue';
 import type { PlaybackState } from '@/domain/works/playback';
 
 import type { AudioPlayer, AudioPlayerOptions } from './audioPlayer';
@@ -40,7 +41,7 @@ export function createRecordingPlayer(
   }
 
   function seekTo(targetSeconds: number): void {
-    positionSeconds = Math.min(Math.max(targetSeconds, 0), durationSeconds);
+    positionSeconds = clampValue(targetSeconds, 0, durationSeconds);
     videoPlayer.currentTime = positionSeconds;
     setPlayStatus(playStatus === 'ended' ? 'paused' : playStatus);
   }

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { planReview, type ReviewPlan } from '@/domain/flashcards/reviewPlan';
+import { sumBy } from '@/domain/numbers/sumBy';
 import {
   countUnattemptedExercises,
   estimateMinutes,
@@ -57,10 +58,7 @@ const selectPracticeTask = createSelector(
   ({ practiceLessonIds }, locations, studiedIds): PlanTask | null => {
     if (practiceLessonIds.length === 0) return null;
     const lessons = findLessons(locations, practiceLessonIds);
-    const exerciseCount = lessons.reduce(
-      (sum, lesson) => sum + countUnattemptedExercises(lesson, studiedIds),
-      0,
-    );
+    const exerciseCount = sumBy(lessons, (lesson) => countUnattemptedExercises(lesson, studiedIds));
     return {
       kind: 'practice',
       remainingCount: exerciseCount,
@@ -112,7 +110,7 @@ export const selectRemainingMinutes = createSelector(
       cardCount: dueCount + newCount + examCardIds.length,
       exerciseCount: missedExercises.length,
     });
-    const taskMinutes = tasks.reduce((sum, { remainingMinutes }) => sum + remainingMinutes, 0);
+    const taskMinutes = sumBy(tasks, ({ remainingMinutes }) => remainingMinutes);
     return roundUpEstimate(repetitionMinutes + taskMinutes);
   },
 );

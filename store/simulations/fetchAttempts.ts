@@ -1,3 +1,4 @@
+import { clampValue } from '@/domain/numbers/clampValue';
 import { simulationAttemptSchema } from '@/domain/simulations/attemptSchemas';
 import { GET_SIMULATION, START_SIMULATION } from '@/domain/simulations/simulationContracts';
 import { getCollectionPath } from '@/domain/sync/syncProtocol';
@@ -60,7 +61,7 @@ export function refreshClockOffsets(): AppThunk<Promise<void>> {
       // The server read its clock at some time during the call, so a slow call changes nothing.
       const minOffsetMs = serverNowMs - clock.getNowMs();
       const maxOffsetMs = serverNowMs - sentAt;
-      const clockOffsetMs = Math.min(Math.max(session.clockOffsetMs, minOffsetMs), maxOffsetMs);
+      const clockOffsetMs = clampValue(session.clockOffsetMs, minOffsetMs, maxOffsetMs);
       dispatch(saveRecord('simulationSessions', { ...session, clockOffsetMs }));
     }
   };

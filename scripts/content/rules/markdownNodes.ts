@@ -1,6 +1,7 @@
 import type { MarkdownNode } from '@/domain/markdown/markdownTypes';
 import { parseMarkdown } from '@/domain/markdown/parseMarkdown';
 import { walkMarkdown } from '@/domain/markdown/walkMarkdown';
+import { sumBy } from '@/domain/numbers/sumBy';
 import { countWords } from '@/domain/text/countWords';
 
 const nodesBySource = new Map<string, MarkdownNode[]>();
@@ -37,6 +38,5 @@ function countNotationWords(node: MarkdownNode): number {
 
 /** A formula, a code span and a line of a code block each count as one word. */
 export function countMarkdownWords(source: string): number {
-  const notationWordCounts = getMarkdownNodes(source).map(countNotationWords);
-  return countWords(getProse(source)) + notationWordCounts.reduce((sum, count) => sum + count, 0);
+  return countWords(getProse(source)) + sumBy(getMarkdownNodes(source), countNotationWords);
 }

@@ -1,10 +1,11 @@
 import type { Requirement, Rubric } from '@/domain/exercises/rubricSchema';
+import { sumBy } from '@/domain/numbers/sumBy';
 import { countWords } from '@/domain/text/countWords';
 
 import { checkMaximum, checkMinimum } from './countRules';
 
 function checkTotal(rubric: Rubric, points: number): string[] {
-  const total = rubric.reduce((sum, requirement) => sum + requirement.maxPoints, 0);
+  const total = sumBy(rubric, (requirement) => requirement.maxPoints);
   return total === points ? [] : [`rubric maxPoints add up to ${total}, expected ${points}`];
 }
 
