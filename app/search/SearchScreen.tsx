@@ -16,8 +16,8 @@ import { SearchResults } from '@/components/search/SearchResults';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SearchField } from '@/components/ui/SearchField';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { TextField } from '@/components/ui/TextField';
 import { MIN_TOUCH_TARGET } from '@/constants/theme';
 import type { ReviewCard } from '@/domain/flashcards/flashcardTypes';
 import type { SearchDocument } from '@/domain/search/searchIndex';
@@ -78,17 +78,11 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>): ReactE
       header={
         <>
           <ScreenHeader title={t('title')} onBack={navigation.goBack} />
-          <TextField
+          <SearchField
             ref={inputRef}
-            isLabelHidden
-            dense
             autoFocus
             label={t('fieldLabel')}
-            placeholder={t('fieldLabel')}
-            returnKeyType="search"
             autoCapitalize="none"
-            autoCorrect={false}
-            clearButtonMode="while-editing"
             maxLength={MAX_QUERY_LENGTH}
             value={query}
             onChangeText={setQuery}

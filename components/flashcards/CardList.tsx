@@ -13,9 +13,9 @@ import {
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StateView } from '@/components/ui/StateView';
-import { TextField } from '@/components/ui/TextField';
 import { MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 import { searchCards } from '@/domain/flashcards/searchCards';
 import type { CardRecord } from '@/domain/records/cardSchema';
@@ -56,14 +56,8 @@ export function CardList({ cards, header, onOpenCard }: Props): ReactElement {
   return (
     <>
       <View style={styles.search}>
-        <TextField
-          isLabelHidden
-          dense
+        <SearchField
           label={t('search.label')}
-          placeholder={t('search.label')}
-          returnKeyType="search"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
           maxLength={MAX_QUERY_LENGTH}
           value={query}
           onChangeText={setQuery}

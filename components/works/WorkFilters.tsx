@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { TextField } from '@/components/ui/TextField';
+import { SearchField } from '@/components/ui/SearchField';
 import type { WorkFilter } from '@/domain/works/filterWorks';
 import { GENRES, MOVEMENTS } from '@/domain/works/workSchema';
 
@@ -17,17 +17,11 @@ export function WorkFilters({ filter, onChange }: Props): ReactElement {
 
   return (
     <>
-      <TextField
+      <SearchField
         label={t('list.search')}
-        placeholder={t('list.search')}
         value={filter.query}
         onChangeText={(query) => onChange({ ...filter, query })}
         maxLength={MAX_QUERY_LENGTH}
-        returnKeyType="search"
-        clearButtonMode="while-editing"
-        autoCorrect={false}
-        isLabelHidden
-        dense
       />
       <ChipGroup
         accessibilityLabel={t('list.genre')}
