@@ -2,8 +2,8 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Spinner } from '@/components/account/Spinner';
 import { Screen } from '@/components/ui/Screen';
+import { Spinner } from '@/components/ui/Spinner';
 import { StateView } from '@/components/ui/StateView';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useSyncOutcome } from '@/hooks/account/useSyncOutcome';

@@ -6,12 +6,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '@/app/navigation/routeTypes';
-import { Spinner } from '@/components/account/Spinner';
 import { LoadFailure } from '@/components/corrections/LoadFailure';
 import { NotFoundState } from '@/components/ui/NotFoundState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { Spinner } from '@/components/ui/Spinner';
 import { StateView } from '@/components/ui/StateView';
 import { useAccount } from '@/hooks/account/useAccount';
 import { useGoBack } from '@/hooks/account/useGoBack';

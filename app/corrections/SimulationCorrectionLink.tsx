@@ -2,8 +2,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LinkCard } from '@/components/subjects/LinkCard';
 import { IconTile } from '@/components/ui/IconTile';
+import { LinkCard } from '@/components/ui/LinkCard';
 import { hasWriting } from '@/domain/simulations/answers';
 import type { ItemResults } from '@/domain/simulations/attemptSchemas';
 import type { PaperItem } from '@/domain/simulations/paper';

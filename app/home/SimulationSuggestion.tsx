@@ -3,8 +3,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LinkCard } from '@/components/subjects/LinkCard';
 import { IconTile } from '@/components/ui/IconTile';
+import { LinkCard } from '@/components/ui/LinkCard';
 import { SUBJECT_THEMES } from '@/constants/theme/subjectThemes';
 import { TRACK_SUBJECT_IDS } from '@/domain/simulations/tracks';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';

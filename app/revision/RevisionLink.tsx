@@ -3,8 +3,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LinkCard } from '@/components/subjects/LinkCard';
 import { IconTile } from '@/components/ui/IconTile';
+import { LinkCard } from '@/components/ui/LinkCard';
 import { GRADIENTS } from '@/constants/theme';
 
 /** `scopeId` is a subject id or a chapter id. */

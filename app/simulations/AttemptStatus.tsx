@@ -9,13 +9,13 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Spinner } from '@/components/account/Spinner';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { NotFoundState } from '@/components/ui/NotFoundState';
 import { OfflineState } from '@/components/ui/OfflineState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { Spinner } from '@/components/ui/Spinner';
 import { StateView } from '@/components/ui/StateView';
 import { useSignIn } from '@/hooks/account/useSignIn';
 import type { AttemptView } from '@/hooks/simulations/useAttempt';

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChapterChart } from '@/components/simulations/ChapterChart';
-import { LinkCard } from '@/components/subjects/LinkCard';
 import { Grid } from '@/components/ui/Grid';
 import { IconTile } from '@/components/ui/IconTile';
+import { LinkCard } from '@/components/ui/LinkCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { GRADIENTS } from '@/constants/theme';
 import type { ChapterScore } from '@/domain/simulations/attemptSchemas';

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ArchiveIntro } from '@/components/simulations/ArchiveIntro';
-import { LinkCard } from '@/components/subjects/LinkCard';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { IconTile } from '@/components/ui/IconTile';
+import { LinkCard } from '@/components/ui/LinkCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateView } from '@/components/ui/StateView';

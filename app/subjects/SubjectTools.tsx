@@ -14,9 +14,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TabScreenProps } from '@/app/navigation/routeTypes';
-import { LinkCard } from '@/components/subjects/LinkCard';
 import { Grid } from '@/components/ui/Grid';
 import { IconTile } from '@/components/ui/IconTile';
+import { LinkCard } from '@/components/ui/LinkCard';
 import { SUBJECT_THEMES } from '@/constants/theme/subjectThemes';
 import type { SubjectId } from '@/domain/subjects/subjectIds';
 

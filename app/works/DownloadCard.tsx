@@ -5,11 +5,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Spinner } from '@/components/account/Spinner';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { Spinner } from '@/components/ui/Spinner';
 import { GRADIENTS } from '@/constants/theme';
 import { useRecordingDownload } from '@/hooks/works/useRecordingDownload';
 

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { Spinner } from '@/components/ui/Spinner';
 import type { Gradient } from '@/constants/theme';
-
-import { Spinner } from './Spinner';
 
 type Props = {
   title: string;

@@ -6,11 +6,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Spinner } from '@/components/account/Spinner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { OverflowMenu } from '@/components/ui/OverflowMenu';
+import { Spinner } from '@/components/ui/Spinner';
 import { TextField } from '@/components/ui/TextField';
 import { Touchable } from '@/components/ui/Touchable';
 import { TYPOGRAPHY } from '@/constants/theme';

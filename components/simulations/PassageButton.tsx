@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { Markdown } from '@/components/markdown/Markdown';
-import { LinkCard } from '@/components/subjects/LinkCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
+import { LinkCard } from '@/components/ui/LinkCard';
 import { Sheet } from '@/components/ui/Sheet';
 import type { SimulationTrack } from '@/domain/simulations/paper';
 

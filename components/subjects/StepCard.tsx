@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { LinkCard } from '@/components/ui/LinkCard';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { createStyleHook } from '@/components/ui/theme';
 import { MAX_CHROME_FONT_SCALE, RADII } from '@/constants/theme';
 import type { SubjectId } from '@/domain/subjects/subjectIds';
 
-import { LinkCard } from './LinkCard';
 import { useSubjectAccent } from './useSubjectAccent';
 
 const MARKER_SIZE = 44;

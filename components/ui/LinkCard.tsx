@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/constants/theme';
+
+import { Card } from './Card';
+import { ListRow } from './ListRow';
 
 type Props = { title: string; subtitle: string; leading: ReactNode; onPress: () => void };
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useTheme } from '@/components/ui/theme';
+import { useTheme } from './theme';
 
 export function Spinner(): ReactElement {
   const { t } = useTranslation();
