@@ -1,10 +1,8 @@
 import { parseArgs } from 'node:util';
 
-import { cert, initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
-
 import { createS3ObjectStore, type S3Settings } from '@/functions/src/media/s3ObjectStore';
 
+import { connectFirestore } from '../connectFirestore';
 import { exitWithUsage } from '../content/commandArguments';
 import { publishDocuments } from './publishDocuments';
 import { publishRecordings } from './publishRecordings';
@@ -36,8 +34,7 @@ async function publishContent(): Promise<void> {
     console.log(`Published ${await publishRecordings(values.recordings, objectStore)} recordings`);
   }
 
-  // An explicit key names the project, so the SDK never searches for default credentials.
-  const firestore = getFirestore(initializeApp({ credential: cert(values.key) }));
+  const firestore = connectFirestore(values.key);
   console.log(`Published ${await publishDocuments(firestore)} documents`);
 }
 
