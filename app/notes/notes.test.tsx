@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MAX_NOTE_HTML_LENGTH } from '@/domain/records/noteSchema';
 import { saveRecord } from '@/store/records/recordThunks';
 import { pressButton, renderApp, restartApp } from '@/test/renderApp';
+import { TEST_ACCOUNT } from '@/test/signInActions';
 import { webViewHandle } from '@/test/webViewMock';
 
 const LESSON_ID = 'bio-cell';
@@ -78,6 +79,21 @@ it('leaves an emptied note out of the list', async () => {
   await renderWithNote('notes', '<p></p>');
 
   expect(await screen.findByText('Încă nu ai notițe')).toBeOnTheScreen();
+});
+
+it("keeps the account's note when a guest who emptied theirs signs in", async () => {
+  const services = await renderWithNote(`notes/${LESSON_ID}`);
+  await typeHtml('<p></p>');
+  screen.unmount();
+
+  await renderApp({
+    services,
+    account: TEST_ACCOUNT,
+    path: 'notes',
+    seed: (dispatch) => dispatch(saveRecord('notes', { id: LESSON_ID, html: '<p>Nucleul</p>' })),
+  });
+
+  expect(await screen.findByText('Nucleul')).toBeOnTheScreen();
 });
 
 it('makes a card from a line of the note', async () => {

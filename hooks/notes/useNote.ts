@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { MAX_NOTE_HTML_LENGTH } from '@/domain/records/noteSchema';
+import { convertHtmlToText } from '@/domain/text/convertHtmlToText';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectRecord } from '@/store/records/recordSelectors';
 import { saveRecord } from '@/store/records/recordThunks';
@@ -28,7 +29,9 @@ export function useNote(lessonId: string): NoteState {
     setEditorRevision((revision) => revision + 1);
   }, [savedHtml]);
 
-  function saveHtml(html: string): void {
+  function saveHtml(editorHtml: string): void {
+    // An emptied editor still holds markup, which a merge would take for text.
+    const html = convertHtmlToText(editorHtml) === '' ? '' : editorHtml;
     const isWithinLimit = html.length <= MAX_NOTE_HTML_LENGTH;
     setIsTooLong(!isWithinLimit);
     if (!isWithinLimit || html === editorHtmlRef.current) return;
