@@ -68,7 +68,7 @@ export const account = {
     pendingMessage_other:
       '{{count}} de modificări nu au ajuns încă în cont și se pierd dacă ieși acum. Ca să le păstrezi, sincronizează mai întâi.',
     deviceOnlyMessage:
-      'Pozele netrimise la corectare și cardurile generate, dar nesalvate, sunt doar pe acest dispozitiv și se pierd.',
+      'Fotografiile netrimise la corectare și cardurile generate, dar nesalvate, sunt doar pe acest dispozitiv și se pierd.',
     pendingConfirm: 'Ieși oricum',
     failed: 'Nu am putut ieși din cont. Încearcă din nou.',
   },
