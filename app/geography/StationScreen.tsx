@@ -8,7 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { NotFoundState } from '@/components/ui/NotFoundState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { formatQuantity, getPrecipitationStepMm } from '@/domain/geography/climate';
+import { formatQuantity } from '@/domain/geography/climate';
+import { getPrecipitationStepMm } from '@/domain/geography/climogramAxes';
 import { STATIONS } from '@/services/geography/stations';
 
 export function StationScreen({ navigation, route }: StackScreenProps<'Station'>): ReactElement {

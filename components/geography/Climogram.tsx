@@ -9,14 +9,13 @@ import { useTheme } from '@/components/ui/theme';
 import { useAxisFont } from '@/components/ui/useAxisFont';
 import { SPACING } from '@/constants/theme';
 import { getMapColors } from '@/constants/theme/mapColors';
+import { formatNumber, listMonthlyValues } from '@/domain/geography/climate';
 import {
   AXIS_SECTION_COUNT,
-  formatNumber,
   getPlotHeights,
-  listMonthlyValues,
   MIN_AXIS_TEMPERATURE_C,
   TEMPERATURE_STEP_C,
-} from '@/domain/geography/climate';
+} from '@/domain/geography/climogramAxes';
 import type { Station } from '@/domain/geography/questionTypes';
 
 const MONTH_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X', 'XI', 'XII'];

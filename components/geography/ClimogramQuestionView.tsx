@@ -8,14 +8,14 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { TextField } from '@/components/ui/TextField';
 import { shuffleOptions } from '@/domain/exercises/shuffleOptions';
+import { formatQuantity } from '@/domain/geography/climate';
+import { getPrecipitationStepMm } from '@/domain/geography/climogramAxes';
+import type { ClimogramQuestion, NumberAnswer } from '@/domain/geography/questionTypes';
 import {
-  formatQuantity,
   getAcceptedRange,
-  getPrecipitationStepMm,
   isReadingAccepted,
   parseReading,
-} from '@/domain/geography/climate';
-import type { ClimogramQuestion, NumberAnswer } from '@/domain/geography/questionTypes';
+} from '@/domain/geography/readingAnswers';
 
 import { Climogram } from './Climogram';
 import { GeographyQuestionFrame, type GeographyQuestionProps } from './GeographyQuestionFrame';

@@ -8,7 +8,7 @@ import {
   AXIS_SECTION_COUNT,
   getPlotHeights,
   getPrecipitationStepMm,
-} from '@/domain/geography/climate';
+} from '@/domain/geography/climogramAxes';
 import type { Station } from '@/domain/geography/questionTypes';
 
 /** A decorative climogram without axes. One unit is a month wide and a grid section high. */

@@ -1,12 +1,7 @@
 import { CLIMOGRAM_QUESTIONS, STATIONS } from '@/services/geography/stations';
 
-import {
-  AXIS_SECTION_COUNT,
-  getPlotHeights,
-  getPrecipitationStepMm,
-  isReadingAccepted,
-  parseReading,
-} from './climate';
+import { AXIS_SECTION_COUNT, getPlotHeights, getPrecipitationStepMm } from './climogramAxes';
+import { isReadingAccepted, parseReading } from './readingAnswers';
 
 function findQuestion(idSuffix) {
   return CLIMOGRAM_QUESTIONS.find(({ id }) => id === `climogram:${idSuffix}`);

@@ -1,11 +1,5 @@
-import {
-  formatNumber,
-  formatQuantity,
-  getPrecipitationStepMm,
-  getRange,
-  getSum,
-  MONTH_NAMES,
-} from './climate';
+import { formatNumber, formatQuantity, getRange, getSum, MONTH_NAMES } from './climate';
+import { getPrecipitationStepMm } from './climogramAxes';
 import type { ClimogramQuestion, NumberAnswer, Station } from './questionTypes';
 
 export type QuestionDraft = Omit<ClimogramQuestion, 'type' | 'id' | 'stations'>;
