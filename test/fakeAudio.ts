@@ -2,7 +2,7 @@ import type { SpeechOptions } from 'expo-speech';
 import { EventEmitter } from 'node:events';
 
 /** The part of expo-video's `VideoPlayer` that the app uses. A test emits its events. */
-export class FakeVideoPlayer {
+class FakeVideoPlayer {
   private readonly emitter = new EventEmitter();
   status = 'loading';
   duration = 0;
