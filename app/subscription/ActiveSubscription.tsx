@@ -8,6 +8,7 @@ import { PlanCard } from '@/components/subscription/PlanCard';
 import { useEntitlementText } from '@/components/subscription/useEntitlementText';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { showLinkFailure } from '@/components/ui/showLinkFailure';
 import { STORES } from '@/constants/stores';
 import type { Entitlement } from '@/domain/subscription/entitlement';
 
@@ -27,7 +28,7 @@ export function ActiveSubscription({ header, entitlement }: Props): ReactElement
             label={t('manage', { storeName: store.name })}
             variant="secondary"
             trailingIcon={ExternalLink}
-            onPress={() => void openURL(store.subscriptionsUrl)}
+            onPress={() => void openURL(store.subscriptionsUrl).catch(showLinkFailure)}
           />
         )
       }

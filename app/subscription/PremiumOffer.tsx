@@ -10,6 +10,7 @@ import { PaywallQuestions } from '@/components/subscription/PaywallQuestions';
 import { PlanCard } from '@/components/subscription/PlanCard';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { showLinkFailure } from '@/components/ui/showLinkFailure';
 import { STORES } from '@/constants/stores';
 import type { ExpiryReason } from '@/domain/subscription/entitlement';
 import { usePremiumPrice } from '@/hooks/subscription/usePremiumPrice';
@@ -65,7 +66,7 @@ export function PremiumOffer({ header, flow, expiryReason }: Props): ReactElemen
             label={t('terms')}
             variant="text"
             size="compact"
-            onPress={() => void openBrowserAsync(store.termsUrl)}
+            onPress={() => void openBrowserAsync(store.termsUrl).catch(showLinkFailure)}
           />
         )}
         <Button

@@ -25,6 +25,7 @@ export const common = {
     title: 'Your latest changes are not saved',
     message: 'Free up some storage and keep the app open. Saving is retried automatically.',
   },
+  linkFailure: 'The link could not be opened.',
   damagedData: 'Some of your saved data could not be read. The rest of your progress is intact.',
   tabs: {
     Home: 'Home',

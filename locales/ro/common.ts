@@ -25,6 +25,7 @@ export const common = {
     title: 'Ultimele modificări nu sunt salvate',
     message: 'Eliberează spațiu pe dispozitiv și nu închide aplicația. Reîncerc automat.',
   },
+  linkFailure: 'Nu am putut deschide linkul.',
   damagedData: 'O parte din datele salvate nu a putut fi citită. Restul progresului este intact.',
   tabs: {
     Home: 'Acasă',
