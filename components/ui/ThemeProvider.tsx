@@ -1,34 +1,36 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  PaperProvider,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
 
 import { FONT_FAMILIES } from '@/constants/theme';
 
 import { DARK_THEME, LIGHT_THEME, type Theme, ThemeContext } from './theme';
 
+/** Both themes extend `DefaultTheme`, because an import of `MD3DarkTheme` bundles all of Paper. */
 function buildPaperTheme({ colors, isDark }: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({
       config: { fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal', letterSpacing: 0 },
     }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primaryText,
       background: colors.surface,
       surface: colors.surface,
+      surfaceVariant: colors.surfaceMuted,
+      surfaceDisabled: colors.border,
+      onSurfaceDisabled: colors.borderStrong,
       onSurface: colors.textPrimary,
       onSurfaceVariant: colors.textSecondary,
       outline: colors.borderStrong,
       error: colors.errorText,
       backdrop: colors.backdrop,
-      elevation: { ...baseTheme.colors.elevation, level2: colors.surface, level3: colors.surface },
+      elevation: {
+        ...DefaultTheme.colors.elevation,
+        level2: colors.surface,
+        level3: colors.surface,
+      },
     },
   };
 }
