@@ -48,7 +48,7 @@ export const packs = {
     front: { label: 'Front', placeholder: 'The question or term' },
     back: { label: 'Back', placeholder: 'The answer' },
     formulaHint: {
-      plain: 'Write formulas between \\( and \\), for example \\(x^2\\).',
+      plain: 'Put formulas in \\( and \\), as in \\(x^2\\).',
       markdown: 'On this card, formulas go between $ and $.',
     },
     preview: 'Preview',

@@ -49,7 +49,7 @@ export const packs = {
     front: { label: 'Față', placeholder: 'Întrebarea sau termenul' },
     back: { label: 'Verso', placeholder: 'Răspunsul' },
     formulaHint: {
-      plain: 'Scrie formulele între \\( și \\), de exemplu \\(x^2\\).',
+      plain: 'Scrie formulele între \\( și \\), ca în \\(x^2\\).',
       markdown: 'Pe acest card, formulele stau între $ și $.',
     },
     preview: 'Previzualizare',

@@ -11,9 +11,9 @@ export const reminders = {
   types: {
     dueCards: {
       title: 'Carduri de repetat',
-      subtitle: 'La {{time}}, doar în zilele în care ai ce repeta',
+      subtitle: 'La {{time}}, doar când ai ce repeta',
     },
-    dailyTest: { title: 'Testul zilei', subtitle: 'Geografie, în fiecare dimineață la {{time}}' },
+    dailyTest: { title: 'Testul zilei', subtitle: 'Geografie, zilnic la {{time}}' },
     competition: { title: 'Concursul săptămânii', subtitle: 'Română, lunea la {{time}}' },
   },
   notifications: {

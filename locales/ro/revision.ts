@@ -4,7 +4,7 @@ export const revision = {
   stats: { exercises: 'Exerciții', solved: 'Corecte', cards: 'Carduri' },
   exercises: {
     title: 'Set mixt: {{exercises}}',
-    subjectHint: 'Mai multe din capitolele la care greșești des',
+    subjectHint: 'Mai ales din capitolele la care greșești',
     chapterHint: 'Cele pe care le-ai greșit apar mai des',
     start: 'Începe setul',
   },

@@ -23,7 +23,7 @@ export const search = {
     action: 'Șterge căutarea',
   },
   missing: {
-    title: 'Nu caut încă în: {{subjects}}',
+    title: 'Încă nu pot căuta în {{subjects}}',
     message: 'O materie online apare aici după ce o deschizi o dată cu internet.',
     action: 'Deschide {{subject}}',
   },

@@ -11,7 +11,7 @@ export const simulations = {
   signIn: 'Intră în cont',
   archive: {
     heroTitle: 'Ca în ziua examenului',
-    heroMessage: 'Un subiect întreg, cu ceasul pornit. Tot ce scrii se salvează singur.',
+    heroMessage: 'Un subiect întreg, cu ceasul pornit. Tot ce scrii se salvează automat.',
     hours: 'ore',
     sections: 'subiecte',
     points: 'de puncte',
@@ -91,7 +91,7 @@ export const simulations = {
     gradingTitle: 'Lucrare predată',
     gradingMessage: 'Îți verific răspunsurile după barem.',
     queuedMessage:
-      'Răspunsurile sunt salvate pe dispozitiv. Le trimit singur și primești rezultatul când revine internetul.',
+      'Răspunsurile sunt salvate pe dispozitiv. Se trimit automat când revine internetul, apoi primești rezultatul.',
     failedTitle: 'Nu am putut calcula punctajul',
     failedMessage: 'Lucrarea este predată și niciun răspuns nu s-a pierdut.',
     signInTitle: 'Intră în cont ca să continui',
@@ -140,7 +140,7 @@ export const simulations = {
     progress: 'Cerința {{requirementNumber}} din {{requirementCount}}',
     hints: {
       correct:
-        'Rezultatul corect îți aduce toate punctele. La examen contează și rezolvarea: scade pasul pe care nu l-ai scris.',
+        'Rezultatul corect îți aduce toate punctele. La examen contează și rezolvarea: scade punctele pașilor pe care nu i-ai scris.',
       incorrect: 'Pașii corecți aduc puncte, dar ultimul nu poate lua punctajul întreg.',
     },
     openRubric: 'La barem',

@@ -59,7 +59,7 @@ export const subscription = {
     pending: {
       title: 'Plata așteaptă aprobarea',
       message:
-        'Premium pornește singur după ce o aprobă un părinte sau banca. Până atunci, poți învăța mai departe.',
+        'Premium se activează după ce un părinte sau banca aprobă plata. Până atunci, poți învăța mai departe.',
     },
     unverified: {
       title: 'Plata ta este în siguranță',

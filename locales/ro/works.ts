@@ -84,7 +84,7 @@ export const works = {
   download: {
     start: 'Descarcă înregistrarea',
     remove: 'Șterge descărcarea',
-    absent: { title: 'Ascultă fără internet', subtitle: 'Păstrează înregistrarea la tine' },
+    absent: { title: 'Ascultă fără internet', subtitle: 'Salvează pe dispozitiv' },
     downloading: { title: 'Se descarcă', subtitle: 'Poți asculta între timp' },
     downloaded: { title: 'Descărcat', subtitle: 'Merge și fără internet' },
     failed: 'Descărcarea nu a reușit. Verifică internetul și spațiul liber, apoi încearcă din nou.',
