@@ -37,10 +37,6 @@ function describeCoverage(
   t: TFunction<['subjects', 'common']>,
 ): string[] {
   const { lessonCount, coveredLessonCount, exerciseCount, attemptedExerciseCount } = coverage;
-  const exercisesText = t('attemptedExercises', {
-    attemptedCount: attemptedExerciseCount,
-    count: exerciseCount,
-  });
 
   if (coverage.ratio === 0) {
     return [
@@ -49,12 +45,18 @@ function describeCoverage(
     ];
   }
   if (coverage.ratio < 1) {
-    return [t('lessonRatio', { coveredCount: coveredLessonCount, lessonCount }), exercisesText];
+    return [
+      t('lessonRatio', { coveredCount: coveredLessonCount, lessonCount }),
+      t('exerciseRatio', { attemptedCount: attemptedExerciseCount, exerciseCount }),
+    ];
   }
   if (missedCount > 0) {
     return [t('chapter.completed'), t('missedExercises', { count: missedCount })];
   }
-  return [t('chapter.completed'), exercisesText];
+  return [
+    t('chapter.completed'),
+    t('attemptedExercises', { attemptedCount: attemptedExerciseCount, count: exerciseCount }),
+  ];
 }
 
 /** The chapters under a heading per school year. */

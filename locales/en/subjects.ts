@@ -3,6 +3,7 @@ export const subjects = {
   practice: 'Practise',
   schoolYears: { year9: 'Grade 9', year10: 'Grade 10', year11: 'Grade 11', year12: 'Grade 12' },
   lessonRatio: '{{coveredCount}}/{{lessonCount}} lessons',
+  exerciseRatio: '{{attemptedCount}}/{{exerciseCount}} exercises',
   coveredLessons_one: '{{coveredCount}} of {{count}} lesson covered',
   coveredLessons_other: '{{coveredCount}} of {{count}} lessons covered',
   attemptedExercises_one: '{{attemptedCount}} of {{count}} exercise',

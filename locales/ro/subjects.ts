@@ -8,6 +8,7 @@ export const subjects = {
     year12: 'Clasa a XII-a',
   },
   lessonRatio: '{{coveredCount}}/{{lessonCount}} lecții',
+  exerciseRatio: '{{attemptedCount}}/{{exerciseCount}} exerciții',
   coveredLessons_one: 'Lecții parcurse: {{coveredCount}} din {{count}}',
   coveredLessons_few: '{{coveredCount}} din {{count}} lecții parcurse',
   coveredLessons_other: '{{coveredCount}} din {{count}} de lecții parcurse',
@@ -20,7 +21,7 @@ export const subjects = {
   download: {
     pending: 'Materia se descarcă…',
     finished: 'Descărcată: merge și fără internet',
-    offline: 'Conectează-te o dată ca să descarci materia. Apoi rămâne pe dispozitiv.',
+    offline: 'Conectează-te la internet ca să descarci materia. Apoi rămâne pe dispozitiv.',
   },
   empty: {
     title: 'Niciun capitol aici',
