@@ -34,5 +34,5 @@ export function MasteryRow({ subjectId, title, mastery, onPress }: Props): React
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.xs },
+  row: { gap: SPACING.xs, paddingBottom: SPACING.sm },
 });

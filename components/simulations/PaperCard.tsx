@@ -57,5 +57,5 @@ export function PaperCard({ paper, attempts, isStarting, onStart, onResume }: Pr
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.md },
+  card: { paddingVertical: SPACING.md },
 });

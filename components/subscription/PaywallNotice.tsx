@@ -13,7 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 const APPEARANCES = {
   cancelled: { tone: 'info', icon: Info },
   failed: { tone: 'error', icon: CircleAlert },
-  offline: { tone: 'warning', icon: WifiOff },
+  offline: { tone: 'info', icon: WifiOff },
   pending: { tone: 'info', icon: Hourglass },
   unverified: { tone: 'warning', icon: Hourglass },
   otherAccount: { tone: 'warning', icon: CircleAlert },
