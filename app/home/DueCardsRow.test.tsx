@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getLocalDayStart } from '@/domain/time/localDays';
 import { markPackOpened } from '@/store/flashcards/packs';
 import { TEST_NOW_MS } from '@/test/createTestServices';
 import { CARD_IDS, PACK, saveSchedules, SUBJECTS } from '@/test/flashcardFixtures';
-import { renderApp } from '@/test/renderApp';
+import { pressButton, renderApp } from '@/test/renderApp';
 
 jest.useFakeTimers();
 
@@ -20,6 +20,16 @@ it.each([
   await renderApp({ subjects: SUBJECTS, seed: (dispatch) => dispatch(thunk) });
 
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('keeps the notStarted state after the first lesson unlocks cards', async () => {
+  await renderApp({ subjects: SUBJECTS });
+
+  await pressButton(/Biologie · lecție/);
+  await fireEvent.press(await screen.findByRole('checkbox', { name: 'Am parcurs' }));
+  await pressButton('Înapoi');
+
+  expect(await screen.findByRole('button', { name: /Începe cu cardurile/ })).toBeOnTheScreen();
 });
 
 it('shows a card as due when midnight passes', async () => {

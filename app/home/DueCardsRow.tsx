@@ -14,9 +14,10 @@ import { selectPlannedReview } from '@/store/progress/remainingWork';
 export function DueCardsRow({ todayStartMs }: { todayStartMs: number }): ReactElement {
   const { t } = useTranslation(['flashcards', 'common']);
   const navigation = useNavigation();
-  const { status, packs, dueCount, newCount } = useFocusedSelector((state) =>
-    selectPlannedReview(state, todayStartMs),
-  );
+  const plan = useFocusedSelector((state) => selectPlannedReview(state, todayStartMs));
+  const { packs, dueCount, newCount, startedCount } = plan;
+  // Cards unlocked today are outside the plan, which is then `done` before any card was reviewed.
+  const status = plan.status === 'done' && startedCount === 0 ? 'notStarted' : plan.status;
   const icon =
     status === 'done' ? (
       <IconTile icon={CheckCheck} gradient={GRADIENTS.green} />
