@@ -6,6 +6,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import { AppText } from './AppText';
 import { createStyleHook, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { useSelectedChipScroll } from './useSelectedChipScroll';
 
 type Props<Value> = {
   accessibilityLabel: string;
@@ -26,6 +27,7 @@ export function ChipGroup<Value extends string | number>({
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { scrollViewRef, setChipOffset } = useSelectedChipScroll(selectedValue);
 
   const chips = (
     <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.group, styles[layout]]}>
@@ -37,6 +39,7 @@ export function ChipGroup<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
+            onLayout={(event) => setChipOffset(value, event.nativeEvent.layout.x)}
             style={[styles.chip, isSelected && { backgroundColor: color, borderColor: color }]}
           >
             <AppText variant="label" color={isSelected ? 'onPrimary' : 'textPrimary'}>
@@ -53,6 +56,7 @@ export function ChipGroup<Value extends string | number>({
   }
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
