@@ -62,5 +62,5 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.small,
   },
-  selectedSegment: { backgroundColor: colors.surface },
+  selectedSegment: { backgroundColor: colors.surfaceRaised },
 }));

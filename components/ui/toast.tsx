@@ -72,7 +72,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.xs,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     borderColor: colors.border,
     borderRadius: RADII.medium,
     borderWidth: 1,

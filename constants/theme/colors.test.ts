@@ -7,6 +7,7 @@ const MIN_CONTRAST = 4.5;
 const TEXT_PAIRS = Object.values(TONES).flatMap(({ text, container }) => [
   [text, container],
   [text, 'surface'],
+  [text, 'surfaceRaised'],
   [text, 'background'],
   ['textPrimary', container],
   ['textSecondary', container],

@@ -5,6 +5,8 @@ export const LIGHT_COLORS = {
   background: '#F8F9FC',
   surface: '#FFFFFF',
   surfaceMuted: '#F1F1F8',
+  /** A selected segment or a toast: lighter than what is under it in both themes. */
+  surfaceRaised: '#FFFFFF',
   border: '#E8E8F0',
   /** The outline of an input or an unselected control, at 3:1 against `surface`. */
   borderStrong: '#8E8EA9',
@@ -38,6 +40,7 @@ export const DARK_COLORS: Colors = {
   background: '#12101F',
   surface: '#1E1B31',
   surfaceMuted: '#28243F',
+  surfaceRaised: '#3F3769',
   border: '#302C4A',
   borderStrong: '#736E96',
   textPrimary: '#F3F1FB',
