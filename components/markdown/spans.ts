@@ -16,7 +16,7 @@ export type Span = TextSpan | FormulaSpan;
 export type Word = Span[];
 
 const NO_BREAK_SPACE = '\u00A0';
-const BLANK_PADDING = NO_BREAK_SPACE.repeat(5);
+const BLANK_PADDING = NO_BREAK_SPACE.repeat(4);
 const MAX_PLACEHOLDER_LENGTH = 30;
 const NEWLINE_OR_WORD = /\n|[^ \n]+ ?| /g;
 
@@ -46,7 +46,7 @@ export function getSpans(
       case 'blank':
         return {
           type: 'text',
-          text: `${BLANK_PADDING}${node.blankNumber}${BLANK_PADDING}`,
+          text: `${BLANK_PADDING}(${node.blankNumber})${BLANK_PADDING}`,
           style: 'blank',
         };
       default:
