@@ -53,7 +53,7 @@ export function TodaySection({ todayStartMs, isAfterExam }: Props): ReactElement
           <ListRow
             title={t('today.examCards', { count: examCardIds.length })}
             subtitle={t('today.examCardsHint')}
-            leading={<IconTile icon={CalendarCheck} gradient={GRADIENTS.night} />}
+            leading={<IconTile icon={CalendarCheck} gradient={GRADIENTS.violet} />}
             onPress={() => navigation.navigate('CardRevision')}
           />
         )}

@@ -40,7 +40,7 @@ export function AccountHeader({ account, onSignIn }: Props): ReactElement {
           <AppText role="heading" variant="heading" color="onPrimary">
             {t(account ? 'signedIn.title' : 'guest.title')}
           </AppText>
-          <AppText variant={account ? 'body' : 'caption'} color="onPrimaryMuted">
+          <AppText variant="caption" color="onPrimaryMuted">
             {account?.email ?? t('guest.subtitle')}
           </AppText>
         </View>

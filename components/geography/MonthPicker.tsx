@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -7,10 +7,14 @@ import { RADII, SPACING } from '@/constants/theme';
 import { MONTH_NAMES } from '@/domain/geography/climate';
 
 export function MonthPicker({ onSelect }: { onSelect: (month: string) => void }): ReactElement {
+  // Enlarged names may not fit a third of the row, so they set their own widths.
+  const hasEqualColumns = useWindowDimensions().fontScale <= 1;
+  const monthStyle = [styles.month, hasEqualColumns && styles.equalColumn];
+
   return (
     <View style={styles.grid}>
       {MONTH_NAMES.map((month) => (
-        <Card key={month} onPress={() => onSelect(month)} style={styles.month}>
+        <Card key={month} onPress={() => onSelect(month)} style={monthStyle}>
           <AppText variant="label" align="center">
             {month}
           </AppText>
@@ -30,4 +34,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.small,
     borderWidth: 2,
   },
+  equalColumn: { flexBasis: '31%' },
 });

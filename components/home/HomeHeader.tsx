@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { MAX_CHROME_FONT_SCALE, SPACING } from '@/constants/theme';
@@ -9,10 +9,14 @@ import { formatDate } from '@/locales/formatDate';
 
 import { ExamCountdown } from './ExamCountdown';
 
+/** In a narrower window, a greeting of `title` size wraps beside the countdown. */
+const LARGE_GREETING_MIN_WIDTH = 360;
+
 type Props = { todayStartMs: number; papers: ExamPaper[] };
 
 export function HomeHeader({ todayStartMs, papers }: Props): ReactElement {
   const { t } = useTranslation('home');
+  const { width } = useWindowDimensions();
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
@@ -23,7 +27,11 @@ export function HomeHeader({ todayStartMs, papers }: Props): ReactElement {
         >
           {formatDate(todayStartMs, 'weekdayDayMonth')}
         </AppText>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+        <AppText
+          role="heading"
+          variant={width < LARGE_GREETING_MIN_WIDTH ? 'heading' : 'title'}
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        >
           {t('greeting')}
         </AppText>
       </View>

@@ -50,7 +50,7 @@ export function TabButton({ icon, label, isSelected, isRaised, onPress }: Props)
 }
 
 const useStyles = createStyleHook((colors) => ({
-  button: { flexGrow: 1, flexBasis: 56, alignItems: 'center', gap: SPACING.xs },
+  button: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
   iconSlot: {
     width: 50,
     height: 32,
