@@ -32,7 +32,7 @@ function seedNineAnswers(dispatch) {
 /** The test starts with a map question, in either mode. */
 async function answerFirstQuestion() {
   await screen.findByTestId('map');
-  if (screen.queryByText('Alege din listă')) await pressAfterGuard('Alege din listă');
+  if (screen.queryByText('Vezi lista')) await pressAfterGuard('Vezi lista');
   await pressAfterGuard(/^A, /);
 }
 

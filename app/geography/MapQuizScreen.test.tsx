@@ -82,7 +82,7 @@ it.each(['map-pinch', 'map-pan', 'map-tap'])('handles %s in worklets', async (te
 it('lets a screen reader user locate a county from descriptions', async () => {
   await renderQuiz('locate');
 
-  await pressAfterGuard('Alege din listă');
+  await pressAfterGuard('Vezi lista');
   await pressAfterGuard(/În nord-vest, aproape de/);
 
   expect(screen.getByText('Corect!')).toBeOnTheScreen();

@@ -15,7 +15,7 @@ export const logic = {
     valid: 'Valid · {{notation}}, {{name}}',
     invalid: 'Invalid · {{notation}}',
     showRules: 'See the rules, step by step',
-    rulesTitle: 'The laws for {{notation}}',
+    rulesTitle: 'The rules for {{notation}}',
     distributionLegend:
       '+ means distributed, − undistributed. Universals distribute their subject, and negatives their predicate.',
     ruleMet: '{{number}}. Met',

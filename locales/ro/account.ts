@@ -5,7 +5,7 @@ export const account = {
     title: 'Înveți fără cont',
     subtitle: 'Progresul e doar pe acest dispozitiv',
     message:
-      'Cu un cont gratuit îl ai pe telefon, pe tabletă și pe web. Nu pierzi nimic din ce ai lucrat.',
+      'Cu un cont gratuit înveți pe telefon, pe tabletă și pe web. Nu pierzi nimic din ce ai lucrat.',
     action: 'Intră în cont sau fă-ți unul',
   },
   signedIn: { title: 'Contul tău' },
@@ -83,7 +83,7 @@ export const account = {
     },
     timing: {
       title: 'De pe acest dispozitiv, imediat',
-      body: 'De pe server, de obicei tot imediat și în cel mult 30 de zile.',
+      body: 'De pe server, de obicei pe loc, dar în cel mult 30 de zile.',
     },
     subscription: {
       title: 'Abonamentul nu se oprește singur',

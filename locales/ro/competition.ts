@@ -39,7 +39,7 @@ export const competition = {
     waiting: {
       title: 'Răspunsuri în așteptare',
       message:
-        'Sunt salvate pe dispozitiv și se trimit automat. Contează dacă ajung până duminică la 23:59, ora României.',
+        'Sunt salvate pe dispozitiv și se trimit automat. Se punctează dacă ajung până duminică la 23:59, ora României.',
     },
     submitted: {
       title: 'Ești în clasament',

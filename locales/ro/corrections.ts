@@ -41,7 +41,7 @@ export const corrections = {
     emptyTitle: 'Fotografiază ce ai scris',
     emptyMessage: 'Prinde toată pagina, de sus, în lumină bună. Eu o transcriu, tu o verifici.',
     checkTitle: 'Verifică transcrierea',
-    checkMessage: 'Se punctează textul de mai jos. Repară ce am citit greșit.',
+    checkMessage: 'Se punctează textul de mai jos. Modifică ce am citit greșit.',
     failure: 'Răspunsul nu a fost trimis',
     problems: {
       pendingPages: 'Poți trimite după ce transcriu toate paginile.',

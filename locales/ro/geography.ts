@@ -16,7 +16,7 @@ export const geography = {
     modes: { locate: 'Găsește', name: 'Numește' },
     modeLabels: { locate: 'Găsește pe hartă', name: 'Numește ce este marcat' },
     tapFirst: 'Atinge mai întâi un loc pe hartă.',
-    showList: 'Alege din listă',
+    showList: 'Vezi lista',
     missedTitle: 'Nu chiar: ai ales {{name}}',
     correctFeature: 'Corect: {{name}}',
     location: '{{zone}}, aproape de: {{landmarks}}',

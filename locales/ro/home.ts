@@ -20,7 +20,7 @@ export const home = {
     parts: { coverage: 'Acoperire', retention: 'Retenție', simulation: 'Ultima simulare' },
     explanationTitle: 'Cum se calculează scorul',
     explanations: {
-      coverage: 'Lecțiile parcurse și exercițiile încercate, din toate cele ale materiilor tale.',
+      coverage: 'Cât ai parcurs din lecțiile și exercițiile materiilor tale.',
       retention: 'Câte dintre cardurile începute sunt repetate la timp.',
       simulation: 'Punctajul celei mai recente simulări evaluate complet.',
     },

@@ -15,7 +15,7 @@ export const logic = {
     valid: 'Valid · {{notation}}, {{name}}',
     invalid: 'Nevalid · {{notation}}',
     showRules: 'Vezi regulile, pas cu pas',
-    rulesTitle: 'Legile pentru {{notation}}',
+    rulesTitle: 'Regulile pentru {{notation}}',
     distributionLegend:
       '+ înseamnă distribuit, − nedistribuit. Subiectul este distribuit în universale, iar predicatul în negative.',
     ruleMet: '{{number}}. Respectată',
@@ -167,7 +167,7 @@ export const logic = {
     openSyllogism: 'Folosește-o drept concluzie într-un silogism',
   },
   vocabulary: {
-    hint: 'Ca să scriu corect în cuvinte, completează formele și alege varianta care sună bine. Lângă un adjectiv pune și un substantiv: „oameni harnici”.',
+    hint: 'Pentru un acord corect, completează formele și alege varianta care sună bine. Lângă un adjectiv pune și un substantiv: „oameni harnici”.',
     term: 'Termenul {{symbol}}',
     singular: '{{symbol}}, la singular (elev, pasăre)',
     plural: '{{symbol}}, la plural (elevi, păsări)',
