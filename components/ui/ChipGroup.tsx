@@ -27,7 +27,8 @@ export function ChipGroup<Value extends string | number>({
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { scrollViewRef, setChipOffset } = useSelectedChipScroll(selectedValue);
+  const { scrollViewRef, setChipOffset, scrollToSelectedChip } =
+    useSelectedChipScroll(selectedValue);
 
   const chips = (
     <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.group, styles[layout]]}>
@@ -60,6 +61,7 @@ export function ChipGroup<Value extends string | number>({
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
+      onLayout={scrollToSelectedChip}
       style={styles.scrollView}
     >
       {chips}

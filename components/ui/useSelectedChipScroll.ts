@@ -8,6 +8,7 @@ const SELECTED_CHIP_INSET = 112;
 type SelectedChipScroll<Value> = {
   scrollViewRef: RefObject<ScrollView | null>;
   setChipOffset: (value: Value, offset: number) => void;
+  scrollToSelectedChip: () => void;
 };
 
 /** Scrolls a horizontal list to the chip of `selectedValue`, on layout and on every change. */
@@ -32,5 +33,5 @@ export function useSelectedChipScroll<Value>(selectedValue: Value): SelectedChip
     if (value === selectedValue) scrollToSelectedChip();
   }
 
-  return { scrollViewRef, setChipOffset };
+  return { scrollViewRef, setChipOffset, scrollToSelectedChip };
 }
