@@ -1,7 +1,7 @@
 export const markdown = {
   viewer: {
     title: 'Formula',
-    hint: 'Depărtează două degete ca să mărești',
+    hint: 'Mărește cu două degete',
     open: 'Mărește formula: {{formula}}',
   },
   callouts: {
