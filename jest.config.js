@@ -58,6 +58,7 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
   projects: [
     {

@@ -43,3 +43,6 @@ Object.defineProperty(globalThis, 'navigator', {
 setUpTests();
 // A cold Babel cache compiles a lazily loaded screen while a query waits for it.
 configure({ asyncUtilTimeout: 20_000 });
+
+// React's development build captures a stack for every element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
