@@ -40,7 +40,13 @@ function createBabelTransform(platform) {
     // Jest runs CommonJS, where `import()` needs an experimental Node flag.
     plugins: ['@babel/plugin-transform-dynamic-import'],
   };
-  return { '\\.[jt]sx?$': ['babel-jest', options], '\\.mjs$': ['babel-jest', options] };
+  // Without the engine that Metro passes, Babel renumbers the named groups in marked's patterns.
+  const hermesOptions = { ...options, caller: { ...options.caller, engine: 'hermes' } };
+  return {
+    'marked\\.(esm|umd)\\.js$': ['babel-jest', hermesOptions],
+    '\\.[jt]sx?$': ['babel-jest', options],
+    '\\.mjs$': ['babel-jest', options],
+  };
 }
 
 function createPhoneProject(platform) {

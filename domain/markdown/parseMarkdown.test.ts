@@ -139,3 +139,9 @@ it('never throws on malformed markup', () => {
     { seed: 1, numRuns: 2000 },
   );
 });
+
+it('parses emphasis that follows inline code', () => {
+  const [paragraph] = parseMarkdown('`while` are **test inițial**, ca și `for`');
+
+  expect(paragraph.children.map(({ type }) => type)).toContain('strong');
+});
