@@ -16,18 +16,22 @@ type Props = {
 
 export function OverflowMenu({ accessibilityLabel, items }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const button = (
+    <IconButton
+      icon={EllipsisVertical}
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => setIsOpen(true)}
+    />
+  );
+
+  // A closed Paper menu plays its hide animation on mount, which cancels an opening during it.
+  if (!isOpen) return button;
   return (
     <Menu
-      visible={isOpen}
+      visible
       onDismiss={() => setIsOpen(false)}
       anchorPosition="bottom"
-      anchor={
-        <IconButton
-          icon={EllipsisVertical}
-          accessibilityLabel={accessibilityLabel}
-          onPress={() => setIsOpen(true)}
-        />
-      }
+      anchor={button}
       contentStyle={styles.menu}
     >
       {items.map(({ label, icon, onPress }) => (
