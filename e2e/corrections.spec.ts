@@ -31,7 +31,7 @@ async function signInStudent(page: Page, { isPremium }: { isPremium: boolean }) 
       { id: 'romanian', syllabusVariants: ['real'] },
       { id: 'logic', syllabusVariants: [] },
     ],
-    seed: (dispatch) => dispatch(saveRecord('exerciseSessions', session)),
+    seedStore: (dispatch) => dispatch(saveRecord('exerciseSessions', session)),
   });
   await page.goto('/');
   await signInFromProfile(page, await createTestUser({ isPremium }));

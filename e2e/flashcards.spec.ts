@@ -35,7 +35,7 @@ async function seedDueCards(page: Page, cardIds: string[]) {
       { id: 'mathematics', syllabusVariants: ['m1'] },
       { id: 'biology', syllabusVariants: [] },
     ],
-    seed: (dispatch) => dispatch(saveRecords('cardSchedules', schedules)),
+    seedStore: (dispatch) => dispatch(saveRecords('cardSchedules', schedules)),
   });
   await page.clock.setSystemTime(NOW);
 }

@@ -19,7 +19,8 @@ async function seedMiss(page: Page, exerciseId: string) {
   await page.clock.install({ time: TEST_NOW_MS });
   await seedRecords(page, {
     subjects,
-    seed: (dispatch) => dispatch(recordAttempt({ exerciseId, isCorrect: false, answerText: '' })),
+    seedStore: (dispatch) =>
+      dispatch(recordAttempt({ exerciseId, isCorrect: false, answerText: '' })),
   });
 }
 

@@ -88,9 +88,9 @@ test('a student creates a pack and adds cards without leaving the keyboard', asy
 });
 
 test('a renamed pack is deleted and restored', async ({ page }) => {
-  const seed = (dispatch) =>
+  const seedStore = (dispatch) =>
     dispatch(addCards({ title: 'Formule', source: 'user' }, buildCardContents(2)));
-  await seedRecords(page, { subjects, seed });
+  await seedRecords(page, { subjects, seedStore });
   await page.goto('/flashcards');
   await pressButton(page, 'Formule, 2 carduri');
   await pressButton(page, 'Opțiunile pachetului');
@@ -142,7 +142,7 @@ test('a missed exercise becomes a card', async ({ page }) => {
   const exercise = Object.values(biology.exercisesById).find(({ type }) => type === 'trueFalse');
   await seedRecords(page, {
     subjects,
-    seed: (dispatch) =>
+    seedStore: (dispatch) =>
       dispatch(recordAttempt({ exerciseId: exercise.id, isCorrect: false, answerText: '' })),
   });
   await page.clock.setSystemTime('2027-06-01T12:00+03:00');

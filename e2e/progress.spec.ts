@@ -19,7 +19,7 @@ test('the plan of the last weeks lists the cards due after the exam and a simula
   await page.clock.setSystemTime('2027-06-10T12:00+03:00');
   await seedRecords(page, {
     subjects: [ROMANIAN, BIOLOGY],
-    seed: (dispatch) => {
+    seedStore: (dispatch) => {
       dispatch(saveSchedules(LESSONS[0].cardIds));
       dispatch(saveSchedules(LESSONS[1].cardIds, { dueAt: Date.parse('2027-07-01') }));
       dispatch(answerExercises(LESSONS[2].exerciseIds.slice(0, 3), false));
@@ -39,7 +39,7 @@ test('Home has a state for a finished day', async ({ page }) => {
   await page.clock.setSystemTime(TEST_NOW_MS);
   await seedRecords(page, {
     subjects: [BIOLOGY],
-    seed: (dispatch) => {
+    seedStore: (dispatch) => {
       dispatch(saveDailyPlan(getLocalDayStart(TEST_NOW_MS)));
       dispatch(finishLessons(LESSONS.slice(0, 3)));
     },
@@ -56,7 +56,7 @@ test('the progress screen links a weak chapter to practice', async ({ page }) =>
   const reviewDays = ['01-28', '02-08', '02-13', '02-14'].map((day) => ({ id: `2027-${day}` }));
   await seedRecords(page, {
     subjects: [BIOLOGY],
-    seed: (dispatch) => {
+    seedStore: (dispatch) => {
       dispatch(saveRecords('reviewDays', reviewDays));
       dispatch(finishLessons(LESSONS.slice(0, 1)));
       dispatch(answerExercises(LESSONS.at(-1).exerciseIds.slice(0, 3), false));

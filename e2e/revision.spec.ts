@@ -10,8 +10,9 @@ import { seedRecords } from './support/seedRecords';
 const DOUBLE_TAP_GUARD_MS = 500;
 
 test('a subject opens a revision of its cards', async ({ page }) => {
-  const seed = (dispatch) => dispatch(answerExercises(LESSONS[0].exerciseIds.slice(0, 3), false));
-  await seedRecords(page, { subjects: [BIOLOGY], seed });
+  const seedStore = (dispatch) =>
+    dispatch(answerExercises(LESSONS[0].exerciseIds.slice(0, 3), false));
+  await seedRecords(page, { subjects: [BIOLOGY], seedStore });
   await page.goto('/subjects');
 
   await pressButton(page, 'Recapitulare');
@@ -27,8 +28,8 @@ test('a subject opens a revision of its cards', async ({ page }) => {
 test('a card that falls due after the exam is revised once', async ({ page }) => {
   await page.clock.setSystemTime('2027-06-10T12:00+03:00');
   const dueAt = Date.parse('2027-07-01');
-  const seed = (dispatch) => dispatch(saveSchedules([LESSONS[0].cardIds[0]], { dueAt }));
-  await seedRecords(page, { subjects: [BIOLOGY], seed });
+  const seedStore = (dispatch) => dispatch(saveSchedules([LESSONS[0].cardIds[0]], { dueAt }));
+  await seedRecords(page, { subjects: [BIOLOGY], seedStore });
   await page.goto('/');
 
   await pressButton(page, '1 card de revăzut');

@@ -98,7 +98,7 @@ test('a draft written offline is kept when another device wrote a later one', as
   const user = await createTestUser();
   await seedRecords(page, {
     subjects,
-    seed: (dispatch) =>
+    seedStore: (dispatch) =>
       otherExercises.forEach(({ id: exerciseId }) =>
         dispatch(recordAttempt({ exerciseId, isCorrect: true, answerText: '' })),
       ),

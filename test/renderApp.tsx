@@ -15,10 +15,10 @@ type RenderOptions = {
   /** Chosen before the app starts. Without any, the app opens on onboarding. */
   subjects?: Parameters<typeof saveSubjectChoices>[0];
   /** Stores further records before the app starts. */
-  seed?: (dispatch: AppDispatch) => unknown;
+  seedStore?: (dispatch: AppDispatch) => unknown;
   /** The deep link that starts the app, such as `lesson/bio-cell`. */
   path?: string;
-  /** Signed in before the app starts. `subjects` and `seed` then belong to this account. */
+  /** Signed in before the app starts. `subjects` and `seedStore` then belong to this account. */
   account?: Account;
   services?: TestServices;
 };
@@ -31,7 +31,7 @@ export async function flushPromises() {
 /** Starts the whole app on test services, and returns those services. */
 export async function renderApp({
   subjects,
-  seed,
+  seedStore,
   path = '',
   account,
   services = createTestServices(),
@@ -40,10 +40,10 @@ export async function renderApp({
     services.auth.setUserId(account.uid);
     await saveStoredOwner(services.keyValueStore, { account });
   }
-  if (subjects || seed) {
+  if (subjects || seedStore) {
     const { dispatch } = await startTestStore(services, account?.uid);
     if (subjects) dispatch(saveSubjectChoices(subjects));
-    await seed?.(dispatch);
+    await seedStore?.(dispatch);
     await dispatch(flushWrites());
   }
 

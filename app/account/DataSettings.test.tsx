@@ -87,8 +87,8 @@ describe('sign-out', () => {
       }),
     ],
   ])('warns about %s that only this device holds', async (_name, saveDraft) => {
-    const seed = (dispatch) => dispatch(saveDraft);
-    await renderApp({ account: TEST_ACCOUNT, subjects: SUBJECTS, path: 'profile', seed });
+    const seedStore = (dispatch) => dispatch(saveDraft);
+    await renderApp({ account: TEST_ACCOUNT, subjects: SUBJECTS, path: 'profile', seedStore });
 
     await pressButton(/Ieși din cont/);
 

@@ -7,8 +7,12 @@ import { saveRecord } from '@/store/records/recordThunks';
 import { pressButton, pressControl, renderApp, restartApp } from '@/test/renderApp';
 import { startTestStore } from '@/test/startTestStore';
 
-function renderProfile(seed) {
-  return renderApp({ subjects: [{ id: 'biology', syllabusVariants: [] }], path: 'profile', seed });
+function renderProfile(seedStore) {
+  return renderApp({
+    subjects: [{ id: 'biology', syllabusVariants: [] }],
+    path: 'profile',
+    seedStore,
+  });
 }
 
 async function replaceBiologyWithHistory() {

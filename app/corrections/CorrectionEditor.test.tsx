@@ -46,7 +46,7 @@ beforeEach(async () => {
   services = await renderStudentApp({
     services: mockCorrectionServer(),
     path: PATH,
-    seed: (dispatch) => dispatch(saveRecord('correctionDrafts', EMPTY_DRAFT)),
+    seedStore: (dispatch) => dispatch(saveRecord('correctionDrafts', EMPTY_DRAFT)),
   });
 });
 

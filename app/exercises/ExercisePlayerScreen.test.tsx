@@ -51,7 +51,7 @@ function openLastExercise(exercise: Exercise) {
   return renderApp({
     subjects,
     path: getLessonPath(exercise),
-    seed: (dispatch) =>
+    seedStore: (dispatch) =>
       otherIds.forEach((exerciseId) =>
         dispatch(recordAttempt({ exerciseId, isCorrect: true, answerText: '' })),
       ),
@@ -238,7 +238,7 @@ describe('a missed queue with an online subject that is not downloaded', () => {
       services,
       subjects: [...subjects, { id: 'philosophy', syllabusVariants: [] }],
       path: 'exercises/missed',
-      seed: (dispatch) => {
+      seedStore: (dispatch) => {
         for (const exerciseId of exerciseIds) {
           dispatch(recordAttempt({ exerciseId, isCorrect: false, answerText: '' }));
         }

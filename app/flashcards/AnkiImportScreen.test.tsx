@@ -20,8 +20,8 @@ jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
 beforeEach(() => mockFile.arrayBuffer.mockReset());
 
 function renderImport() {
-  const seed = (dispatch) => dispatch(updateProfile({ language: 'en' }));
-  return renderApp({ subjects: SUBJECTS, seed, path: 'anki-import' });
+  const seedStore = (dispatch) => dispatch(updateProfile({ language: 'en' }));
+  return renderApp({ subjects: SUBJECTS, seedStore, path: 'anki-import' });
 }
 
 async function pickFile(bytes, size = 1_000) {

@@ -55,7 +55,7 @@ it("starts from the text of a lesson's notes", async () => {
 
   await renderStudentApp({
     path: `${PATH}/${id}`,
-    seed: (dispatch) => dispatch(saveRecord('notes', { id, html: `<p>${NOTES}</p>` })),
+    seedStore: (dispatch) => dispatch(saveRecord('notes', { id, html: `<p>${NOTES}</p>` })),
   });
 
   expect(await screen.findByDisplayValue(NOTES)).toBeOnTheScreen();

@@ -12,7 +12,7 @@ const path = 'flashcards';
 const seedDueCards = (dispatch) => dispatch(saveSchedules(CARD_IDS.slice(0, 2)));
 
 it('shows the progress and due count of a pack', async () => {
-  await renderApp({ subjects: SUBJECTS, seed: seedDueCards, path });
+  await renderApp({ subjects: SUBJECTS, seedStore: seedDueCards, path });
 
   const name = new RegExp(`Ai început 2 din ${CARD_IDS.length} .*2 de repetat`);
   expect(await screen.findByRole('button', { name })).toHaveTextContent(PACK.title, {
@@ -21,7 +21,7 @@ it('shows the progress and due count of a pack', async () => {
 });
 
 it('lowers the due count after a review is closed early', async () => {
-  await renderApp({ subjects: SUBJECTS, seed: seedDueCards, path });
+  await renderApp({ subjects: SUBJECTS, seedStore: seedDueCards, path });
 
   await pressButton('Începe repetarea');
   await rateCurrentCard(/Bine/);
@@ -31,8 +31,8 @@ it('lowers the due count after a review is closed early', async () => {
 });
 
 it('offers more new cards once the daily limit is reached', async () => {
-  const seed = (dispatch) => dispatch(updateProfile({ newCardsPerDay: 1 }));
-  await renderApp({ subjects: SUBJECTS, seed, path });
+  const seedStore = (dispatch) => dispatch(updateProfile({ newCardsPerDay: 1 }));
+  await renderApp({ subjects: SUBJECTS, seedStore, path });
   await pressButton('Deschide primul pachet');
   await rateCurrentCard(/Bine/);
   await pressAfterGuard('Gata');

@@ -15,11 +15,11 @@ const PACK_PATH = 'pack/pack-1';
 const NEW_CARD_PATH = `${PACK_PATH}/card`;
 
 function renderPack(path = PACK_PATH) {
-  const seed = (dispatch) => {
+  const seedStore = (dispatch) => {
     dispatch(saveRecord('packs', { id: 'pack-1', title: 'Formule', source: 'user', createdAt: 0 }));
     return dispatch(addCards({ packId: 'pack-1' }, buildCardContents(2)));
   };
-  return renderApp({ subjects: SUBJECTS, seed, path });
+  return renderApp({ subjects: SUBJECTS, seedStore, path });
 }
 
 async function typeText(label, text) {

@@ -30,13 +30,13 @@ beforeEach(() => {
 });
 
 function renderDueCards(cardCount, path = 'review') {
-  const seed = (dispatch) => dispatch(saveSchedules(CARD_IDS.slice(0, cardCount)));
-  return renderApp({ subjects: SUBJECTS, seed, path });
+  const seedStore = (dispatch) => dispatch(saveSchedules(CARD_IDS.slice(0, cardCount)));
+  return renderApp({ subjects: SUBJECTS, seedStore, path });
 }
 
 function renderNewCards(newCardsPerDay) {
-  const seed = (dispatch) => dispatch(updateProfile({ newCardsPerDay }));
-  return renderApp({ subjects: SUBJECTS, seed, path: `review/${PACK.id}` });
+  const seedStore = (dispatch) => dispatch(updateProfile({ newCardsPerDay }));
+  return renderApp({ subjects: SUBJECTS, seedStore, path: `review/${PACK.id}` });
 }
 
 async function readStoredSchedules(services) {

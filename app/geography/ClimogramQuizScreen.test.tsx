@@ -12,7 +12,8 @@ afterEach(() => jest.useRealTimers());
 async function renderQuestion(exerciseId) {
   await renderApp({
     subjects: [{ id: 'geography', syllabusVariants: [] }],
-    seed: (dispatch) => dispatch(recordAttempt({ exerciseId, isCorrect: false, answerText: '' })),
+    seedStore: (dispatch) =>
+      dispatch(recordAttempt({ exerciseId, isCorrect: false, answerText: '' })),
     path: 'climogram-quiz',
   });
   fireEvent(await screen.findByLabelText(/^ianuarie: /), 'layout', {

@@ -76,7 +76,7 @@ it('shows the progress made on another device', async () => {
 });
 
 it('shows the score on Home after the last question', async () => {
-  await renderApp({ subjects: SUBJECTS, seed: seedNineAnswers, path: 'daily-test' });
+  await renderApp({ subjects: SUBJECTS, seedStore: seedNineAnswers, path: 'daily-test' });
 
   await pressAfterGuard(/București/);
   await pressAfterGuard('Continuă');
@@ -86,7 +86,7 @@ it('shows the score on Home after the last question', async () => {
 });
 
 it('offers a new test on the next morning', async () => {
-  const services = await renderApp({ subjects: SUBJECTS, seed: seedNineAnswers });
+  const services = await renderApp({ subjects: SUBJECTS, seedStore: seedNineAnswers });
   await screen.findByText('Ai răspuns la 9 din 10');
 
   services.clock.setNowMs(new Date(2027, 1, 16, 7).getTime());

@@ -21,7 +21,8 @@ async function renderQuiz(mode) {
   const exerciseId = `map:counties:satu-mare:${mode}`;
   const services = await renderApp({
     subjects: SUBJECTS,
-    seed: (dispatch) => dispatch(recordAttempt({ exerciseId, isCorrect: false, answerText: '' })),
+    seedStore: (dispatch) =>
+      dispatch(recordAttempt({ exerciseId, isCorrect: false, answerText: '' })),
     path: `maps/counties/${mode}`,
   });
   const map = await screen.findByTestId('map');

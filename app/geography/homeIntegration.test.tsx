@@ -18,7 +18,7 @@ async function renderHomeAfterMisses(subjectId) {
   await renderApp({
     services,
     subjects: [{ id: subjectId, syllabusVariants: [] }],
-    seed: (dispatch) => {
+    seedStore: (dispatch) => {
       for (const exerciseId of ['map:rivers:olt:name', 'climogram:iasi:temperature-range']) {
         dispatch(recordAttempt({ exerciseId, isCorrect: false, answerText: '' }));
       }

@@ -17,7 +17,7 @@ it.each([
   ['due', saveSchedules(CARD_IDS.slice(0, 2)), /2 carduri de repetat/],
   ['done', saveCardDueTomorrow(), /Cardurile sunt la zi/],
 ])('shows the %s state', async (_status, thunk, name) => {
-  await renderApp({ subjects: SUBJECTS, seed: (dispatch) => dispatch(thunk) });
+  await renderApp({ subjects: SUBJECTS, seedStore: (dispatch) => dispatch(thunk) });
 
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
@@ -33,8 +33,8 @@ it('keeps the notStarted state after the first lesson unlocks cards', async () =
 });
 
 it('shows a card as due when midnight passes', async () => {
-  const seed = (dispatch) => dispatch(saveCardDueTomorrow());
-  const { clock } = await renderApp({ subjects: SUBJECTS, seed });
+  const seedStore = (dispatch) => dispatch(saveCardDueTomorrow());
+  const { clock } = await renderApp({ subjects: SUBJECTS, seedStore });
   await screen.findByText('Cardurile sunt la zi');
 
   clock.setNowMs(TOMORROW_START_MS);

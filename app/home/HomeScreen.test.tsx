@@ -23,7 +23,7 @@ it('shows a score of 0 on the first day', async () => {
 });
 
 it('raises the score for covered lessons', async () => {
-  await renderApp({ subjects: [BIOLOGY], seed: coverPlantAnimalLessons });
+  await renderApp({ subjects: [BIOLOGY], seedStore: coverPlantAnimalLessons });
 
   expect(await screen.findByLabelText(/Scor de pregătire: [1-9]/)).toBeOnTheScreen();
 });
@@ -31,7 +31,7 @@ it('raises the score for covered lessons', async () => {
 it('does not count the lessons of another syllabus variant', async () => {
   const subjects = [{ id: 'biology', syllabusVariants: ['anatomy'] }];
 
-  await renderApp({ subjects, seed: coverPlantAnimalLessons });
+  await renderApp({ subjects, seedStore: coverPlantAnimalLessons });
 
   expect(await screen.findByLabelText('Scor de pregătire: 0 din 100')).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ it('offers to continue the last opened lesson', async () => {
 
   await renderApp({
     subjects: [BIOLOGY],
-    seed: (dispatch) => dispatch(saveStudyPosition(position)),
+    seedStore: (dispatch) => dispatch(saveStudyPosition(position)),
   });
 
   expect(await screen.findByText(lesson.title)).toBeOnTheScreen();

@@ -20,7 +20,7 @@ function renderWithNote(path, html = '<p>Ribozomii fac proteine</p>') {
   return renderApp({
     subjects: SUBJECTS,
     path,
-    seed: (dispatch) => dispatch(saveRecord('notes', { id: LESSON_ID, html })),
+    seedStore: (dispatch) => dispatch(saveRecord('notes', { id: LESSON_ID, html })),
   });
 }
 
@@ -90,7 +90,8 @@ it("keeps the account's note when a guest who emptied theirs signs in", async ()
     services,
     account: TEST_ACCOUNT,
     path: 'notes',
-    seed: (dispatch) => dispatch(saveRecord('notes', { id: LESSON_ID, html: '<p>Nucleul</p>' })),
+    seedStore: (dispatch) =>
+      dispatch(saveRecord('notes', { id: LESSON_ID, html: '<p>Nucleul</p>' })),
   });
 
   expect(await screen.findByText('Nucleul')).toBeOnTheScreen();

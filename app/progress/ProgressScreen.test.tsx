@@ -21,14 +21,14 @@ it('opens from Profile', async () => {
 });
 
 it('marks a day with an answered exercise', async () => {
-  await renderApp({ subjects, seed: recordIncorrectAttempts, path: 'progress' });
+  await renderApp({ subjects, seedStore: recordIncorrectAttempts, path: 'progress' });
 
   expect(await screen.findByLabelText(STUDIED_TODAY_LABEL)).toBeOnTheScreen();
 });
 
 it('marks a day with only a card review', async () => {
-  const seed = (dispatch) => dispatch(saveSchedules([LESSONS[0].cardIds[0]]));
-  const services = await renderApp({ subjects, seed, path: 'review' });
+  const seedStore = (dispatch) => dispatch(saveSchedules([LESSONS[0].cardIds[0]]));
+  const services = await renderApp({ subjects, seedStore, path: 'review' });
   await rateCurrentCard(/^Bine/);
 
   await restartApp(services, 'progress');
@@ -37,7 +37,7 @@ it('marks a day with only a card review', async () => {
 });
 
 it('links a weak chapter to a set of its exercises', async () => {
-  await renderApp({ subjects, seed: recordIncorrectAttempts, path: 'progress' });
+  await renderApp({ subjects, seedStore: recordIncorrectAttempts, path: 'progress' });
 
   await pressButton(/Corecte: 0 din 3 încercate/);
 

@@ -18,7 +18,7 @@ beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 async function openReminders(options: Parameters<typeof renderApp>[0] = {}) {
   const services = await renderApp({
     subjects: SUBJECTS_WITH_GEOGRAPHY,
-    seed: (dispatch) => dispatch(saveSchedules([CARD_IDS[0]])),
+    seedStore: (dispatch) => dispatch(saveSchedules([CARD_IDS[0]])),
     path: 'profile',
     ...options,
   });

@@ -29,8 +29,8 @@ it.each(['subjects', `chapter/${CHAPTERS[0].id}`])('starts a mixed set from %s',
 });
 
 it('neither changes nor creates a schedule', async () => {
-  const seed = (dispatch) => dispatch(saveSchedules([CARD_ID]));
-  const services = await renderApp({ subjects, seed, path: 'card-revision/biology' });
+  const seedStore = (dispatch) => dispatch(saveSchedules([CARD_ID]));
+  const services = await renderApp({ subjects, seedStore, path: 'card-revision/biology' });
   const schedules = await readSchedules(services);
 
   await rateCurrentCard('Încă nu știu');
@@ -50,9 +50,9 @@ it('continues after the last known card', async () => {
 });
 
 it('removes a revised card from the plan of the final weeks', async () => {
-  const seed = (dispatch) =>
+  const seedStore = (dispatch) =>
     dispatch(saveSchedules([CARD_ID], { dueAt: Date.parse('2027-07-01') }));
-  const { clock } = await renderApp({ subjects, seed });
+  const { clock } = await renderApp({ subjects, seedStore });
   clock.setNowMs(Date.parse('2027-06-10T12:00'));
 
   await pressButton(/1 card de revăzut/);

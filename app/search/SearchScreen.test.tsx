@@ -39,8 +39,8 @@ it('does not search a subject that is not chosen', async () => {
 
 it("offers to edit a found card of the student's own", async () => {
   const card = { front: 'Ce este un xilofon?', back: 'Un instrument', textFormat: 'plain' };
-  const seed = (dispatch) => dispatch(addCards({ title: 'Muzică', source: 'user' }, [card]));
-  await renderApp({ subjects: [BIOLOGY], seed, path: 'search' });
+  const seedStore = (dispatch) => dispatch(addCards({ title: 'Muzică', source: 'user' }, [card]));
+  await renderApp({ subjects: [BIOLOGY], seedStore, path: 'search' });
 
   await typeQuery('xilofon');
   await pressButton(/^Card · Muzică/);

@@ -21,9 +21,9 @@ it('hides a lesson of another syllabus variant', async () => {
 });
 
 it('continues with the first uncovered lesson', async () => {
-  const seed = (dispatch) =>
+  const seedStore = (dispatch) =>
     dispatch(saveRecord('lessonProgress', { id: 'math-linear', isCovered: true }));
-  await renderApp({ subjects, path, seed });
+  await renderApp({ subjects, path, seedStore });
 
   await pressButton('Continuă lecțiile');
 

@@ -57,7 +57,7 @@ it('counts the missed exercises of a completed chapter', async () => {
   await renderApp({
     subjects: [MATHEMATICS_M1],
     path: 'subjects',
-    seed: (dispatch) => completeChapter(dispatch, 'math-chapter-progressions', 2),
+    seedStore: (dispatch) => completeChapter(dispatch, 'math-chapter-progressions', 2),
   });
 
   expect(await screen.findByText('Parcurs · 2 greșeli de reluat')).toBeOnTheScreen();

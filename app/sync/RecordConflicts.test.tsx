@@ -19,7 +19,7 @@ beforeEach(async () => {
     subjects: [{ id: 'biology', syllabusVariants: [] }],
     account: TEST_ACCOUNT,
     path: `exercises/lesson/${lessonId}`,
-    seed: (dispatch) =>
+    seedStore: (dispatch) =>
       otherIds.forEach((exerciseId) =>
         dispatch(recordAttempt({ exerciseId, isCorrect: true, answerText: '' })),
       ),

@@ -15,8 +15,8 @@ const POEM = findWork('work-plumb');
 const NOVELLA = findWork('work-alexandru-lapusneanul');
 const QUIZ_PATH = `exercises/workQuiz/${POEM.id}`;
 
-function openPath(path, seed?) {
-  return renderApp({ path, seed, subjects: [{ id: 'romanian', syllabusVariants: [] }] });
+function openPath(path, seedStore?) {
+  return renderApp({ path, seedStore, subjects: [{ id: 'romanian', syllabusVariants: [] }] });
 }
 
 async function searchWorks(query) {

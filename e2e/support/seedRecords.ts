@@ -13,7 +13,7 @@ declare const idbKeyval: typeof import('idb-keyval');
 
 type SeedOptions = {
   subjects: Parameters<typeof saveSubjectChoices>[0];
-  seed?: (dispatch: AppDispatch) => unknown;
+  seedStore?: (dispatch: AppDispatch) => unknown;
 };
 
 /** Opens a blank page on the app's origin, with the library of the app's web `keyValueStore`. */
@@ -26,11 +26,11 @@ async function openStoragePage(page: Page) {
 }
 
 /** Stores a guest's records, with the options of `renderApp`. Call it before `page.goto`. */
-export async function seedRecords(page: Page, { subjects, seed }: SeedOptions) {
+export async function seedRecords(page: Page, { subjects, seedStore }: SeedOptions) {
   const services = createTestServices();
   const { dispatch } = await startTestStore(services);
   dispatch(saveSubjectChoices(subjects));
-  await seed?.(dispatch);
+  await seedStore?.(dispatch);
   await dispatch(flushWrites());
 
   const entries = [...services.keyValueStore.values];
