@@ -35,7 +35,7 @@ function LessonNote({
   const lessonId = lesson.id;
   const { savedHtml, editorRevision, isTooLong, saveHtml } = useNote(lessonId);
   const { dialogProps } = useDiscardGuard(isTooLong);
-  const isEmpty = convertHtmlToText(savedHtml) === '';
+  const isEmpty = savedHtml === '';
 
   return (
     <Screen
