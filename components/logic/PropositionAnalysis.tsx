@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { StatRow } from '@/components/ui/StatRow';
 import {
+  describesOverlap,
   formatTerm,
   isDistributed,
   isUniversal,
@@ -35,7 +36,7 @@ export function PropositionAnalysis({ proposition }: { proposition: Proposition 
   const { type, subject, predicate } = proposition;
   const labels = getTermLabels(proposition);
   const description = t(`venn.draw.${type}`, labels);
-  const { path, point } = type === 'E' || type === 'I' ? OVERLAP_REGION : SUBJECT_ONLY_REGION;
+  const { path, point } = describesOverlap(type) ? OVERLAP_REGION : SUBJECT_ONLY_REGION;
 
   const distributionStats = [subject, predicate].map((term) =>
     isDistributed(proposition, term.symbol)

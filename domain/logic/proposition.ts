@@ -27,6 +27,11 @@ export function isAffirmative(type: PropositionType): boolean {
   return type === 'A' || type === 'I';
 }
 
+/** E and I describe the overlap of their terms; A and O, the subject outside the predicate. */
+export function describesOverlap(type: PropositionType): boolean {
+  return type === 'E' || type === 'I';
+}
+
 export function getPropositionType(traits: {
   isUniversal: boolean;
   isAffirmative: boolean;

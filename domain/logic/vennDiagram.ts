@@ -1,4 +1,4 @@
-import { isUniversal, type Proposition } from './proposition';
+import { describesOverlap, isUniversal, type Proposition } from './proposition';
 import type { Syllogism } from './syllogism';
 
 export const VENN_CIRCLES = ['S', 'P', 'M'] as const;
@@ -16,7 +16,7 @@ export type VennStep =
 
 /** Returns the regions that a universal proposition empties, or that a particular one occupies. */
 function getRegions({ type, subject, predicate }: Proposition): VennRegion[] {
-  const isInsidePredicate = type === 'E' || type === 'I';
+  const isInsidePredicate = describesOverlap(type);
   return REGIONS.filter(
     (region) =>
       region.includes(subject.symbol) && region.includes(predicate.symbol) === isInsidePredicate,
