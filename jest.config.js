@@ -36,14 +36,12 @@ const sharedConfig = {
 
 function createBabelTransform(platform) {
   const options = {
-    caller: { name: 'metro', bundler: 'metro', platform },
+    // The caller that Metro passes. Without `engine`, Babel rewrites named groups in patterns.
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
     // Jest runs CommonJS, where `import()` needs an experimental Node flag.
     plugins: ['@babel/plugin-transform-dynamic-import'],
   };
-  // Without the engine that Metro passes, Babel renumbers the named groups in marked's patterns.
-  const hermesOptions = { ...options, caller: { ...options.caller, engine: 'hermes' } };
   return {
-    'marked\\.(esm|umd)\\.js$': ['babel-jest', hermesOptions],
     '\\.[jt]sx?$': ['babel-jest', options],
     '\\.mjs$': ['babel-jest', options],
   };
