@@ -16,6 +16,8 @@ async function saveScreenshots(page: Page, screenName: string) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
+    // On a busy machine, the render for the new theme or size outlasts the timeout.
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
     await page.screenshot({ path: `screenshots/${screenName}.${name}.png` });
   }
 }
