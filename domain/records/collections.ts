@@ -33,6 +33,7 @@ import {
   simulationSessionSchema,
 } from './simulationSchemas';
 import { studyPositionSchema } from './studyPositionSchema';
+import { uncheckedAnswerSchema } from './uncheckedAnswerSchema';
 
 export type CollectionDefinition = {
   schema: z.ZodType<BaseRecord>;
@@ -71,6 +72,7 @@ const DEFINITIONS = {
   packSummaries: { schema: packSummarySchema, isDeviceOnly: true },
   exerciseProgress: { schema: exerciseProgressSchema, isDeviceOnly: true },
   exerciseSessions: { schema: exerciseSessionSchema, isDeviceOnly: true },
+  uncheckedAnswers: { schema: uncheckedAnswerSchema, isDeviceOnly: true },
   correctionDrafts: { schema: correctionDraftSchema, isDeviceOnly: true },
   tutorDrafts: { schema: tutorDraftSchema, isDeviceOnly: true },
   cardGenerations: { schema: cardGenerationSchema, isDeviceOnly: true },
