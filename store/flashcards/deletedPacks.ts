@@ -1,7 +1,7 @@
 import { DELETED_PACK_RETENTION_MS, PACK_CONTENT_COLLECTIONS } from '@/domain/records/packSchema';
 import type { AppThunk } from '@/store/createAppStore';
 import { GUEST_OWNER_ID } from '@/store/persistence/storageKeys';
-import { findRecord } from '@/store/records/recordBuckets';
+import { findRecord } from '@/store/records/recordTable';
 import { selectRecords } from '@/store/records/recordSelectors';
 import { deleteRecord } from '@/store/records/recordThunks';
 

@@ -13,6 +13,10 @@ export type Shard = {
   isDamaged: boolean;
 };
 
+type StoredShard = Pick<Shard, 'key' | 'serializedLength' | 'isDamaged'> & {
+  records: BaseRecord[];
+};
+
 function getSerializedLength(record: BaseRecord | undefined): number {
   if (!record) return 0;
   // Measured as if dirty, so that clearing isDirty after an upload never changes the length.
@@ -29,6 +33,8 @@ export class Partition {
   private readonly shardsByRecordId = new Map<string, Shard>();
   private readonly dirtyIds = new Set<string>();
   private lastShard: Shard | undefined;
+  /** Indexed at the first lookup or write, because the load at start needs no index. */
+  private unindexedShards: StoredShard[] = [];
 
   constructor(
     private readonly collection: string,
@@ -36,63 +42,91 @@ export class Partition {
   ) {}
 
   getRecord(id: string): BaseRecord | undefined {
-    return this.shardsByRecordId.get(id)?.recordsById.get(id);
+    this.indexStoredShards();
+    return this.getIndexedRecord(id);
   }
 
   getRecords(): BaseRecord[] {
+    this.indexStoredShards();
+    return this.getIndexedRecords();
+  }
+
+  /** Like `getRecords`, but builds no index, so it can also return a record's older versions. */
+  getVersions(): BaseRecord[] {
+    return this.getIndexedRecords().concat(...this.unindexedShards.map(({ records }) => records));
+  }
+
+  getDirtyRecords(): BaseRecord[] {
+    this.indexStoredShards();
+    return [...this.dirtyIds].flatMap((id) => this.getIndexedRecord(id) ?? []);
+  }
+
+  /** Returns the key of each dirty record's shard. */
+  getDirtyShardKeys(): string[] {
+    this.indexStoredShards();
+    return [...this.dirtyIds].flatMap((id) => this.shardsByRecordId.get(id)?.key ?? []);
+  }
+
+  addStoredShard(storedShard: StoredShard): void {
+    this.unindexedShards.push(storedShard);
+  }
+
+  /** Puts `record` in a shard, and returns that shard. */
+  putRecord(record: BaseRecord): Shard {
+    this.indexStoredShards();
+    const recordLength = getSerializedLength(record);
+    for (const shard of [this.shardsByRecordId.get(record.id), this.lastShard]) {
+      if (!shard || shard.isDamaged) continue;
+      const replacedRecord = shard.recordsById.get(record.id);
+      const nextLength =
+        shard.serializedLength + recordLength - getSerializedLength(replacedRecord);
+      const isOnlyRecord = replacedRecord !== undefined && shard.recordsById.size === 1;
+      if (isOnlyRecord || nextLength <= Math.max(MAX_SHARD_LENGTH, shard.serializedLength)) {
+        shard.serializedLength = nextLength;
+        this.assignRecord(record, shard);
+        return shard;
+      }
+    }
+
+    const shard = this.createShard({
+      key: this.allocateKey(),
+      serializedLength: recordLength,
+      isDamaged: false,
+    });
+    this.assignRecord(record, shard);
+    return shard;
+  }
+
+  /** Of two stored versions of a record, the newer one wins. */
+  private indexStoredShards(): void {
+    if (this.unindexedShards.length === 0) return;
+    for (const { records, ...shardFields } of this.unindexedShards) {
+      const shard = this.createShard(shardFields);
+      for (const record of records) {
+        const otherVersion = this.getIndexedRecord(record.id);
+        if (otherVersion && isNewerVersion(otherVersion, record)) {
+          // The later version may not be stored yet, so this one stays in its shard.
+          shard.recordsById.set(record.id, record);
+          continue;
+        }
+        if (otherVersion) this.removeRecord(otherVersion);
+        this.assignRecord(record, shard);
+      }
+    }
+    this.unindexedShards = [];
+  }
+
+  private getIndexedRecord(id: string): BaseRecord | undefined {
+    return this.shardsByRecordId.get(id)?.recordsById.get(id);
+  }
+
+  private getIndexedRecords(): BaseRecord[] {
     const records: BaseRecord[] = [];
     this.shardsByRecordId.forEach((shard, id) => {
       const record = shard.recordsById.get(id);
       if (record) records.push(record);
     });
     return records;
-  }
-
-  getDirtyRecords(): BaseRecord[] {
-    return [...this.dirtyIds].flatMap((id) => this.getRecord(id) ?? []);
-  }
-
-  /** Returns the key of each dirty record's shard. */
-  getDirtyShardKeys(): string[] {
-    return [...this.dirtyIds].flatMap((id) => this.shardsByRecordId.get(id)?.key ?? []);
-  }
-
-  /** Adds a shard read from storage. Of two versions of a record, the newer one wins. */
-  addStoredShard(
-    storedShard: Pick<Shard, 'key' | 'serializedLength' | 'isDamaged'>,
-    records: BaseRecord[],
-  ): void {
-    const shard: Shard = { ...storedShard, collection: this.collection, recordsById: new Map() };
-    for (const record of records) {
-      const otherVersion = this.getRecord(record.id);
-      if (otherVersion && isNewerVersion(otherVersion, record)) {
-        // The later version may not be stored yet, so this one stays in its shard.
-        shard.recordsById.set(record.id, record);
-        continue;
-      }
-      if (otherVersion) this.removeRecord(otherVersion);
-      this.assignRecord(record, shard);
-    }
-    this.lastShard = shard;
-  }
-
-  /** Puts `record` in a shard, and returns that shard. */
-  putRecord(record: BaseRecord): Shard {
-    const recordLength = getSerializedLength(record);
-    const getNextLength = (shard: Shard): number =>
-      shard.serializedLength + recordLength - getSerializedLength(shard.recordsById.get(record.id));
-    const hasCapacity = (shard: Shard | undefined): boolean => {
-      if (!shard || shard.isDamaged) return false;
-      const isOnlyRecord = shard.recordsById.size === 1 && shard.recordsById.has(record.id);
-      const maxLength = Math.max(MAX_SHARD_LENGTH, shard.serializedLength);
-      return isOnlyRecord || getNextLength(shard) <= maxLength;
-    };
-
-    const candidates = [this.shardsByRecordId.get(record.id), this.lastShard];
-    const shard = candidates.find(hasCapacity) ?? this.createShard();
-    shard.serializedLength = getNextLength(shard);
-    this.assignRecord(record, shard);
-    return shard;
   }
 
   private assignRecord(record: BaseRecord, shard: Shard): void {
@@ -109,14 +143,8 @@ export class Partition {
     shard.serializedLength -= getSerializedLength(record);
   }
 
-  private createShard(): Shard {
-    this.lastShard = {
-      key: this.allocateKey(),
-      collection: this.collection,
-      recordsById: new Map(),
-      serializedLength: 0,
-      isDamaged: false,
-    };
+  private createShard(fields: Omit<StoredShard, 'records'>): Shard {
+    this.lastShard = { ...fields, collection: this.collection, recordsById: new Map() };
     return this.lastShard;
   }
 }

@@ -50,18 +50,22 @@ describe('saveBatches', () => {
   });
 });
 
-describe('loadRecords', () => {
+describe('loadBatches', () => {
   beforeEach(() => savePack('pack/2', 3));
 
   it('reads only the values of the given partition', async () => {
     const [otherPackKey] = services.keyValueStore.findKeys('/pack%2F2/');
     services.keyValueStore.unreadableKeys.add(otherPackKey);
 
-    expect(await createRepository().loadRecords('cards', 'pack')).toHaveLength(2);
+    const [batch] = await createRepository().loadBatches(['cards'], 'pack');
+
+    expect(batch.records).toHaveLength(2);
   });
 
   it('returns every partition without a partitionId', async () => {
-    expect(await createRepository().loadRecords('cards')).toHaveLength(5);
+    const [batch] = await createRepository().loadBatches(['cards']);
+
+    expect(batch.records).toHaveLength(5);
   });
 });
 

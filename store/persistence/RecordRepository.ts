@@ -26,9 +26,20 @@ export class RecordRepository {
 
   constructor(private readonly options: RecordRepositoryOptions) {}
 
-  /** Resolves to the stored records of a collection or of one partition, tombstones included. */
-  loadRecords(collection: string, partitionId?: string): Promise<BaseRecord[]> {
-    return this.enqueueRead((shardStore) => shardStore.loadRecords(collection, partitionId));
+  /** Resolves to the stored records of a collection, tombstones included. */
+  loadRecords(collection: string): Promise<BaseRecord[]> {
+    return this.enqueueRead((shardStore) => shardStore.loadRecords(collection));
+  }
+
+  /**
+   * Loads `collections`, or one partition of them, with one read. Faster than `loadRecords`, because
+   * the caller chooses between the stored versions of a record that moved to another shard.
+   */
+  loadBatches<Name extends string>(
+    collections: readonly Name[],
+    partitionId?: string,
+  ): Promise<StoredBatch<Name>[]> {
+    return this.enqueueRead((shardStore) => shardStore.loadBatches(collections, partitionId));
   }
 
   /** Loads the partitions of `records`, for `findVersion`. */

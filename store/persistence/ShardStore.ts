@@ -6,7 +6,7 @@ import type { KeyValueEntry } from '@/services/keyValueStore/keyValueStore';
 import { KeyIndex } from './KeyIndex';
 import { Partition, type Shard } from './Partition';
 import { isJournaled, serializeBatches, type StoredBatch } from './storageFormat';
-import { getJournalPrefix, getKeyPrefix, getShardPrefix } from './storageKeys';
+import { getJournalPrefix, getKeyPrefix, getShardCollection, getShardPrefix } from './storageKeys';
 import { SyncMarkers } from './SyncMarkers';
 import { ValueReader, type ValueReaderOptions } from './ValueReader';
 
@@ -14,6 +14,11 @@ export type ShardStoreOptions = ValueReaderOptions & { ownerId: string };
 
 /** Bounds the memory that one call to the native module takes during a large import. */
 const MAX_SHARDS_PER_WRITE = 100;
+
+/** Without a JIT, `concat` is many times faster than `flat` and `flatMap`. */
+function concatRecords(recordLists: BaseRecord[][]): BaseRecord[] {
+  return ([] as BaseRecord[]).concat(...recordLists);
+}
 
 function serializeShard({ key, collection, recordsById }: Shard): KeyValueEntry {
   return [key, serializeBatches([{ collection, records: [...recordsById.values()] }])];
@@ -39,20 +44,32 @@ export class ShardStore {
     this.syncMarkers = new SyncMarkers(options.keyValueStore, allKeys);
   }
 
-  /** Without `partitionId`, returns the records of every partition. Tombstones are included. */
-  async loadRecords(collection: string, partitionId?: string): Promise<BaseRecord[]> {
-    const prefix = getShardPrefix(this.options.ownerId, collection, partitionId);
-    await this.loadShards(collection, this.getUnloadedKeys(prefix));
-    return this.findPartitions(prefix).flatMap((partition) => partition.getRecords());
+  async loadRecords(collection: string): Promise<BaseRecord[]> {
+    const prefix = getShardPrefix(this.options.ownerId, collection);
+    await this.loadShards(this.getUnloadedKeys(prefix));
+    return concatRecords(this.findPartitions(prefix).map((partition) => partition.getRecords()));
+  }
+
+  async loadBatches<Name extends string>(
+    collections: readonly Name[],
+    partitionId?: string,
+  ): Promise<StoredBatch<Name>[]> {
+    const getPrefix = (collection: Name): string =>
+      getShardPrefix(this.options.ownerId, collection, partitionId);
+    await this.loadShards(
+      collections.flatMap((collection) => this.getUnloadedKeys(getPrefix(collection))),
+    );
+    return collections.map((collection) => {
+      const partitions = this.findPartitions(getPrefix(collection));
+      const records = concatRecords(partitions.map((partition) => partition.getVersions()));
+      return { collection, records };
+    });
   }
 
   async loadVersions(collection: string, records: readonly BaseRecord[]): Promise<void> {
     const prefixes = new Set(records.map((record) => this.getRecordPrefix(collection, record)));
     const keys = this.getUnloadedKeys(getShardPrefix(this.options.ownerId, collection));
-    await this.loadShards(
-      collection,
-      keys.filter((key) => prefixes.has(getKeyPrefix(key))),
-    );
+    await this.loadShards(keys.filter((key) => prefixes.has(getKeyPrefix(key))));
   }
 
   findVersion(collection: string, record: BaseRecord): BaseRecord | undefined {
@@ -62,10 +79,7 @@ export class ShardStore {
 
   async loadUnsyncedShards(collection: string): Promise<void> {
     const keys = this.getUnloadedKeys(getShardPrefix(this.options.ownerId, collection));
-    await this.loadShards(
-      collection,
-      keys.filter((key) => !this.syncMarkers.hasMarker(key)),
-    );
+    await this.loadShards(keys.filter((key) => !this.syncMarkers.hasMarker(key)));
   }
 
   getDirtyRecords(collection: string): BaseRecord[] {
@@ -108,7 +122,7 @@ export class ShardStore {
     }
     for (const { collection, records } of batches) {
       for (const record of records) {
-        const partition = this.getPartition(collection, this.getRecordPrefix(collection, record));
+        const partition = this.getPartition(this.getRecordPrefix(collection, record));
         this.unsavedShards.add(partition.putRecord(record));
       }
     }
@@ -171,8 +185,8 @@ export class ShardStore {
   private async hasSyncedRecords(collection: string, prefix: string): Promise<boolean> {
     if (this.options.collections[collection]?.isDeviceOnly) return false;
     if (this.keyIndex.getKeys(prefix).some((key) => this.syncMarkers.hasMarker(key))) return true;
-    await this.loadShards(collection, this.getUnloadedKeys(prefix));
-    const records = this.getPartition(collection, prefix).getRecords();
+    await this.loadShards(this.getUnloadedKeys(prefix));
+    const records = this.getPartition(prefix).getRecords();
     return records.some(({ isDirty }) => !isDirty);
   }
 
@@ -185,17 +199,17 @@ export class ShardStore {
 
   private async replayRecord(collection: string, record: BaseRecord): Promise<void> {
     const prefix = this.getRecordPrefix(collection, record);
-    await this.loadShards(collection, this.getUnloadedKeys(prefix));
-    const partition = this.getPartition(collection, prefix);
+    await this.loadShards(this.getUnloadedKeys(prefix));
+    const partition = this.getPartition(prefix);
     const storedRecord = partition.getRecord(record.id);
     if (storedRecord && !isNewerVersion(record, storedRecord)) return;
     this.unsavedShards.add(partition.putRecord(record));
   }
 
-  private async loadShards(collection: string, keys: string[]): Promise<void> {
+  private async loadShards(keys: string[]): Promise<void> {
     for (const { batches, ...shard } of await this.valueReader.readValues(keys)) {
-      const records = batches.flatMap((batch) => batch.records);
-      this.getPartition(collection, getKeyPrefix(shard.key)).addStoredShard(shard, records);
+      const records = concatRecords(batches.map((batch) => batch.records));
+      this.getPartition(getKeyPrefix(shard.key)).addStoredShard({ ...shard, records });
       this.loadedKeys.add(shard.key);
     }
   }
@@ -221,10 +235,10 @@ export class ShardStore {
       .map(([, partition]) => partition);
   }
 
-  private getPartition(collection: string, prefix: string): Partition {
+  private getPartition(prefix: string): Partition {
     let partition = this.partitionsByPrefix.get(prefix);
     if (!partition) {
-      partition = new Partition(collection, () => this.allocateKey(prefix));
+      partition = new Partition(getShardCollection(prefix), () => this.allocateKey(prefix));
       this.partitionsByPrefix.set(prefix, partition);
     }
     return partition;

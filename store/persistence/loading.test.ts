@@ -35,6 +35,17 @@ async function saveDraft(store, fields) {
   await store.dispatch(flushWrites());
 }
 
+it('reads every collection with one call to the storage', async () => {
+  const store = await startTestStore(services);
+  store.dispatch(saveRecord('lessonProgress', { id: 'lesson-1', isCovered: true }));
+  await store.dispatch(flushWrites());
+  const getMany = jest.spyOn(services.keyValueStore, 'getMany');
+
+  await startTestStore(services);
+
+  expect(getMany).toHaveBeenCalledTimes(1);
+});
+
 describe.each([
   ['truncated JSON', (value) => value.slice(0, 80), ['c']],
   ['an empty string', () => '', ['c']],

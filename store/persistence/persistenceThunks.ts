@@ -15,13 +15,7 @@ function loadScope(
 
     dispatch(loadStatusChanged({ scope, status: 'loading' }));
     try {
-      const batches = await Promise.all(
-        collections.map(async (collection) => ({
-          collection,
-          records: await recordRepository.loadRecords(collection, partitionId),
-        })),
-      );
-      dispatch(recordsMerged(batches));
+      dispatch(recordsMerged(await recordRepository.loadBatches(collections, partitionId)));
       dispatch(loadStatusChanged({ scope, status: 'loaded' }));
     } catch (error) {
       crashReporter.reportError(error, { operation: 'loadRecords' });

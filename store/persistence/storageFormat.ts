@@ -18,13 +18,16 @@ const MAX_VALUE_LENGTH = 400_000;
 export type CollectionDefinitions = Record<string, CollectionDefinition>;
 
 /** A shard holds one batch. A journal entry holds the batches of one transaction. */
-export type StoredBatch = { collection: string; records: BaseRecord[] };
+export type StoredBatch<Name extends string = string> = { collection: Name; records: BaseRecord[] };
 
 type ParsedValue = { batches: StoredBatch[]; isDamaged: boolean };
 
+/** Unlike `z.array`, does not visit the items, which `parseBatches` validates one by one. */
+const unparsedRecordsSchema = z.custom<unknown[]>(Array.isArray);
+
 const envelopeSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
-  batches: z.array(z.object({ collection: z.string(), records: z.array(z.unknown()) })),
+  batches: z.array(z.object({ collection: z.string(), records: unparsedRecordsSchema })),
 });
 
 export function serializeBatches(batches: StoredBatch[]): string {

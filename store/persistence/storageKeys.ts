@@ -39,6 +39,12 @@ export function getQueryPrefix(ownerId: string): string {
   return `${ownerId}/queries/`;
 }
 
+/** Returns the collection of a shard's key or prefix. */
+export function getShardCollection(shardKey: string): string {
+  const [, , collection = ''] = shardKey.split('/');
+  return collection;
+}
+
 export function getKeyPrefix(key: string): string {
   return key.slice(0, key.lastIndexOf('/') + 1);
 }

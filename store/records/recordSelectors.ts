@@ -4,18 +4,18 @@ import type { BaseRecord } from '@/domain/records/baseRecordSchema';
 import type { CollectionName, CollectionRecord } from '@/domain/records/collections';
 import type { RootState } from '@/store/createAppStore';
 
-import { findRecord, type RecordBuckets } from './recordBuckets';
+import { findRecord, type RecordTable } from './recordTable';
 
 function isLiveRecord(record: BaseRecord): boolean {
   return record.deletedAt === undefined;
 }
 
-const listBucketRecords = weakMapMemoize((bucket: RecordBuckets[number]) =>
-  [...bucket.values()].filter(isLiveRecord),
+const listChunkRecords = weakMapMemoize((chunk: readonly BaseRecord[]) =>
+  chunk.filter(isLiveRecord),
 );
 
-const listCollectionRecords = weakMapMemoize((buckets: RecordBuckets) =>
-  ([] as BaseRecord[]).concat(...buckets.map((bucket) => listBucketRecords(bucket))),
+const listCollectionRecords = weakMapMemoize(({ chunks }: RecordTable) =>
+  ([] as BaseRecord[]).concat(...chunks.map((chunk) => listChunkRecords(chunk))),
 );
 
 /** Returns undefined when the record is absent, deleted or not loaded. */

@@ -3,7 +3,7 @@ import { createTestServices, TEST_NOW_MS } from '@/test/createTestServices';
 import { buildDraftFields, buildScheduleFields } from '@/test/recordBuilders';
 import { startTestStore } from '@/test/startTestStore';
 
-import { findRecord } from './recordBuckets';
+import { findRecord } from './recordTable';
 import { selectRecord, selectRecords } from './recordSelectors';
 import { deleteRecord, saveRecord, saveRecords } from './recordThunks';
 

@@ -3,14 +3,14 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { BaseRecord } from '@/domain/records/baseRecordSchema';
 import { COLLECTION_NAMES, type CollectionName } from '@/domain/records/collections';
 
-import { EMPTY_BUCKETS, mergeRecords, type RecordBuckets } from './recordBuckets';
+import { EMPTY_TABLE, mergeRecords, type RecordTable } from './recordTable';
 
 export type RecordBatch = { collection: CollectionName; records: BaseRecord[] };
 
-type RecordsState = Record<CollectionName, RecordBuckets>;
+type RecordsState = Record<CollectionName, RecordTable>;
 
 const INITIAL_STATE = Object.fromEntries(
-  COLLECTION_NAMES.map((collection) => [collection, EMPTY_BUCKETS]),
+  COLLECTION_NAMES.map((collection) => [collection, EMPTY_TABLE]),
 ) as RecordsState;
 
 export const recordsMerged = createAction<RecordBatch[]>('records/merged');

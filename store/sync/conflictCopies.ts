@@ -6,7 +6,7 @@ import type { ConflictCopy } from '@/domain/records/conflictCopySchema';
 import { getTexts, hasLostText } from '@/domain/sync/recordVersions';
 import type { AppThunk, RootState } from '@/store/createAppStore';
 import { flushWrites } from '@/store/persistence/persistenceThunks';
-import { findRecord } from '@/store/records/recordBuckets';
+import { findRecord } from '@/store/records/recordTable';
 import { selectRecords } from '@/store/records/recordSelectors';
 import { deleteRecord, saveRecord, saveRecords } from '@/store/records/recordThunks';
 

@@ -2,7 +2,7 @@ import type { BaseRecord } from '@/domain/records/baseRecordSchema';
 import { COLLECTIONS, type CollectionName, getPartitionId } from '@/domain/records/collections';
 import type { AppThunk, RootState } from '@/store/createAppStore';
 import { selectCollectionLoadStatus } from '@/store/persistence/storageStatusSlice';
-import { findRecord } from '@/store/records/recordBuckets';
+import { findRecord } from '@/store/records/recordTable';
 import { recordsMerged } from '@/store/records/recordsReducer';
 
 function isRequestedInState(

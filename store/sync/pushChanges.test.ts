@@ -1,6 +1,6 @@
 import { BackendError } from '@/domain/backend/BackendError';
 import { loadCollection } from '@/store/persistence/persistenceThunks';
-import { findRecord } from '@/store/records/recordBuckets';
+import { findRecord } from '@/store/records/recordTable';
 import { deleteRecord, saveRecord } from '@/store/records/recordThunks';
 import { buildScheduleFields } from '@/test/recordBuilders';
 import { startTwoDevices, type SyncDevice, syncInOrder } from '@/test/syncDevice';
