@@ -17,7 +17,9 @@ async function saveScreenshots(page: Page, screenName: string) {
     await page.setViewportSize(viewport);
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
     // On a busy machine, the render for the new theme or size outlasts the timeout.
-    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+    await page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2_000 })),
+    );
     await page.screenshot({ path: `screenshots/${screenName}.${name}.png` });
   }
 }
