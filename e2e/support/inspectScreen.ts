@@ -11,6 +11,10 @@ const SCREENSHOT_VARIANTS = [
   { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 } },
 ] as const;
 
+function waitForFrame(page: Page) {
+  return page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+}
+
 async function saveScreenshots(page: Page, screenName: string) {
   for (const { name, colorScheme, viewport } of SCREENSHOT_VARIANTS) {
     await page.emulateMedia({ colorScheme });
