@@ -1,11 +1,11 @@
-import { checkLinkedContent, isLinkedGroup } from './check/checkLinkedContent';
-import { checkSubjects } from './check/checkSubjects';
+import { addLinkedSubjects, checkLinkedContent } from './check/checkLinkedContent';
+import { checkSubject } from './check/checkSubject';
+import { checkUniqueness } from './check/checkUniqueness';
 import { countContent } from './check/countContent';
 import { getFormulaCachePath, loadFormulaCache, saveFormulaCache } from './check/formulaCache';
 import { exitWithUsage } from './commandArguments';
 import { type Failure, reportFailures } from './failures';
 import { SUBJECT_MINIMUMS } from './rules/subjectMinimums';
-import { indexLessons } from './source/lessonIndex';
 import {
   CONTENT_GROUPS,
   type ContentSource,
@@ -30,7 +30,7 @@ function printCounts({ subjects, works, papers, quizzes }: ContentSource): void 
 
 const requestedGroups = process.argv.slice(2);
 if (!requestedGroups.every(isContentGroup)) exitWithUsage(USAGE);
-const groups = requestedGroups.length > 0 ? requestedGroups : CONTENT_GROUPS;
+const groups = requestedGroups.length > 0 ? addLinkedSubjects(requestedGroups) : CONTENT_GROUPS;
 
 const failures: Failure[] = [];
 const content = readContent(failures, groups);
@@ -38,12 +38,10 @@ printCounts(content);
 
 const formulaCachePath = getFormulaCachePath();
 loadFormulaCache(formulaCachePath);
-failures.push(...checkSubjects(content.subjects, SUBJECT_MINIMUMS));
-
-const linkedGroups = groups.filter(isLinkedGroup);
-if (linkedGroups.length > 0) {
-  const { subjects } = readContent([], ['romanian', 'mathematics']);
-  failures.push(...checkLinkedContent(content, linkedGroups, indexLessons(subjects)));
-}
+failures.push(
+  ...content.subjects.flatMap((subject) => checkSubject(subject, SUBJECT_MINIMUMS)),
+  ...checkLinkedContent(content, groups),
+  ...checkUniqueness(content),
+);
 saveFormulaCache(formulaCachePath);
 reportFailures(failures);

@@ -2,7 +2,7 @@ import { getExerciseTexts } from '../rules/exerciseTexts';
 import type { LocatedValue } from '../rules/uniquenessRules';
 import type { ChapterSource, ListFile } from '../source/sourceTypes';
 
-function listItemValues<Item extends { id: string }>(
+export function listItemValues<Item extends { id: string }>(
   { filePath, items }: ListFile<Item>,
   getValues: (item: Item) => string[],
 ): LocatedValue[] {
@@ -21,10 +21,6 @@ export function listIds(chapter: ChapterSource): LocatedValue[] {
     ...listItemValues(chapter.exercises, (exercise) => [exercise.id]),
     ...listItemValues(chapter.cards, (card) => [card.id]),
   ];
-}
-
-export function listPrompts({ exercises }: ChapterSource): LocatedValue[] {
-  return listItemValues(exercises, (exercise) => [exercise.prompt]);
 }
 
 export function listCardFronts({ cards }: ChapterSource): LocatedValue[] {

@@ -2,10 +2,9 @@ import { checkQuiz } from '../competition/checkQuiz';
 import { type Failure, locateFailures } from '../failures';
 import { checkMinimum } from '../rules/countRules';
 import { checkLongestAnswerShare } from '../rules/exerciseSetRules';
-import { checkUniqueValues } from '../rules/uniquenessRules';
 import { checkPaper } from '../simulations/checkPaper';
-import { listExerciseFiles, listLinkedExerciseFiles } from '../source/exerciseFiles';
-import type { LessonIndex } from '../source/lessonIndex';
+import { listLinkedExerciseFiles } from '../source/exerciseFiles';
+import { indexLessons } from '../source/lessonIndex';
 import type { ContentGroup, ContentSource } from '../source/readContent';
 import { checkWork } from '../works/checkWork';
 
@@ -16,8 +15,13 @@ const MIN_FILE_COUNTS: Partial<Record<ContentGroup, number>> = {
   competition: 25,
 };
 
-export function isLinkedGroup(group: ContentGroup): boolean {
+function isLinkedGroup(group: ContentGroup): boolean {
   return group in MIN_FILE_COUNTS;
+}
+
+/** Adds to `groups` the subjects whose lessons `checkLinkedContent` needs. */
+export function addLinkedSubjects(groups: readonly ContentGroup[]): readonly ContentGroup[] {
+  return groups.some(isLinkedGroup) ? [...groups, 'romanian', 'mathematics'] : groups;
 }
 
 function checkGroupTotals(content: ContentSource, group: ContentGroup): Failure[] {
@@ -28,27 +32,16 @@ function checkGroupTotals(content: ContentSource, group: ContentGroup): Failure[
   ]);
 }
 
-/** Duplicates between two chapters are left to `checkSubjects`. */
-function checkUniqueField(content: ContentSource, field: 'id' | 'prompt'): Failure[] {
-  const values = listExerciseFiles(content).flatMap(({ filePath, items }) =>
-    items.map((item) => ({ filePath, itemId: item.id, value: item[field] })),
-  );
-  const linkedPaths = listLinkedExerciseFiles(content).map(({ filePath }) => filePath);
-  return checkUniqueValues(field, values).filter(({ filePath }) => linkedPaths.includes(filePath));
-}
-
 /** Checks the content whose exercises link to lessons: works, papers and the competition. */
 export function checkLinkedContent(
   content: ContentSource,
   groups: readonly ContentGroup[],
-  lessonIndex: LessonIndex,
 ): Failure[] {
+  const lessonIndex = indexLessons(content.subjects);
   return [
     ...content.works.flatMap((work) => checkWork(work, lessonIndex)),
     ...content.papers.flatMap((paper) => checkPaper(paper, lessonIndex)),
     ...content.quizzes.flatMap((quiz) => checkQuiz(quiz, lessonIndex)),
-    ...groups.flatMap((group) => checkGroupTotals(content, group)),
-    ...checkUniqueField(content, 'id'),
-    ...checkUniqueField(content, 'prompt'),
+    ...groups.filter(isLinkedGroup).flatMap((group) => checkGroupTotals(content, group)),
   ];
 }

@@ -7,7 +7,11 @@ import writeFileAtomic from 'write-file-atomic';
 import { renderedFormulaKeys } from '../rules/formulaRules';
 
 const CACHE_DIRECTORY = 'node_modules/.cache/content-check';
-const RENDERER_FILES = ['components/markdown/renderFormula.ts', 'generated/vendor/mathjax.js'];
+const RENDERER_FILES = [
+  'components/markdown/renderFormula.ts',
+  'components/markdown/flattenFormulaSvg.ts',
+  'generated/vendor/mathjax.js',
+];
 
 /** The path contains a hash of the renderer, so a changed renderer starts with an empty cache. */
 export function getFormulaCachePath(): string {

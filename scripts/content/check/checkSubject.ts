@@ -5,13 +5,7 @@ import { checkFigureReferences } from '../rules/figureReferenceRules';
 import type { MinimumsBySubject } from '../rules/subjectMinimums';
 import { checkUniqueValues } from '../rules/uniquenessRules';
 import type { SubjectSource } from '../source/sourceTypes';
-import {
-  listCardFronts,
-  listFigureNames,
-  listIds,
-  listMarkdownTexts,
-  listPrompts,
-} from './chapterValues';
+import { listCardFronts, listFigureNames, listMarkdownTexts } from './chapterValues';
 import { checkChapter } from './checkChapter';
 import { countContent } from './countContent';
 
@@ -29,7 +23,11 @@ function checkSubjectSize(
   ];
 }
 
-function checkSubject(subject: SubjectSource, minimumsBySubject: MinimumsBySubject): Failure[] {
+/** Runs every rule that needs nothing but `subject`. */
+export function checkSubject(
+  subject: SubjectSource,
+  minimumsBySubject: MinimumsBySubject,
+): Failure[] {
   const { id, filePath, chapters } = subject;
   const exercises = chapters.flatMap((chapter) => chapter.exercises.items);
   const figures = chapters.flatMap((chapter) => chapter.figures);
@@ -42,18 +40,5 @@ function checkSubject(subject: SubjectSource, minimumsBySubject: MinimumsBySubje
       ...checkSubjectSize(subject, minimumsBySubject),
       ...(chapters.length > 0 ? checkExerciseSet(exercises) : []),
     ]),
-  ];
-}
-
-/** Runs every rule. Ids and prompts must be unique across all of `subjects`. */
-export function checkSubjects(
-  subjects: readonly SubjectSource[],
-  minimumsBySubject: MinimumsBySubject,
-): Failure[] {
-  const chapters = subjects.flatMap((subject) => subject.chapters);
-  return [
-    ...subjects.flatMap((subject) => checkSubject(subject, minimumsBySubject)),
-    ...checkUniqueValues('id', chapters.flatMap(listIds)),
-    ...checkUniqueValues('prompt', chapters.flatMap(listPrompts)),
   ];
 }
