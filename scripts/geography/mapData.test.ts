@@ -33,7 +33,7 @@ function countAreasAt(layerId, point) {
 it.each([
   ['counties', 42],
   ['seats', 41],
-  ['rivers', 26],
+  ['rivers', 27],
   ['relief', 22],
 ])('has the expected number of %s', (layerId, expectedCount) => {
   expect(readFeatures(layerId)).toHaveLength(expectedCount);
@@ -97,4 +97,14 @@ it('puts Crimea in Ukraine', () => {
 
 it('does not draw the Tisa through Vișeu de Sus', () => {
   expect(getDistanceKm([24.43, 47.71], getGeometry('rivers', 'Tisa'))).toBeGreaterThan(20);
+});
+
+it('draws the Bega, and no other river, through Timișoara', () => {
+  const { coordinates } = getGeometry('seats', 'Timișoara');
+
+  const rivers = readFeatures('rivers').filter(
+    ({ geometry }) => getDistanceKm(coordinates, geometry) < 5,
+  );
+
+  expect(rivers.map(({ properties }) => properties.name)).toEqual(['Bega']);
 });

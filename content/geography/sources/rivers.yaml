@@ -64,6 +64,11 @@
   description: Izvorăște din Munții Semenic, trece prin Caransebeș și Lugoj și se varsă în Dunăre, în Serbia.
   parent: Dunărea
   course: [[22.08, 45.18], [22.15, 45.21], [22.29, 45.14], [22.3, 45.25], [22.21, 45.42], [22.08, 45.58], [21.9, 45.69], [21.68, 45.74], [21.42, 45.72], [21.18, 45.64], [20.98, 45.53], [20.86, 45.44], [20.77, 45.36], [20.55, 45.29], [20.4, 45.19], [20.42, 45.05], [20.56, 44.96], [20.63, 44.87]]
+- name: Bega
+  anchor: [21.0, 45.69]
+  description: Izvorăște din Munții Poiana Ruscă, trece canalizată prin Timișoara și se varsă în Tisa, în Serbia.
+  parent: Tisa
+  course: [[22.36, 45.68], [22.31, 45.76], [22.3, 45.82], [22.26, 45.86], [22.18, 45.86], [22.06, 45.84], [21.95, 45.83], [21.85, 45.81], [21.76, 45.77], [21.62, 45.77], [21.5, 45.77], [21.38, 45.775], [21.23, 45.75], [21.09, 45.71], [20.91, 45.65], [20.85, 45.61], [20.71, 45.56], [20.55, 45.49], [20.47, 45.43], [20.37, 45.38], [20.44, 45.32], [20.42, 45.25], [20.37, 45.21], [20.32, 45.2]]
 - name: Crișul Alb
   description: Izvorăște din Munții Bihor și trece prin Brad. În Ungaria se unește cu celelalte Crișuri, cu care ajunge în Tisa.
   parent: Tisa
