@@ -5,7 +5,14 @@ import { saveDailyPlan } from '@/store/progress/dailyPlan';
 import { saveRecords } from '@/store/records/recordThunks';
 import { TEST_NOW_MS } from '@/test/createTestServices';
 import { saveSchedules } from '@/test/flashcardFixtures';
-import { answerExercises, BIOLOGY, finishLessons, LESSONS } from '@/test/progressFixtures';
+import {
+  answerExercises,
+  BIOLOGY,
+  CARD_IDS,
+  EXERCISE_IDS,
+  finishLessons,
+  LESSONS,
+} from '@/test/progressFixtures';
 
 import { pressButton } from './support/appActions';
 import { inspectScreen } from './support/inspectScreen';
@@ -33,6 +40,23 @@ test('the plan of the last weeks lists the cards due after the exam and a simula
   await inspectScreen(page, 'home-plan');
   await page.getByRole('button', { name: 'Progresul tău' }).scrollIntoViewIfNeeded();
   await inspectScreen(page, 'home-pace');
+});
+
+test('the plan fits the chosen minutes and states the backlog', async ({ page }) => {
+  await page.clock.setSystemTime('2027-03-01T12:00+02:00');
+  await seedRecords(page, {
+    subjects: [BIOLOGY],
+    seedStore: (dispatch) => {
+      dispatch(saveSchedules(CARD_IDS));
+      dispatch(answerExercises(EXERCISE_IDS, false));
+    },
+  });
+
+  await page.goto('/');
+
+  await expect(page.getByText('circa 30 de minute', { exact: true })).toBeVisible();
+  await page.getByText(/am amânat/).scrollIntoViewIfNeeded();
+  await inspectScreen(page, 'home-backlog');
 });
 
 test('Home has a state for a finished day', async ({ page }) => {

@@ -10,6 +10,10 @@ export const CHAPTERS = filterOutline(getSubjectOutline('biology'), ['plant-anim
 
 export const LESSONS = CHAPTERS.flatMap(({ lessons }) => lessons);
 
+export const CARD_IDS = LESSONS.flatMap(({ cardIds }) => cardIds);
+
+export const EXERCISE_IDS = LESSONS.flatMap(({ exerciseIds }) => exerciseIds);
+
 export function coverLessons(lessons: readonly { id: string }[]) {
   const records = lessons.map(({ id }) => ({ id, isCovered: true }));
   return saveRecords('lessonProgress', records);

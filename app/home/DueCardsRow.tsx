@@ -9,21 +9,36 @@ import { ListRow } from '@/components/ui/ListRow';
 import { GRADIENTS } from '@/constants/theme';
 import { listSubjectIds } from '@/domain/flashcards/packProgress';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
-import { selectPlannedReview } from '@/store/progress/remainingWork';
+import { selectPlannedRepetition, selectPlannedReview } from '@/store/progress/remainingWork';
 
 export function DueCardsRow({ todayStartMs }: { todayStartMs: number }): ReactElement {
-  const { t } = useTranslation(['flashcards', 'common']);
+  const { t } = useTranslation(['flashcards', 'home', 'common']);
   const navigation = useNavigation();
   const plan = useFocusedSelector((state) => selectPlannedReview(state, todayStartMs));
-  const { packs, dueCount, newCount, startedCount } = plan;
+  const { dueCardCount } = useFocusedSelector((state) =>
+    selectPlannedRepetition(state, todayStartMs),
+  );
+  const { packs, newCount, startedCount } = plan;
   // Cards unlocked today are outside the plan, which is then `done` before any card was reviewed.
   const status = plan.status === 'done' && startedCount === 0 ? 'notStarted' : plan.status;
+  const hasOnlyBacklog = status === 'due' && dueCardCount === 0;
   const icon =
-    status === 'done' ? (
+    status === 'done' || hasOnlyBacklog ? (
       <IconTile icon={CheckCheck} gradient={GRADIENTS.green} />
     ) : (
       <IconTile icon={Layers} />
     );
+
+  if (hasOnlyBacklog) {
+    return (
+      <ListRow
+        title={t('home:today.finishedTasks.cards')}
+        subtitle={t('home:backlog.hint')}
+        leading={icon}
+        onPress={() => navigation.navigate('Review')}
+      />
+    );
+  }
 
   if (status === 'done' || status === 'notStarted') {
     return (
@@ -43,7 +58,7 @@ export function DueCardsRow({ todayStartMs }: { todayStartMs: number }): ReactEl
   const details = [subjectNames, status === 'due' && newCount > 0 && newCardsText];
   return (
     <ListRow
-      title={status === 'due' ? t('dueCards', { count: dueCount }) : newCardsText}
+      title={status === 'due' ? t('dueCards', { count: dueCardCount }) : newCardsText}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={icon}
       onPress={() => navigation.navigate('Review', { mode: 'plan' })}

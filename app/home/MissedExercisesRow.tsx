@@ -8,14 +8,32 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { GRADIENTS } from '@/constants/theme';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
-import { selectDueMissedExercises } from '@/store/exercises/missedQueue';
+import { selectBacklog, selectPlannedMissedExercises } from '@/store/progress/remainingWork';
+
+const BACKLOG_SET_SIZE = 10;
 
 export function MissedExercisesRow({ todayStartMs }: { todayStartMs: number }): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const navigation = useNavigation();
   const missedExercises = useFocusedSelector((state) =>
-    selectDueMissedExercises(state, todayStartMs),
+    selectPlannedMissedExercises(state, todayStartMs),
   );
+  const backlog = useFocusedSelector((state) => selectBacklog(state, todayStartMs));
+
+  function openMissedExercises(maxCount: number): void {
+    navigation.navigate('ExercisePlayer', { scope: 'missed', maxCount: String(maxCount) });
+  }
+
+  if (missedExercises.length === 0 && backlog.missedExerciseCount > 0) {
+    return (
+      <ListRow
+        title={t('today.finishedTasks.missed')}
+        subtitle={t('backlog.hint')}
+        leading={<IconTile icon={Check} gradient={GRADIENTS.green} />}
+        onPress={() => openMissedExercises(BACKLOG_SET_SIZE)}
+      />
+    );
+  }
 
   if (missedExercises.length === 0) {
     return (
@@ -33,7 +51,7 @@ export function MissedExercisesRow({ todayStartMs }: { todayStartMs: number }): 
       title={t('today.missed', { count: missedExercises.length })}
       subtitle={subjectIds.map((id) => t(`common:subjects.${id}`)).join(', ')}
       leading={<IconTile icon={RotateCcw} gradient={GRADIENTS.rose} />}
-      onPress={() => navigation.navigate('ExercisePlayer', { scope: 'missed' })}
+      onPress={() => openMissedExercises(missedExercises.length)}
     />
   );
 }

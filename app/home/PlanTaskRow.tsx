@@ -37,7 +37,11 @@ export function PlanTaskRow({ task }: { task: PlanTask }): ReactElement {
       return;
     }
     const scope = kind === 'practice' ? 'lesson' : 'revision';
-    navigation.navigate('ExercisePlayer', { scope, scopeId: targetId });
+    navigation.navigate('ExercisePlayer', {
+      scope,
+      scopeId: targetId,
+      maxCount: String(remainingCount),
+    });
   }
 
   return (

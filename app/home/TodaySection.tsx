@@ -12,9 +12,13 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { GRADIENTS } from '@/constants/theme';
 import { useDailyPlanSave } from '@/hooks/progress/useDailyPlanSave';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
-import { selectPlanTasks, selectRemainingMinutes } from '@/store/progress/remainingWork';
-import { selectExamCardIds } from '@/store/revision/examCards';
+import {
+  selectPlannedExamCardIds,
+  selectPlanTasks,
+  selectRemainingMinutes,
+} from '@/store/progress/remainingWork';
 
+import { BacklogNotice } from './BacklogNotice';
 import { DueCardsRow } from './DueCardsRow';
 import { MissedExercisesRow } from './MissedExercisesRow';
 import { PlanTaskRow } from './PlanTaskRow';
@@ -27,7 +31,7 @@ export function TodaySection({ todayStartMs, isAfterExam }: Props): ReactElement
   const navigation = useNavigation();
   const tasks = useFocusedSelector((state) => selectPlanTasks(state, todayStartMs));
   const minutes = useFocusedSelector((state) => selectRemainingMinutes(state, todayStartMs));
-  const examCardIds = useFocusedSelector((state) => selectExamCardIds(state, todayStartMs));
+  const examCardIds = useFocusedSelector((state) => selectPlannedExamCardIds(state, todayStartMs));
   useDailyPlanSave(todayStartMs);
 
   const isFinished = minutes === 0;
@@ -62,6 +66,7 @@ export function TodaySection({ todayStartMs, isAfterExam }: Props): ReactElement
           <PlanTaskRow key={task.kind} task={task} />
         ))}
       </Card>
+      <BacklogNotice todayStartMs={todayStartMs} />
     </>
   );
 }

@@ -12,14 +12,18 @@ export type Pace = {
 
 /**
  * Compares `minutesPerDay` with the pace that finishes each subject's `steps` before its own paper.
- * `papers` are sorted by date, and each has a positive `daysLeft`.
+ * `papers` are sorted by date, and each has a positive `daysLeft`. `backlogMinutes` is postponed
+ * repetition, which counts before the first paper.
  */
 export function calculatePace(
   steps: readonly Pick<StudyStep, 'subjectId' | 'minutes'>[],
   papers: readonly Pick<ExamPaper, 'subjectId' | 'daysLeft'>[],
   minutesPerDay: number,
+  backlogMinutes: number,
 ): Pace {
-  let cumulativeMinutes = 0;
+  if (steps.length === 0) return { status: 'covered', requiredMinutesPerDay: 0 };
+
+  let cumulativeMinutes = backlogMinutes;
   let requiredMinutesPerDay = 0;
   for (const { subjectId, daysLeft } of papers) {
     cumulativeMinutes += steps
@@ -32,7 +36,6 @@ export function calculatePace(
 }
 
 function getStatus(requiredMinutesPerDay: number, minutesPerDay: number): Pace['status'] {
-  if (requiredMinutesPerDay === 0) return 'covered';
   if (requiredMinutesPerDay <= minutesPerDay) return 'sufficient';
   return requiredMinutesPerDay <= MAX_SUGGESTED_MINUTES_PER_DAY ? 'insufficient' : 'unreachable';
 }

@@ -2,8 +2,8 @@ import type { LessonOutline, SubjectOutline } from '../content/contentTypes';
 import type { SubjectId } from '../subjects/subjectIds';
 import type { StudiedIds } from './coverage';
 
-const MINUTES_PER_CARD = 0.25;
-const MINUTES_PER_EXERCISE = 1.5;
+export const MINUTES_PER_CARD = 0.25;
+export const MINUTES_PER_EXERCISE = 1.5;
 const ESTIMATE_PRECISION_MINUTES = 5;
 
 /** An unread lesson, or the unattempted exercises of one lesson. */
@@ -75,16 +75,4 @@ export function prioritizeSteps(
     (first, second) =>
       getRank(first) - getRank(second) || first.syllabusPosition - second.syllabusPosition,
   );
-}
-
-/** Takes the first step, then each next one while at least half of it fits in `availableMinutes`. */
-export function takeSteps(steps: readonly StudyStep[], availableMinutes: number): StudyStep[] {
-  const takenSteps: StudyStep[] = [];
-  let remainingMinutes = availableMinutes;
-  for (const step of steps) {
-    if (takenSteps.length > 0 && step.minutes / 2 > remainingMinutes) break;
-    takenSteps.push(step);
-    remainingMinutes -= step.minutes;
-  }
-  return takenSteps;
 }

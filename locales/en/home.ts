@@ -46,6 +46,8 @@ export const home = {
       revision_other: '{{count}} revision exercises',
     },
     finishedTasks: {
+      cards: 'You reviewed today’s cards',
+      missed: 'You redid today’s missed exercises',
       reading: 'You read today’s lessons',
       practice: 'You did today’s exercises',
       revision: 'You did today’s revision',
@@ -55,6 +57,12 @@ export const home = {
     missed_other: '{{count}} missed exercises',
     noMissed: 'No missed exercises due',
     noMissedHint: 'What you miss returns here the next day',
+  },
+  backlog: {
+    title: 'The rest waits for the next days',
+    message: 'To fit your {{duration}}, we postponed {{amounts}}.',
+    separator: ' and ',
+    hint: 'You can go on with the postponed ones',
   },
   simulation: {
     title: 'Time for a simulation',

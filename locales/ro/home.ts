@@ -50,6 +50,8 @@ export const home = {
       revision_other: '{{count}} de exerciții recapitulative',
     },
     finishedTasks: {
+      cards: 'Ai repetat cardurile de azi',
+      missed: 'Ai reluat greșelile de azi',
       reading: 'Ai citit lecțiile de azi',
       practice: 'Ai lucrat exercițiile de azi',
       revision: 'Ai făcut recapitularea de azi',
@@ -60,6 +62,12 @@ export const home = {
     missed_other: '{{count}} de greșeli de reluat',
     noMissed: 'Nicio greșeală de reluat',
     noMissedHint: 'Ce greșești revine aici a doua zi',
+  },
+  backlog: {
+    title: 'Restul rămâne pe zilele următoare',
+    message: 'Ca să te încadrezi în {{duration}}, am amânat {{amounts}}.',
+    separator: ' și ',
+    hint: 'Poți continua cu cele amânate',
   },
   simulation: {
     title: 'E timpul pentru o simulare',

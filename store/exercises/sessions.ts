@@ -14,8 +14,12 @@ import { selectDueMissedExercises } from './missedQueue';
 
 type WorkSet = { scope: WorkExerciseScope; scopeId: string };
 
-export type ExerciseSet =
-  { scope: 'chapter' | 'lesson' | 'revision'; scopeId: string } | WorkSet | { scope: 'missed' };
+export type ExerciseSet = (
+  { scope: 'chapter' | 'lesson' | 'revision'; scopeId: string } | WorkSet | { scope: 'missed' }
+) & {
+  /** Limits the exercises of a new session. A string, because the set is a route's parameters. */
+  maxCount?: string;
+};
 
 export function isWorkSet(set: ExerciseSet): set is WorkSet {
   return set.scope === 'workQuiz' || set.scope === 'workEssay';
@@ -63,12 +67,14 @@ export function selectInitialSession(
     lastAnsweredAt: selectRecord(state, 'exerciseProgress', exerciseId)?.lastAnsweredAt,
   }));
   const savedSession = selectRecord(state, 'exerciseSessions', id);
+  const maxCount = Number(set.maxCount) || Infinity;
 
   function createSession(startedAt: number): RecordFields<'exerciseSessions'> {
     if (set.scope !== 'revision') {
-      return { id, ...startSession(candidates, startedAt, savedSession?.outcomesById) };
+      const session = startSession(candidates, startedAt, savedSession?.outcomesById);
+      return { id, ...session, exerciseIds: session.exerciseIds.slice(0, maxCount) };
     }
-    const exerciseIds = selectRevisionExerciseIds(state, set.scopeId, startedAt);
+    const exerciseIds = selectRevisionExerciseIds(state, set.scopeId, startedAt).slice(0, maxCount);
     return { id, startedAt, exerciseIds, outcomesById: {} };
   }
 

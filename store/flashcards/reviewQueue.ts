@@ -8,6 +8,7 @@ import {
 import { getLocalDayStart } from '@/domain/time/localDays';
 import type { AppThunk, RootState } from '@/store/createAppStore';
 import { selectPlannedNewCardLimit } from '@/store/progress/dailyPlan';
+import { selectPlannedCardCount } from '@/store/progress/remainingWork';
 
 import { loadPackCards, markPackOpened, selectPack } from './packs';
 import { selectNewCardLimit, selectPackProgress } from './reviewPlan';
@@ -70,8 +71,9 @@ export function loadReviewQueue({
     const failure = results.find((result) => result.status === 'rejected');
     if (failure && loadedPacks.length === 0) throw failure.reason;
 
+    const maxCardCount = mode === 'plan' ? selectPlannedCardCount(state, todayStartMs) : Infinity;
     return {
-      cards: buildReviewQueue(loadedPacks, todayStartMs),
+      cards: buildReviewQueue(loadedPacks, todayStartMs).slice(0, maxCardCount),
       failedPackCount: results.length - loadedPacks.length,
       extraNewCount: plan.extraNewCount,
       daysUntilFirstDue: getDaysUntilFirstDue(packs, todayStartMs),

@@ -5,18 +5,28 @@ import { updateProfile } from '@/store/profile/profile';
 import { saveRecords } from '@/store/records/recordThunks';
 import { saveSubjectChoices } from '@/store/subjects/chosenSubjects';
 import { createTestServices, TEST_NOW_MS } from '@/test/createTestServices';
+import { saveSchedules } from '@/test/flashcardFixtures';
 import {
   answerExercises,
   BIOLOGY,
+  CARD_IDS,
   CHAPTERS,
   coverLessons,
+  EXERCISE_IDS,
   finishLessons,
   LESSONS,
 } from '@/test/progressFixtures';
 import { startTestStore } from '@/test/startTestStore';
 
 import { saveDailyPlan, selectDailyPlan } from './dailyPlan';
-import { selectPlannedReview, selectPlanTasks, selectRemainingMinutes } from './remainingWork';
+import {
+  selectBacklog,
+  selectPlannedExamCardIds,
+  selectPlannedMissedExercises,
+  selectPlannedReview,
+  selectPlanTasks,
+  selectRemainingMinutes,
+} from './remainingWork';
 
 const TODAY_START_MS = getLocalDayStart(TEST_NOW_MS);
 const TOMORROW_START_MS = getLocalDayStart(TEST_NOW_MS, 1);
@@ -118,4 +128,61 @@ it("replaces planned exercises when yesterday's answers to them arrive", async (
 
   const { practiceLessonIds } = selectDailyPlan(getState(), TODAY_START_MS);
   expect(practiceLessonIds).not.toContain(LESSONS[0].id);
+});
+
+it.each([15, 30, 60])('fits a first day in %i minutes', async (minutesPerDay) => {
+  const { dispatch, getState } = await startPlannedDay();
+
+  dispatch(updateProfile({ minutesPerDay }));
+
+  expect(selectRemainingMinutes(getState(), TODAY_START_MS)).toBeLessThanOrEqual(minutesPerDay);
+});
+
+it('fits due cards that arrive after the plan was stored', async () => {
+  const { dispatch, getState } = await startPlannedDay();
+
+  dispatch(saveSchedules(CARD_IDS));
+
+  expect(selectRemainingMinutes(getState(), TODAY_START_MS)).toBe(30);
+});
+
+it('postpones the cards of the final weeks that do not fit', async () => {
+  const { dispatch, getState } = await startPlannedDay();
+
+  dispatch(saveSchedules(CARD_IDS, { dueAt: Date.parse('2027-07-01') }));
+
+  const cardIds = selectPlannedExamCardIds(getState(), Date.parse('2027-06-16T00:00'));
+  expect(cardIds.length).toBeLessThan(CARD_IDS.length);
+});
+
+describe('the day after every exercise was missed', () => {
+  async function startBacklogDay() {
+    const store = await startPlannedDay();
+    store.dispatch(answerExercises(EXERCISE_IDS, false));
+    store.dispatch(saveDailyPlan(TOMORROW_START_MS));
+    const plannedExercises = selectPlannedMissedExercises(store.getState(), TOMORROW_START_MS);
+    return { ...store, plannedIds: plannedExercises.map(({ exerciseId }) => exerciseId) };
+  }
+
+  it('fits the chosen minutes', async () => {
+    const { getState } = await startBacklogDay();
+
+    expect(selectRemainingMinutes(getState(), TOMORROW_START_MS)).toBe(30);
+  });
+
+  it('counts the unplanned exercises as the backlog', async () => {
+    const { getState, plannedIds } = await startBacklogDay();
+
+    const { missedExerciseCount } = selectBacklog(getState(), TOMORROW_START_MS);
+
+    expect(missedExerciseCount).toBe(EXERCISE_IDS.length - plannedIds.length);
+  });
+
+  it('does not replace the planned exercises once they are answered', async () => {
+    const { dispatch, getState, plannedIds } = await startBacklogDay();
+
+    dispatch(answerExercises(plannedIds, true));
+
+    expect(selectPlannedMissedExercises(getState(), TOMORROW_START_MS)).toEqual([]);
+  });
 });

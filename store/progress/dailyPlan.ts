@@ -1,16 +1,22 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { allocateMinutes } from '@/domain/progress/allocateMinutes';
 import type { StudiedIds } from '@/domain/progress/coverage';
 import { listWeakChapters, rankByWeakness } from '@/domain/progress/mastery';
 import { calculatePace } from '@/domain/progress/pace';
+import { estimateRepetitionMinutes, subtractRepetition } from '@/domain/progress/repetition';
 import {
   estimateMinutes,
   listStudySteps,
   prioritizeSteps,
   type StudyStep,
-  takeSteps,
 } from '@/domain/progress/studySteps';
-import { DAILY_PLAN_ID, type DailyPlan } from '@/domain/records/dailyPlanSchema';
+import {
+  DAILY_PLAN_ID,
+  type DailyPlan,
+  type RepetitionCounts,
+} from '@/domain/records/dailyPlanSchema';
+import { REVISION_SET_SIZE } from '@/domain/revision/pickRevisionExercises';
 import { getLocalDayKey } from '@/domain/time/localDays';
 import { findLesson } from '@/services/content/contentIndex';
 import type { AppThunk, RootState } from '@/store/createAppStore';
@@ -25,6 +31,11 @@ import { selectSyllabus } from '@/store/subjects/syllabus';
 
 import { selectTodayStartMs, selectUpcomingPapers } from './examPapers';
 import { selectChapterMasteries } from './mastery';
+
+const REVISION_STEP = {
+  activity: 'exercises',
+  minutes: estimateMinutes({ exerciseCount: REVISION_SET_SIZE }),
+} as const;
 
 /** Returns what was studied before today. An exercise with several attempts counts as such. */
 export const selectEarlierStudiedIds = createSelector(
@@ -57,13 +68,6 @@ const selectStudySteps = createSelector(
       .flatMap((subject) => listStudySteps(subject, studiedIds)),
 );
 
-/** Returns null from the day of the last paper. */
-export const selectPace = createSelector(
-  [selectStudySteps, selectUpcomingPapers, selectMinutesPerDay],
-  (steps, papers, minutesPerDay) =>
-    papers.length === 0 ? null : calculatePace(steps, papers, minutesPerDay),
-);
-
 /** Today's work leaves the key unchanged. Earlier lessons that arrive by sync change it. */
 const selectInputKey = createSelector(
   [
@@ -83,14 +87,14 @@ const selectInputKey = createSelector(
     ]),
 );
 
-const selectMinutesAfterRepetition = createSelector(
-  [selectMinutesPerDay, selectDailyReviewPlan, selectExamCardIds, selectDueMissedExercises],
-  (minutesPerDay, { dueCount, newCount }, examCardIds, missedExercises) =>
-    minutesPerDay -
-    estimateMinutes({
-      cardCount: dueCount + newCount + examCardIds.length,
-      exerciseCount: missedExercises.length,
-    }),
+/** Returns all the repetition that is due now, inside or outside the plan. */
+export const selectDueRepetition = createSelector(
+  [selectDailyReviewPlan, selectExamCardIds, selectDueMissedExercises],
+  ({ dueCount }, examCardIds, missedExercises): RepetitionCounts => ({
+    dueCardCount: dueCount,
+    examCardCount: examCardIds.length,
+    missedExerciseCount: missedExercises.length,
+  }),
 );
 
 const selectUpcomingChapters = createSelector(
@@ -103,26 +107,55 @@ function listLessonIds(steps: readonly StudyStep[], activity: StudyStep['activit
   return steps.filter((step) => step.activity === activity).map(({ lessonId }) => lessonId);
 }
 
+const selectPrioritizedSteps = createSelector(
+  [selectStudySteps, selectUpcomingChapters],
+  (steps, chapters) => {
+    const weakChapterIds = listWeakChapters(chapters).map(({ chapter }) => chapter.id);
+    return prioritizeSteps(steps, weakChapterIds);
+  },
+);
+
+const selectRevisionChapterId = createSelector(
+  [selectStudySteps, selectUpcomingChapters],
+  (steps, chapters) =>
+    steps.length > 0 ? null : (rankByWeakness(chapters)[0]?.chapter.id ?? null),
+);
+
+const selectAllocation = createSelector(
+  [
+    selectDueRepetition,
+    selectDailyReviewPlan,
+    selectPrioritizedSteps,
+    selectRevisionChapterId,
+    selectMinutesPerDay,
+  ],
+  (dueRepetition, { newCount }, studySteps, revisionChapterId, minutesPerDay) => {
+    const steps = revisionChapterId === null ? studySteps : [REVISION_STEP];
+    return allocateMinutes({ dueRepetition, newCardCount: newCount, steps }, minutesPerDay);
+  },
+);
+
 const selectNewDailyPlan = createSelector(
   [
     selectInputKey,
-    selectStudySteps,
-    selectUpcomingChapters,
-    selectMinutesAfterRepetition,
-    selectDailyReviewPlan,
+    selectAllocation,
+    selectPrioritizedSteps,
+    selectRevisionChapterId,
+    selectDueRepetition,
     selectIntroducedCount,
   ],
-  (inputKey, steps, chapters, availableMinutes, reviewPlan, introducedCount): DailyPlan => {
-    const weakChapterIds = listWeakChapters(chapters).map(({ chapter }) => chapter.id);
-    const plannedSteps = takeSteps(prioritizeSteps(steps, weakChapterIds), availableMinutes);
-    const revisionTarget = steps.length === 0 ? rankByWeakness(chapters)[0] : undefined;
+  (inputKey, allocation, steps, revisionChapterId, dueRepetition, introducedCount): DailyPlan => {
+    const plannedSteps = steps.slice(0, allocation.stepCount);
     return {
       id: DAILY_PLAN_ID,
       inputKey,
-      newCardCount: introducedCount + reviewPlan.newCount,
+      newCardCount: introducedCount + allocation.newCardCount,
       readingLessonIds: listLessonIds(plannedSteps, 'lesson'),
       practiceLessonIds: listLessonIds(plannedSteps, 'exercises'),
-      revisionChapterId: revisionTarget?.chapter.id ?? null,
+      revisionChapterId,
+      omittedExerciseCount: allocation.omittedExerciseCount,
+      dueRepetition,
+      postponedRepetition: allocation.postponedRepetition,
     };
   },
 );
@@ -136,12 +169,19 @@ function hasEarlierPractice(state: RootState, plan: DailyPlan, todayStartMs: num
   );
 }
 
+/** Detects due cards or missed exercises that arrived by sync after `plan` was made. */
+function hasNewRepetition(state: RootState, plan: DailyPlan, todayStartMs: number): boolean {
+  const dueRepetition = selectDueRepetition(state, todayStartMs);
+  return estimateRepetitionMinutes(subtractRepetition(dueRepetition, plan.dueRepetition)) > 0;
+}
+
 /** Returns the stored plan while its inputs hold, and otherwise a new one that is not saved yet. */
 export function selectDailyPlan(state: RootState, todayStartMs: number): DailyPlan {
   const storedPlan = selectRecord(state, 'dailyPlans', DAILY_PLAN_ID);
   const isCurrent =
     storedPlan?.inputKey === selectInputKey(state, todayStartMs) &&
-    !hasEarlierPractice(state, storedPlan, todayStartMs);
+    !hasEarlierPractice(state, storedPlan, todayStartMs) &&
+    !hasNewRepetition(state, storedPlan, todayStartMs);
   return isCurrent ? storedPlan : selectNewDailyPlan(state, todayStartMs);
 }
 
@@ -160,3 +200,13 @@ export function selectPlannedNewCardLimit(state: RootState, todayStartMs: number
   const { newCardCount } = selectDailyPlan(state, todayStartMs);
   return Math.max(0, newCardCount - selectIntroducedCount(state, todayStartMs));
 }
+
+/** Returns null from the day of the last paper. */
+export const selectPace = createSelector(
+  [selectStudySteps, selectUpcomingPapers, selectMinutesPerDay, selectDailyPlan],
+  (steps, papers, minutesPerDay, { postponedRepetition }) => {
+    if (papers.length === 0) return null;
+    const backlogMinutes = estimateRepetitionMinutes(postponedRepetition);
+    return calculatePace(steps, papers, minutesPerDay, backlogMinutes);
+  },
+);

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { planReview, type ReviewPlan } from '@/domain/flashcards/reviewPlan';
 import { sumBy } from '@/domain/numbers/sumBy';
+import { estimateRepetitionMinutes, subtractRepetition } from '@/domain/progress/repetition';
 import {
   countUnattemptedExercises,
   estimateMinutes,
@@ -17,7 +18,7 @@ import { selectExamCardIds } from '@/store/revision/examCards';
 import { selectSyllabusChapters, selectSyllabusLessons } from '@/store/subjects/syllabus';
 
 import { selectStudiedIds } from './coverage';
-import { selectDailyPlan, selectPlannedNewCardLimit } from './dailyPlan';
+import { selectDailyPlan, selectDueRepetition, selectPlannedNewCardLimit } from './dailyPlan';
 import { selectTodayStartMs } from './examPapers';
 import { listChapterExerciseIds } from './mastery';
 
@@ -47,7 +48,7 @@ const selectReadingTask = createSelector(
     return {
       kind: 'reading',
       remainingCount: lessons.length,
-      remainingMinutes: lessons.reduce((sum, { readingMinutes }) => sum + readingMinutes, 0),
+      remainingMinutes: sumBy(lessons, ({ readingMinutes }) => readingMinutes),
       target: lessons[0],
     };
   },
@@ -55,15 +56,19 @@ const selectReadingTask = createSelector(
 
 const selectPracticeTask = createSelector(
   [selectDailyPlan, selectSyllabusLessons, selectStudiedIds],
-  ({ practiceLessonIds }, locations, studiedIds): PlanTask | null => {
+  ({ practiceLessonIds, omittedExerciseCount }, locations, studiedIds): PlanTask | null => {
     if (practiceLessonIds.length === 0) return null;
     const lessons = findLessons(locations, practiceLessonIds);
-    const exerciseCount = sumBy(lessons, (lesson) => countUnattemptedExercises(lesson, studiedIds));
+    const unattemptedCount = sumBy(lessons, (lesson) =>
+      countUnattemptedExercises(lesson, studiedIds),
+    );
+    const exerciseCount = Math.max(0, unattemptedCount - omittedExerciseCount);
+    const nextLesson = lessons.find((lesson) => countUnattemptedExercises(lesson, studiedIds) > 0);
     return {
       kind: 'practice',
       remainingCount: exerciseCount,
       remainingMinutes: estimateMinutes({ exerciseCount }),
-      target: lessons.find((lesson) => countUnattemptedExercises(lesson, studiedIds) > 0),
+      target: exerciseCount > 0 ? nextLesson : undefined,
     };
   },
 );
@@ -75,14 +80,14 @@ const selectRevisionTask = createSelector(
     (state: RootState) => selectRecords(state, 'exerciseProgress'),
     selectTodayStartMs,
   ],
-  ({ revisionChapterId }, locations, exerciseProgress, todayStartMs): PlanTask | null => {
-    const location = locations.find(({ chapter }) => chapter.id === revisionChapterId);
+  (plan, locations, exerciseProgress, todayStartMs): PlanTask | null => {
+    const location = locations.find(({ chapter }) => chapter.id === plan.revisionChapterId);
     if (!location) return null;
     const exerciseIds = new Set(listChapterExerciseIds(location));
     const answeredCount = exerciseProgress.filter(
       ({ id, lastAnsweredAt }) => lastAnsweredAt >= todayStartMs && exerciseIds.has(id),
     ).length;
-    const setSize = Math.min(REVISION_SET_SIZE, exerciseIds.size);
+    const setSize = Math.min(REVISION_SET_SIZE - plan.omittedExerciseCount, exerciseIds.size);
     const exerciseCount = Math.max(0, setSize - answeredCount);
     return {
       kind: 'revision',
@@ -102,15 +107,42 @@ export const selectPlanTasks = createSelector(
 export const selectPlannedReview: (state: RootState, todayStartMs: number) => ReviewPlan =
   createSelector([selectPackProgress, selectPlannedNewCardLimit], planReview);
 
+/** Returns the repetition that remains of today's plan. */
+export const selectPlannedRepetition = createSelector(
+  [selectDueRepetition, selectDailyPlan],
+  (dueRepetition, plan) => subtractRepetition(dueRepetition, plan.postponedRepetition),
+);
+
+/** Returns the repetition that is due but outside today's plan. */
+export const selectBacklog = createSelector(
+  [selectDueRepetition, selectPlannedRepetition],
+  subtractRepetition,
+);
+
+/** Returns the due and new cards that remain of today's plan. */
+export const selectPlannedCardCount: (state: RootState, todayStartMs: number) => number =
+  createSelector(
+    [selectPlannedRepetition, selectPlannedReview],
+    ({ dueCardCount }, { newCount }) => dueCardCount + newCount,
+  );
+
+export const selectPlannedExamCardIds = createSelector(
+  [selectExamCardIds, selectPlannedRepetition],
+  (cardIds, { examCardCount }) => cardIds.slice(0, examCardCount),
+);
+
+export const selectPlannedMissedExercises = createSelector(
+  [selectDueMissedExercises, selectPlannedRepetition],
+  (exercises, { missedExerciseCount }) => exercises.slice(0, missedExerciseCount),
+);
+
 /** Returns the estimate for all that remains of today's plan. It is 0 only when nothing remains. */
 export const selectRemainingMinutes = createSelector(
-  [selectPlannedReview, selectExamCardIds, selectDueMissedExercises, selectPlanTasks],
-  ({ dueCount, newCount }, examCardIds, missedExercises, tasks) => {
-    const repetitionMinutes = estimateMinutes({
-      cardCount: dueCount + newCount + examCardIds.length,
-      exerciseCount: missedExercises.length,
-    });
-    const taskMinutes = sumBy(tasks, ({ remainingMinutes }) => remainingMinutes);
-    return roundUpEstimate(repetitionMinutes + taskMinutes);
-  },
+  [selectPlannedRepetition, selectPlannedReview, selectPlanTasks],
+  (repetition, { newCount }, tasks) =>
+    roundUpEstimate(
+      estimateRepetitionMinutes(repetition) +
+        estimateMinutes({ cardCount: newCount }) +
+        sumBy(tasks, ({ remainingMinutes }) => remainingMinutes),
+    ),
 );

@@ -2,12 +2,12 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { calculateCoverage } from '@/domain/progress/coverage';
 import { calculateRetention, type ScoreParts } from '@/domain/progress/preparationScore';
-import type { RootState } from '@/store/createAppStore';
 import { selectActiveSchedules } from '@/store/flashcards/schedules';
 import { selectLatestScoreRatio } from '@/store/simulations/attemptSelectors';
 import { selectSyllabusLessons } from '@/store/subjects/syllabus';
 
 import { selectStudiedIds } from './coverage';
+import { selectTodayStartMs } from './examPapers';
 
 export const selectScoreParts = createSelector(
   [
@@ -15,7 +15,7 @@ export const selectScoreParts = createSelector(
     selectStudiedIds,
     selectActiveSchedules,
     selectLatestScoreRatio,
-    (_state: RootState, todayStartMs: number) => todayStartMs,
+    selectTodayStartMs,
   ],
   (lessonLocations, studiedIds, schedules, simulation, todayStartMs): ScoreParts => {
     const lessons = lessonLocations.map(({ lesson }) => lesson);

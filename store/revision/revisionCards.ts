@@ -3,10 +3,9 @@ import { getLocalDayStart } from '@/domain/time/localDays';
 import type { AppThunk } from '@/store/createAppStore';
 import { loadPackCards, selectPacks } from '@/store/flashcards/packs';
 import { selectPackProgress } from '@/store/flashcards/reviewPlan';
+import { selectPlannedExamCardIds } from '@/store/progress/remainingWork';
 import { selectRecord } from '@/store/records/recordSelectors';
 import { saveRecord } from '@/store/records/recordThunks';
-
-import { selectExamCardIds } from './examCards';
 
 export function recordCardRevision(cardId: string): AppThunk {
   return (dispatch, _getState, { clock }) => {
@@ -35,11 +34,11 @@ export function loadScopeCards(scopeId: string): AppThunk<Promise<ReviewCard[]>>
   };
 }
 
-/** Resolves to the cards of `selectExamCardIds`. */
+/** Resolves to the cards of `selectPlannedExamCardIds`. */
 export function loadExamCards(): AppThunk<Promise<ReviewCard[]>> {
   return async (dispatch, getState, { clock }) => {
     const todayStartMs = getLocalDayStart(clock.getNowMs());
-    const cardIds = new Set(selectExamCardIds(getState(), todayStartMs));
+    const cardIds = new Set(selectPlannedExamCardIds(getState(), todayStartMs));
     const packs = selectPackProgress(getState(), todayStartMs)
       .filter(({ schedules }) => schedules.some(({ id }) => cardIds.has(id)))
       .map(({ pack }) => pack);
