@@ -31,7 +31,7 @@ test('search leaves out an online subject that is not downloaded', async ({ page
 
   await page.getByRole('textbox').fill('cerere');
 
-  await expect(page.getByText('Încă nu pot căuta în Economie')).toBeVisible();
+  await expect(page.getByText('Încă nu putem căuta în Economie')).toBeVisible();
   await expect(page.getByText('Nu am găsit nimic')).toBeVisible();
   await inspectScreen(page, 'search-empty');
 });

@@ -51,7 +51,7 @@ it("offers to edit a found card of the student's own", async () => {
 it('names an online subject that is not downloaded', async () => {
   await renderApp({ subjects: [ECONOMICS], path: 'search' });
 
-  expect(await screen.findByText('Încă nu pot căuta în Economie')).toBeOnTheScreen();
+  expect(await screen.findByText('Încă nu putem căuta în Economie')).toBeOnTheScreen();
 });
 
 it('searches a downloaded online subject', async () => {

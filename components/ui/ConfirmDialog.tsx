@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
 
 import { GRADIENTS, RADII, SPACING } from '@/constants/theme';
 
@@ -10,6 +10,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { IconTile } from './IconTile';
+import { createStyleHook } from './theme';
 
 type Props = {
   isVisible: boolean;
@@ -37,15 +38,22 @@ export function ConfirmDialog({
   onCancel,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
 
-  // A Paper dialog is a view in the app's window, so an open keyboard would cover its buttons.
+  // A Paper modal is a view in the app's window, so an open keyboard would cover its buttons.
   useEffect(() => {
     if (isVisible) Keyboard.dismiss();
   }, [isVisible]);
 
+  // Paper's Dialog does not pass on `overlayAccessibilityLabel`, whose default is in English.
   return (
     <Portal>
-      <Dialog visible={isVisible} onDismiss={onCancel} style={styles.dialog}>
+      <Modal
+        visible={isVisible}
+        overlayAccessibilityLabel={t('closeDialog')}
+        onDismiss={onCancel}
+        contentContainerStyle={styles.dialog}
+      >
         <ScrollView contentContainerStyle={styles.content}>
           <View style={styles.icon}>
             <IconTile
@@ -76,20 +84,20 @@ export function ConfirmDialog({
             />
           </ButtonRow>
         </ScrollView>
-      </Dialog>
+      </Modal>
     </Portal>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((colors) => ({
   dialog: {
     width: '90%',
     maxWidth: 400,
     maxHeight: '90%',
     alignSelf: 'center',
-    marginHorizontal: 0,
+    backgroundColor: colors.surface,
     borderRadius: RADII.sheet,
   },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xl },
   icon: { alignItems: 'center' },
-});
+}));

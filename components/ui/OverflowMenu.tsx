@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Menu } from 'react-native-paper';
 
@@ -15,6 +16,7 @@ type Props = {
 };
 
 export function OverflowMenu({ accessibilityLabel, items }: Props): ReactElement {
+  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const button = (
     <IconButton
@@ -29,6 +31,7 @@ export function OverflowMenu({ accessibilityLabel, items }: Props): ReactElement
   return (
     <Menu
       visible
+      overlayAccessibilityLabel={t('closeMenu')}
       onDismiss={() => setIsOpen(false)}
       anchorPosition="bottom"
       anchor={button}

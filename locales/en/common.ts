@@ -2,6 +2,8 @@ export const common = {
   appName: 'Spor la Bac',
   back: 'Back',
   close: 'Close',
+  closeDialog: 'Close the dialog',
+  closeMenu: 'Close the menu',
   cancel: 'Cancel',
   continue: 'Continue',
   save: 'Save',

@@ -2,6 +2,8 @@ export const common = {
   appName: 'Spor la Bac',
   back: 'Înapoi',
   close: 'Închide',
+  closeDialog: 'Închide dialogul',
+  closeMenu: 'Închide meniul',
   cancel: 'Renunță',
   continue: 'Continuă',
   save: 'Salvează',
@@ -18,12 +20,12 @@ export const common = {
     message: 'Poate a fost ștearsă sau linkul nu mai este valabil.',
   },
   loadFailure: {
-    title: 'Nu îți pot deschide progresul',
+    title: 'Nu îți putem deschide progresul',
     message: 'Datele tale nu au fost șterse. Încearcă din nou sau repornește aplicația.',
   },
   saveFailure: {
     title: 'Ultimele modificări nu sunt salvate',
-    message: 'Eliberează spațiu pe dispozitiv și nu închide aplicația. Reîncerc automat.',
+    message: 'Eliberează spațiu pe dispozitiv și nu închide aplicația. Reîncercăm automat.',
   },
   linkFailure: 'Nu am putut deschide linkul.',
   damagedData: 'O parte din datele salvate nu a putut fi citită. Restul progresului este intact.',

@@ -19,11 +19,11 @@ export const search = {
   },
   empty: {
     title: 'Nu am găsit nimic',
-    message: 'Încearcă mai puține cuvinte sau doar începutul lor. Caut numai în materiile tale.',
+    message: 'Încearcă mai puține cuvinte sau doar începutul lor. Căutăm numai în materiile tale.',
     action: 'Șterge căutarea',
   },
   missing: {
-    title: 'Încă nu pot căuta în {{subjects}}',
+    title: 'Încă nu putem căuta în {{subjects}}',
     message: 'O materie online apare aici după ce o deschizi o dată cu internet.',
     action: 'Deschide {{subject}}',
   },
