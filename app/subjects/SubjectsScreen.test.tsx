@@ -26,6 +26,13 @@ it('offers only the chosen subjects', async () => {
   expect(await screen.findByLabelText('Materiile tale')).toHaveTextContent('MatematicăBiologie');
 });
 
+it('shows no subject chip with a single subject', async () => {
+  await renderApp({ subjects: [BIOLOGY], path: 'subjects' });
+  await screen.findByText(getChapterTitle('bio-chapter-cell'));
+
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
 it('shows the chapters of the pressed subject', async () => {
   await renderApp({ subjects: [BIOLOGY, MATHEMATICS_M1], path: 'subjects' });
 

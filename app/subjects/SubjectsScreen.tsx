@@ -57,16 +57,18 @@ export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>
       width="grid"
       header={<ScreenHeader title={t('common:tabs.Subjects')} trailing={headerActions} />}
     >
-      <ChipGroup
-        accessibilityLabel={t('chosenSubjects')}
-        options={chosenSubjects.map(({ id }) => ({
-          value: id,
-          label: t(`common:subjects.${id}`),
-          color: SUBJECT_THEMES[id].color,
-        }))}
-        selectedValue={subject?.id}
-        onSelect={(subjectId) => navigation.setParams({ subjectId })}
-      />
+      {chosenSubjects.length > 1 && (
+        <ChipGroup
+          accessibilityLabel={t('chosenSubjects')}
+          options={chosenSubjects.map(({ id }) => ({
+            value: id,
+            label: t(`common:subjects.${id}`),
+            color: SUBJECT_THEMES[id].color,
+          }))}
+          selectedValue={subject?.id}
+          onSelect={(subjectId) => navigation.setParams({ subjectId })}
+        />
+      )}
       {subject && chapters.length > 0 ? (
         <>
           <CoverageCard
