@@ -8,18 +8,22 @@ import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { createStyleHook } from './theme';
 
-type Props = { icon: LucideIcon; badgeIcon?: LucideIcon; gradient?: Gradient };
+const REGULAR_SIZES = { disc: 160, tile: 84, badge: 48, badgeIcon: 22 };
+const COMPACT_SIZES = { disc: 96, tile: 52, badge: 32, badgeIcon: 16 };
 
-export function StateIllustration({ icon, badgeIcon, gradient }: Props): ReactElement {
+type Props = { icon: LucideIcon; badgeIcon?: LucideIcon; gradient?: Gradient; isCompact: boolean };
+
+export function StateIllustration({ icon, badgeIcon, gradient, isCompact }: Props): ReactElement {
   const styles = useStyles();
+  const sizes = isCompact ? COMPACT_SIZES : REGULAR_SIZES;
   return (
-    <View style={styles.disc}>
+    <View style={[styles.disc, { width: sizes.disc, height: sizes.disc }]}>
       <View style={styles.tile}>
-        <IconTile icon={icon} gradient={gradient} size={84} />
+        <IconTile icon={icon} gradient={gradient} size={sizes.tile} />
       </View>
       {badgeIcon && (
-        <View style={styles.badge}>
-          <Icon icon={badgeIcon} color="textSecondary" size={22} />
+        <View style={[styles.badge, { width: sizes.badge, height: sizes.badge }]}>
+          <Icon icon={badgeIcon} color="textSecondary" size={sizes.badgeIcon} />
         </View>
       )}
     </View>
@@ -28,8 +32,6 @@ export function StateIllustration({ icon, badgeIcon, gradient }: Props): ReactEl
 
 const useStyles = createStyleHook((colors) => ({
   disc: {
-    width: 160,
-    height: 160,
     alignItems: 'center',
     alignSelf: 'center',
     justifyContent: 'center',
@@ -39,10 +41,8 @@ const useStyles = createStyleHook((colors) => ({
   tile: { transform: [{ rotate: '-8deg' }] },
   badge: {
     position: 'absolute',
-    right: 6,
-    bottom: 10,
-    width: 48,
-    height: 48,
+    right: '4%',
+    bottom: '6%',
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.surface,

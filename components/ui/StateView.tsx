@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
@@ -7,7 +7,10 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { StateIllustration } from './StateIllustration';
 
-type Props = ComponentProps<typeof StateIllustration> & {
+/** At the default text size, the action falls below the viewport in a shorter window. */
+const REGULAR_LAYOUT_MIN_HEIGHT = 720;
+
+type Props = Omit<ComponentProps<typeof StateIllustration>, 'isCompact'> & {
   title: string;
   message: string;
   action?: ComponentProps<typeof Button>;
@@ -23,9 +26,12 @@ export function StateView({
   children,
   ...illustrationProps
 }: Props): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height < REGULAR_LAYOUT_MIN_HEIGHT * fontScale;
+
   return (
-    <View style={styles.container}>
-      <StateIllustration {...illustrationProps} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <StateIllustration {...illustrationProps} isCompact={isCompact} />
       <AppText role="heading" variant="heading" align="center" style={styles.title}>
         {title}
       </AppText>
@@ -48,6 +54,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.xl,
   },
+  compactContainer: { gap: SPACING.sm, paddingVertical: SPACING.xs },
   title: { marginTop: SPACING.md, paddingHorizontal: SPACING.lg },
   message: { paddingHorizontal: SPACING.lg },
   action: { alignSelf: 'center', marginTop: SPACING.sm, paddingHorizontal: SPACING.xxl },

@@ -15,6 +15,8 @@ import { createStyleHook } from './theme';
 
 const TOAST_DURATION_MS = 3500;
 const ACTION_TOAST_DURATION_MS = 8000;
+/** The height of a screen's header, whose back button and actions a toast must not cover. */
+const HEADER_HEIGHT = MIN_TOUCH_TARGET + 2 * SPACING.md;
 const TOAST_ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
 
 type ToastOptions = {
@@ -58,7 +60,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast type="message" config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+  return <Toast type="message" config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
 }
 
 const useStyles = createStyleHook((colors) => ({
