@@ -1,4 +1,5 @@
 import { hideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
@@ -15,6 +16,7 @@ export function FallbackScreen({ children }: { children: ReactNode }): ReactElem
 
   return (
     <ThemeProvider isDark={colorScheme === 'dark'}>
+      <StatusBar style="auto" />
       <Screen>{children}</Screen>
     </ThemeProvider>
   );
