@@ -3,9 +3,11 @@ import { Share } from 'react-native';
 
 import { MAX_COMMENT_LENGTH } from '@/domain/records/mistakeReportSchema';
 import { pressAfterGuard } from '@/test/pressAfterGuard';
-import { BIOLOGY, LESSONS } from '@/test/progressFixtures';
+import { answerExercises, BIOLOGY, LESSONS } from '@/test/progressFixtures';
 import { pressButton, pressControl, renderApp } from '@/test/renderApp';
 import { TEST_ACCOUNT } from '@/test/signInActions';
+import { findScore, startSimulation, submitPaper, typeAnswer } from '@/test/simulationActions';
+import { ESSAY_ITEM, ROMANIAN_PAPER } from '@/test/simulationFixtures';
 
 jest.useFakeTimers();
 
@@ -28,14 +30,21 @@ async function submitComment(comment) {
   await pressButton('Trimite semnalarea');
 }
 
+async function listSyncedReports(remoteStore) {
+  await act(() => jest.advanceTimersByTimeAsync(SYNC_TIMEOUT_MS));
+  return remoteStore.listDocuments(`users/${TEST_ACCOUNT.uid}/mistakeReports`);
+}
+
+function getSharedMessage() {
+  return Share.share.mock.lastCall[0].message;
+}
+
 it("syncs a signed-in student's report", async () => {
   const { remoteStore } = await openLessonReport(TEST_ACCOUNT);
 
   await submitComment(COMMENT);
-  await act(() => jest.advanceTimersByTimeAsync(SYNC_TIMEOUT_MS));
 
-  const reports = await remoteStore.listDocuments(`users/${TEST_ACCOUNT.uid}/mistakeReports`);
-  expect(reports).toMatchObject([
+  expect(await listSyncedReports(remoteStore)).toMatchObject([
     { contentType: 'lesson', contentId: LESSON.id, comment: COMMENT },
   ]);
 });
@@ -47,9 +56,48 @@ it("shares a guest's report from the feedback of an exercise", async () => {
 
   await submitComment(COMMENT);
 
-  expect(Share.share).toHaveBeenCalledWith({
-    message: expect.stringContaining(`${LESSON.exerciseIds[0]}\nConținut greșit\n${COMMENT}`),
+  expect(getSharedMessage()).toContain(`${LESSON.exerciseIds[0]}\nConținut greșit\n${COMMENT}`);
+});
+
+it('reports a map question', async () => {
+  // A round starts with the question that was answered incorrectly.
+  const questionId = 'map:counties:satu-mare:name';
+  await renderApp({
+    subjects: [{ id: 'geography', syllabusVariants: [] }],
+    seedStore: (dispatch) => dispatch(answerExercises([questionId], false)),
+    path: 'maps/counties/name',
   });
+  await pressAfterGuard(/^A, /);
+  await pressAfterGuard('Semnalează o greșeală');
+
+  await submitComment(COMMENT);
+
+  expect(getSharedMessage()).toContain(`Exercițiul: ${questionId}`);
+});
+
+it("reports a work's text", async () => {
+  const subjects = [{ id: 'romanian', syllabusVariants: [] }];
+  await renderApp({ subjects, path: 'works/work-ion/text/study' });
+  await pressButton('Semnalează o greșeală');
+
+  await submitComment(COMMENT);
+
+  expect(getSharedMessage()).toContain('Opera: work-ion:study');
+});
+
+it('reports a simulation item', async () => {
+  const { services } = await startSimulation(ROMANIAN_PAPER);
+  await typeAnswer('Un eseu', 'Răspunsul tău');
+  await submitPaper();
+  await findScore(10);
+  await pressButton('Punctează-te după barem');
+  await pressButton('Semnalează o greșeală');
+
+  await submitComment(COMMENT);
+
+  expect(await listSyncedReports(services.remoteStore)).toMatchObject([
+    { contentType: 'simulationItem', contentId: ESSAY_ITEM.id },
+  ]);
 });
 
 it('keeps the comment when sharing fails', async () => {
