@@ -9,7 +9,7 @@ export interface MatrixSize {
 const ROW_SEPARATOR = ']; [';
 const CELL_SEPARATOR = '; ';
 
-/** Returns the size of a matrix key, or undefined for another kind. Does not load the parser. */
+/** Returns the size of a matrix key, or undefined for another kind. */
 export function getMatrixSize({ kind, value }: MathAnswer): MatrixSize | undefined {
   if (kind !== 'matrix') return undefined;
   const rows = splitTopLevel(stripBrackets(value, ['[]']), /[,;]/);

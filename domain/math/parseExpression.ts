@@ -7,7 +7,6 @@ import type {
   SymbolNode,
 } from 'mathjs';
 
-import { parseSource } from '../../generated/vendor/mathParser';
 import { listBracketDepths } from './brackets';
 import { isOneOf } from './expressionTree';
 import { MathInputError } from './MathInputError';
@@ -18,6 +17,12 @@ import { translateTokens } from './translateTokens';
 /** mathjs uses about 30 stack frames for each level of brackets. */
 const MAX_BRACKET_DEPTH = 24;
 const REPEATING_DECIMAL_PATTERN = /^(\d+)\.(\d*)\((\d+)\)$/;
+
+/** Evaluates the mathjs bundle at the first call, which most sessions never make. */
+function loadParser(): typeof import('../../generated/vendor/mathParser') {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- `import()` would make grading asynchronous.
+  return require('../../generated/vendor/mathParser');
+}
 
 function getLiteralValue(literal: string): number {
   const match = REPEATING_DECIMAL_PATTERN.exec(literal);
@@ -72,7 +77,7 @@ export function parseExpression(text: string): Expression {
     throw new MathInputError('tooDeeplyNested');
   }
   try {
-    return convertNode(parseSource(source));
+    return convertNode(loadParser().parseSource(source));
   } catch (error) {
     throw error instanceof SyntaxError ? new MathInputError('incomplete') : error;
   }

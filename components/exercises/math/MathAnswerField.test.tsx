@@ -25,7 +25,7 @@ function ControlledField({ initialValue = '', onChangeText, ...props }) {
 
 async function renderField(props = {}) {
   render(<ControlledField {...props} />);
-  // Waits for the lazy imports of the parser and of MathJax.
+  // Waits for the lazy import of MathJax.
   await act(async () => {});
 }
 

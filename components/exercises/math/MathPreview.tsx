@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,33 +7,21 @@ import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/theme';
 import { formatMathValue } from '@/domain/math/formatMathValue';
 import type { MathAnswerKind } from '@/domain/math/mathTypes';
+import { parseMathInput } from '@/domain/math/parseMathInput';
 
 import { MathHint } from './MathHint';
 
-type ParserModule = typeof import('@/domain/math/parseMathInput');
-
 type Props = { input: string; kind: MathAnswerKind; unit?: string; isHintShown: boolean };
-
-/** Loads the parser on first use, so that importing the field does not evaluate it. */
-function useParserModule(): ParserModule | undefined {
-  const [parserModule, setParserModule] = useState<ParserModule>();
-  useEffect(() => {
-    import('@/domain/math/parseMathInput').then(setParserModule, () => {
-      // On the web the bundle is a request that can fail. The field works without a preview.
-    });
-  }, []);
-  return parserModule;
-}
 
 /** Shows how the checker reads `input`, or why it cannot. */
 export function MathPreview({ input, kind, unit, isHintShown }: Props): ReactElement | null {
   const { t } = useTranslation('mathInput');
   // Typesetting must not delay the keystroke.
   const deferredInput = useDeferredValue(input);
-  const result = useParserModule()?.parseMathInput(deferredInput, kind, unit);
+  const result = parseMathInput(deferredInput, kind, unit);
 
-  if (result?.status !== 'parsed') {
-    const reason = result?.reason === 'empty' ? undefined : result?.reason;
+  if (result.status === 'unparseable') {
+    const reason = result.reason === 'empty' ? undefined : result.reason;
     return isHintShown ? <MathHint kind={kind} reason={reason} /> : null;
   }
   return (
