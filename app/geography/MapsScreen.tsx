@@ -48,7 +48,7 @@ export function MapsScreen({ navigation }: StackScreenProps<'Maps'>): ReactEleme
       {REGION_IDS.map((regionId) => (
         <Fragment key={regionId}>
           <SectionHeader title={t(`regions.${regionId}`)} />
-          <Grid>
+          <Grid isLastRowFilled>
             {LAYER_IDS.filter((layerId) => MAP_LAYERS[layerId].regionId === regionId).map(
               (layerId) => (
                 <MasteryCard
