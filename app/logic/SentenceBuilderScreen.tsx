@@ -13,7 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { parseProposition } from '@/domain/logic/parseProposition';
-import { createProposition } from '@/domain/logic/proposition';
+import { createProposition, type Proposition } from '@/domain/logic/proposition';
 import { formatSentence, SENTENCE_PATTERNS, type Vocabulary } from '@/domain/logic/sentence';
 
 const INITIAL_PARTS: SentenceParts = {
@@ -31,6 +31,12 @@ function buildVocabulary({ type, gender, subjectNoun, predicateNoun }: SentenceP
   };
 }
 
+/** The other tools parse the sentence, so one whose term contains a copula is passed in letters. */
+function formatRouteSentence(proposition: Proposition, vocabulary: Vocabulary): string {
+  const sentence = formatSentence(proposition, vocabulary);
+  return parseProposition(sentence).status === 'parsed' ? sentence : formatSentence(proposition);
+}
+
 export function SentenceBuilderScreen({
   navigation,
   route,
@@ -39,7 +45,7 @@ export function SentenceBuilderScreen({
   const [parts, setParts] = useState(INITIAL_PARTS);
   const proposition = createProposition('S', parts.type, 'P');
   const vocabulary = buildVocabulary(parts);
-  const sentence = formatSentence(proposition, vocabulary);
+  const sentence = formatRouteSentence(proposition, vocabulary);
   const unparsedSentence = route.params?.unparsedSentence;
   const parseResult =
     unparsedSentence === undefined ? undefined : parseProposition(unparsedSentence);

@@ -115,6 +115,15 @@ describe('sentence builder', () => {
     expect(screen.getByText('P este distribuit')).toBeOnTheScreen();
   });
 
+  it('keeps the type of a sentence whose subject contains a copula', async () => {
+    await buildSentence();
+    await typeText(/^Subiectul/, 'păsări care sunt mari');
+
+    await pressButton(/pătratul logic/);
+
+    expect(await screen.findByText('Dacă „Unii S nu sunt P” este:')).toBeOnTheScreen();
+  });
+
   it('passes the sentence to the syllogism checker', async () => {
     await buildSentence();
 

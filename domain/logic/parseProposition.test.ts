@@ -7,6 +7,8 @@ it.each([
   ['PiS', 'PiS'],
   ['Toți M sunt P', 'MaP'],
   ['Unii elevi nu sunt sportivi', 'SoP'],
+  ['Unii elevi nu mai sunt minori', 'SoP'],
+  ['Unii elevi care nu învață sunt corigenți', 'SiP'],
   ['nicio pasare nu e mamifer', 'SeP'],
   ['„Toţi  elevii sînt tineri.”', 'SaP'],
   ['NICI UN PESTE NU ESTE MAMIFER!', 'SeP'],
@@ -20,6 +22,7 @@ it.each([
 it.each([
   ['  ', 'empty'],
   ['Elevii sunt tineri', 'noQuantifier'],
+  ['Nic', 'noQuantifier'],
   ['Numai elevii sunt candidați', 'noQuantifier'],
   ['Unii elevi aleargă', 'noCopula'],
   ['Unii elevi care sunt înalți sunt sportivi', 'severalCopulas'],
@@ -38,5 +41,11 @@ it('records only the forms and the gender that the sentence shows', () => {
   expect(parseProposition('Unele numere prime sunt numere pare').vocabulary).toEqual({
     S: { plural: 'numere prime', pluralGender: 'feminine' },
     P: { plural: 'numere pare' },
+  });
+});
+
+it("drops the predicate's article, which a converse would put after its quantifier", () => {
+  expect(parseProposition('Niciun pește nu este un mamifer').vocabulary.P).toEqual({
+    singular: 'mamifer',
   });
 });

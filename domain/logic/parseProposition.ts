@@ -29,6 +29,7 @@ export type ParseResult =
 const FORMULA_PATTERN = /^(~?[a-z])([aeio])(~?[a-z])$/i;
 const NEGATION_PREFIX_PATTERN = /^(?:~|non[- ])/i;
 const SURROUNDING_PUNCTUATION_PATTERN = /^["' ]+|["'.,;!? ]+$/g;
+const INDEFINITE_ARTICLE_PATTERN = /^(?:un|o|ni[sș]te) /i;
 const SINGULAR_COPULAS = ['este', 'e'];
 const COPULAS = ['sunt', 'sint', ...SINGULAR_COPULAS];
 
@@ -60,6 +61,8 @@ function parseLetterTerms(
 }
 
 function parseFormula(text: string): ParseResult | undefined {
+  // `Nic` and `Toa` match FORMULA_PATTERN while a sentence is being typed.
+  if (QUANTIFIERS.some(({ phrase }) => phrase.startsWith(text.toLowerCase()))) return undefined;
   const [, subjectText, typeLetter, predicateText] =
     FORMULA_PATTERN.exec(text.replaceAll(' ', '')) ?? [];
   const type = PROPOSITION_TYPES.find((candidate) => candidate === typeLetter?.toUpperCase());
@@ -81,10 +84,14 @@ function parseSentence(text: string): ParseResult {
   if (secondCopula) return createFailure('severalCopulas');
 
   const copulaIndex = wordKeys.indexOf(copula);
-  const isCopulaNegated = wordKeys[copulaIndex - 1] === 'nu';
+  const negationIndex = copulaIndex - (wordKeys[copulaIndex - 1] === 'mai' ? 2 : 1);
+  const isCopulaNegated = wordKeys[negationIndex] === 'nu';
   const type = isCopulaNegated ? quantifier.negatedCopulaType : quantifier.plainCopulaType;
-  const subjectText = words.slice(0, isCopulaNegated ? copulaIndex - 1 : copulaIndex).join(' ');
-  const predicateText = words.slice(copulaIndex + 1).join(' ');
+  const subjectText = words.slice(0, isCopulaNegated ? negationIndex : copulaIndex).join(' ');
+  const predicateText = words
+    .slice(copulaIndex + 1)
+    .join(' ')
+    .replace(INDEFINITE_ARTICLE_PATTERN, '');
   if (!removeNegation(subjectText) || !removeNegation(predicateText))
     return createFailure('missingTerm');
   if (!type) return createFailure('ambiguousNegation');

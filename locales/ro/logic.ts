@@ -182,7 +182,7 @@ export const logic = {
     noQuantifier: 'Începe cu un cuantor: toți, toate, niciun, nicio, unii sau unele.',
     noCopula: 'Lipsește copula „sunt” sau „este”. În loc de „aleargă”, scrie „sunt alergători”.',
     severalCopulas:
-      'Verbul „a fi” apare de mai multe ori, așa că nu știu unde se termină subiectul.',
+      'Verbul „a fi” apare de mai multe ori, așa că nu știm unde se termină subiectul.',
     missingTerm: 'Lipsește subiectul sau predicatul.',
     ambiguousNegation:
       'Negația se poate înțelege în două feluri. Scrie „Niciun S nu este P” sau „Unii S nu sunt P”.',
