@@ -14,6 +14,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TabScreenProps } from '@/app/navigation/routeTypes';
+import { RevisionLink } from '@/app/revision/RevisionLink';
 import { Grid } from '@/components/ui/Grid';
 import { IconTile } from '@/components/ui/IconTile';
 import { LinkCard } from '@/components/ui/LinkCard';
@@ -93,15 +94,14 @@ const TOOLS_BY_SUBJECT: Partial<Record<SubjectId, (t: TFunction) => SubjectTool[
   ],
 };
 
-/** The tiles that open a subject's interactive tools. */
-export function SubjectTools({ subjectId }: { subjectId: SubjectId }): ReactElement | null {
+/** The tiles that open a subject's interactive tools and its revision. */
+export function SubjectTools({ subjectId }: { subjectId: SubjectId }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
-  const tools = TOOLS_BY_SUBJECT[subjectId]?.(t);
-  if (!tools) return null;
+  const tools = TOOLS_BY_SUBJECT[subjectId]?.(t) ?? [];
 
   return (
-    <Grid>
+    <Grid isLastRowFilled>
       {tools.map(({ icon, title, subtitle, openTool }) => (
         <LinkCard
           key={title}
@@ -111,6 +111,7 @@ export function SubjectTools({ subjectId }: { subjectId: SubjectId }): ReactElem
           onPress={() => openTool(navigation)}
         />
       ))}
+      <RevisionLink scopeId={subjectId} />
     </Grid>
   );
 }

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TabScreenProps } from '@/app/navigation/routeTypes';
-import { RevisionLink } from '@/app/revision/RevisionLink';
 import { ChapterList } from '@/components/subjects/ChapterList';
 import { CoverageCard } from '@/components/subjects/CoverageCard';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -81,7 +80,6 @@ export function SubjectsScreen({ navigation, route }: TabScreenProps<'Subjects'>
           />
           {!outline?.isBundled && <DownloadStatus subjectId={subject.id} />}
           <SubjectTools subjectId={subject.id} />
-          <RevisionLink scopeId={subject.id} />
           <ChapterList
             subjectId={subject.id}
             chapters={chapters}
