@@ -23,7 +23,9 @@ import { openCorrectionDraft, selectSourceDraft } from '@/store/corrections/corr
 
 type Props = {
   source: AnswerSource;
-  answer: Pick<StructuredDraft, 'text' | 'finalAnswer' | 'isOnPaper'>;
+  canAddPhotos: boolean;
+  /** Called on a press, so that the offer does not render on each keystroke of the answer. */
+  getAnswer: () => Pick<StructuredDraft, 'text' | 'finalAnswer' | 'isOnPaper'>;
 };
 
 type LatestCorrectionProps = { uid: string; source: AnswerSource };
@@ -50,17 +52,16 @@ function LatestCorrection({ uid, source }: LatestCorrectionProps): ReactElement 
 }
 
 /** Starts the correction of a written answer, and links to its latest correction. */
-export function CorrectionOffer({ source, answer }: Props): ReactElement {
+export function CorrectionOffer({ source, canAddPhotos, getAnswer }: Props): ReactElement {
   const { t } = useTranslation('corrections');
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const account = useAccount();
   const { status, isPremium } = useEntitlement();
   const pageCount = useAppSelector((state) => selectSourceDraft(state, source)?.pages.length ?? 0);
-  // A typed answer in a simulation is graded as it was submitted.
-  const canAddPhotos = source.simulationAttemptId === null || answer.isOnPaper;
 
   const openCorrection = usePremiumAction('openCorrection', (intent: 'submit' | 'addPhotos') => {
+    const answer = getAnswer();
     const answerText = answer.isOnPaper ? '' : answer.text;
     const correctionId = dispatch(
       openCorrectionDraft(

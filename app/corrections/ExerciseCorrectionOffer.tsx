@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
-import { shallowEqual } from 'react-redux';
+import { useStore } from 'react-redux';
 
-import { useAppSelector } from '@/hooks/useStore';
+import type { RootState } from '@/store/createAppStore';
 import { selectDraft } from '@/store/exercises/drafts';
 
 import { CorrectionOffer } from './CorrectionOffer';
 
 /** Offers the correction of the stored draft of a structured exercise. */
 export function ExerciseCorrectionOffer({ exerciseId }: { exerciseId: string }): ReactElement {
-  const draft = useAppSelector((state) => selectDraft(state, exerciseId), shallowEqual);
-  return <CorrectionOffer source={{ exerciseId, simulationAttemptId: null }} answer={draft} />;
+  const store = useStore<RootState>();
+  return (
+    <CorrectionOffer
+      canAddPhotos
+      source={{ exerciseId, simulationAttemptId: null }}
+      getAnswer={() => selectDraft(store.getState(), exerciseId)}
+    />
+  );
 }

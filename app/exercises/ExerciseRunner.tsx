@@ -15,6 +15,8 @@ import { useExerciseAttempt } from '@/hooks/exercises/useExerciseAttempt';
 import type { RunnerItem } from '@/hooks/exercises/useExerciseItems';
 import { playSelectionHaptic } from '@/hooks/haptics';
 
+import { SavedTextProvider } from './SavedTextProvider';
+
 const RecordedGeographyQuestion = createLazyScreen(
   async () => (await import('@/app/geography/RecordedGeographyQuestion')).RecordedGeographyQuestion,
 );
@@ -33,17 +35,19 @@ type Props = {
 function RecordedExercise(props: ComponentProps<typeof ExerciseView>): ReactElement {
   const attempt = useExerciseAttempt(props.exercise.id);
   return (
-    <ExerciseView
-      {...props}
-      {...attempt}
-      draftNotice={<RecordConflicts collection="drafts" recordId={props.exercise.id} />}
-      correctionOffer={<ExerciseCorrectionOffer exerciseId={props.exercise.id} />}
-      onSelectionChange={playSelectionHaptic}
-      onResult={(result) => {
-        attempt.onResult(result);
-        props.onResult(result);
-      }}
-    />
+    <SavedTextProvider exerciseId={props.exercise.id}>
+      <ExerciseView
+        {...props}
+        {...attempt}
+        draftNotice={<RecordConflicts collection="drafts" recordId={props.exercise.id} />}
+        correctionOffer={<ExerciseCorrectionOffer exerciseId={props.exercise.id} />}
+        onSelectionChange={playSelectionHaptic}
+        onResult={(result) => {
+          attempt.onResult(result);
+          props.onResult(result);
+        }}
+      />
+    </SavedTextProvider>
   );
 }
 

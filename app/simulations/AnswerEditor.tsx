@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
 import { AnswerFields } from '@/components/simulations/AnswerFields';
-import type { SimulationAttempt } from '@/domain/simulations/attemptSchemas';
+import type { AnswerContent, SimulationAttempt } from '@/domain/simulations/attemptSchemas';
 import type { Question } from '@/domain/simulations/paperSchemas';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { getAnswerId, saveAnswer, selectAnswer } from '@/store/simulations/answers';
@@ -14,6 +14,10 @@ type Props = { attempt: SimulationAttempt; question: Question };
 export function AnswerEditor({ attempt, question }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const answer = useAppSelector((state) => selectAnswer(state, attempt.id, question.id));
+  const changeAnswer = useCallback(
+    (changes: Partial<AnswerContent>) => dispatch(saveAnswer(attempt.id, question.id, changes)),
+    [attempt.id, dispatch, question.id],
+  );
 
   return (
     <>
@@ -25,7 +29,7 @@ export function AnswerEditor({ attempt, question }: Props): ReactElement {
         question={question}
         track={attempt.track}
         answer={answer}
-        onChange={(changes) => dispatch(saveAnswer(attempt.id, question.id, changes))}
+        onChange={changeAnswer}
       />
     </>
   );

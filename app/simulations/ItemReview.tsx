@@ -112,7 +112,9 @@ export function ItemReview({
       {result && hasWriting(result.answer) && (
         <CorrectionOffer
           source={{ exerciseId: item.id, simulationAttemptId: attempt.id }}
-          answer={result.answer}
+          // A typed answer is graded as it was submitted.
+          canAddPhotos={result.answer.isOnPaper}
+          getAnswer={() => result.answer}
         />
       )}
       <ItemSolution item={item} result={result} />

@@ -1,58 +1,69 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MathAnswerField } from '@/components/exercises/math/MathAnswerField';
 import { WordCounter } from '@/components/exercises/structured/WordCounter';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { TYPOGRAPHY } from '@/constants/theme';
-import { MAX_MATH_INPUT_LENGTH } from '@/domain/math/mathTypes';
 import { countAnswerWords, getMaxTextLength } from '@/domain/simulations/answers';
 import type { AnswerContent } from '@/domain/simulations/attemptSchemas';
 import type { SimulationTrack } from '@/domain/simulations/paper';
 import type { Question } from '@/domain/simulations/paperSchemas';
 
+import { FinalAnswerField } from './FinalAnswerField';
 import { PaperWordCountField } from './PaperWordCountField';
-
-type TextFieldName = 'text' | 'finalAnswer';
 
 type Props = {
   question: Question;
   track: SimulationTrack;
   answer: AnswerContent;
+  /** Must keep its identity, so that a keystroke renders only the field that it changes. */
   onChange: (changes: Partial<AnswerContent>) => void;
 };
+
+type PaperSwitchProps = Pick<Props, 'onChange'> & { isOn: boolean };
+
+const PaperSwitch = memo(function PaperSwitch({ isOn, onChange }: PaperSwitchProps): ReactElement {
+  const { t } = useTranslation('simulations');
+  return (
+    <SwitchRow
+      title={t('runner.onPaper')}
+      subtitle={t('runner.onPaperHint')}
+      leading={<Icon icon={ClipboardList} color="primaryText" />}
+      isOn={isOn}
+      onChange={(isOnPaper) => onChange({ isOnPaper })}
+    />
+  );
+});
 
 export function AnswerFields({ question, track, answer, onChange }: Props): ReactElement {
   const { t } = useTranslation(['simulations', 'exercises']);
   const [isWorkingOpen, setIsWorkingOpen] = useState(false);
-  const [refusedField, setRefusedField] = useState<TextFieldName>();
+  const [isTextRefused, setIsTextRefused] = useState(false);
 
   const { answerFormat, wordThresholds } = question;
-  const maxLengths = { text: getMaxTextLength(track), finalAnswer: MAX_MATH_INPUT_LENGTH };
+  const maxTextLength = getMaxTextLength(track);
   const hasTextField = isWorkingOpen || answer.text !== '' || (!answerFormat && !answer.isOnPaper);
   const isWordCountDeclared = answer.isOnPaper && wordThresholds.length > 0;
 
-  function editText(field: TextFieldName, value: string): void {
-    const isTooLong = value.length > maxLengths[field];
-    setRefusedField(isTooLong ? field : undefined);
-    if (!isTooLong) onChange({ [field]: value });
+  function editText(text: string): void {
+    const isTooLong = text.length > maxTextLength;
+    setIsTextRefused(isTooLong);
+    if (!isTooLong) onChange({ text });
   }
 
   return (
     <>
       {answerFormat && (
-        <MathAnswerField
-          {...answerFormat}
-          label={t('runner.finalAnswer')}
+        <FinalAnswerField
+          answerFormat={answerFormat}
           value={answer.finalAnswer}
-          errorReason={refusedField === 'finalAnswer' ? 'tooLong' : undefined}
-          onChangeText={(value) => editText('finalAnswer', value)}
+          onChange={onChange}
         />
       )}
       {/* Above the text field, where the keyboard does not cover it. */}
@@ -66,12 +77,12 @@ export function AnswerFields({ question, track, answer, onChange }: Props): Reac
           value={answer.text}
           autoCorrect={false}
           errorText={
-            refusedField === 'text'
-              ? t('exercises:structured.problems.tooLong', { limit: maxLengths.text })
+            isTextRefused
+              ? t('exercises:structured.problems.tooLong', { limit: maxTextLength })
               : undefined
           }
           onFocus={() => setIsWorkingOpen(true)}
-          onChangeText={(value) => editText('text', value)}
+          onChangeText={editText}
           style={styles.textField}
         />
       )}
@@ -83,13 +94,7 @@ export function AnswerFields({ question, track, answer, onChange }: Props): Reac
           onPress={() => setIsWorkingOpen(true)}
         />
       )}
-      <SwitchRow
-        title={t('runner.onPaper')}
-        subtitle={t('runner.onPaperHint')}
-        leading={<Icon icon={ClipboardList} color="primaryText" />}
-        isOn={answer.isOnPaper}
-        onChange={(isOnPaper) => onChange({ isOnPaper })}
-      />
+      <PaperSwitch isOn={answer.isOnPaper} onChange={onChange} />
       {isWordCountDeclared && (
         <PaperWordCountField
           wordCount={answer.paperWordCount}

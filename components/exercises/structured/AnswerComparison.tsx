@@ -10,21 +10,26 @@ import { Notice } from '@/components/ui/Notice';
 
 type Props = { answerText: string; modelAnswer: string; figuresByPath?: Record<string, string> };
 
-/** The student's answer and the model answer: stacked on a phone, side by side on a tablet. */
+/** The student's answer, if any, and the model answer: stacked on a phone, side by side on a tablet. */
 export const AnswerComparison = memo(function AnswerComparison({
   answerText,
   modelAnswer,
   figuresByPath,
 }: Props): ReactElement {
   const { t } = useTranslation('exercises');
+  const modelNotice = (
+    <Notice tone="primary" icon={BookOpenCheck} title={t('structured.modelAnswer')}>
+      <Markdown source={modelAnswer} variant="body" figuresByPath={figuresByPath} />
+    </Notice>
+  );
+
+  if (answerText === '') return modelNotice;
   return (
     <Grid>
       <Notice tone="neutral" icon={PenLine} title={t('yourAnswer')}>
         <AppText selectable>{answerText}</AppText>
       </Notice>
-      <Notice tone="primary" icon={BookOpenCheck} title={t('structured.modelAnswer')}>
-        <Markdown source={modelAnswer} variant="body" figuresByPath={figuresByPath} />
-      </Notice>
+      {modelNotice}
     </Grid>
   );
 });

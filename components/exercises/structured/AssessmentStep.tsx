@@ -12,10 +12,11 @@ import { countDraftWords } from '@/domain/exercises/structuredDraft';
 
 import { AnswerComparison } from './AnswerComparison';
 import { RubricAssessment } from './RubricAssessment';
+import { useDraft } from './useDraft';
 
 export function AssessmentStep(props: StructuredStepProps): ReactElement {
-  const { exercise, figuresByPath, draft, result, onDraftChange, onResult, onSelectionChange } =
-    props;
+  const { exercise, figuresByPath, result, onResult, onSelectionChange } = props;
+  const { draft, changeDraft } = useDraft(props.initialDraft, props.onDraftChange);
   const { t } = useTranslation(['exercises', 'common']);
   const wordCount = countDraftWords(draft);
   const { awardedPoints, maxPoints, isComplete } = scoreRubric(
@@ -59,9 +60,7 @@ export function AssessmentStep(props: StructuredStepProps): ReactElement {
         />
       )}
       <AnswerComparison
-        answerText={
-          draft.isOnPaper ? t('structured.comparePaper') : draft.text.trim() || draft.finalAnswer
-        }
+        answerText={draft.isOnPaper ? t('structured.comparePaper') : draft.text.trim()}
         modelAnswer={exercise.modelAnswer}
         figuresByPath={figuresByPath}
       />
@@ -73,7 +72,7 @@ export function AssessmentStep(props: StructuredStepProps): ReactElement {
         claimedPoints={draft.claimedPoints}
         isDisabled={result !== undefined}
         onChange={(claimedPoints) => {
-          onDraftChange({ claimedPoints });
+          changeDraft({ claimedPoints });
           onSelectionChange?.();
         }}
       />

@@ -8,18 +8,16 @@ import { AssessmentStep } from './AssessmentStep';
 import { WritingStep } from './WritingStep';
 
 export function StructuredQuestion(props: QuestionProps<StructuredExercise>): ReactElement {
-  const { initialDraft = EMPTY_DRAFT, savedText, onDraftChange } = props;
-  const [draft, setDraft] = useState(initialDraft);
-  // Without this, the next keystroke would overwrite text that arrived from another device.
-  if (savedText && (savedText.text !== draft.text || savedText.finalAnswer !== draft.finalAnswer)) {
-    setDraft({ ...draft, text: savedText.text, finalAnswer: savedText.finalAnswer });
+  const { initialDraft = EMPTY_DRAFT, onDraftChange } = props;
+  const [submittedDraft, setSubmittedDraft] = useState(
+    initialDraft.isSubmitted ? initialDraft : undefined,
+  );
+
+  function submitDraft(draft: StructuredDraft): void {
+    setSubmittedDraft({ ...draft, isSubmitted: true });
+    onDraftChange?.({ isSubmitted: true });
   }
 
-  function changeDraft(changes: Partial<StructuredDraft>): void {
-    setDraft((previousDraft) => ({ ...previousDraft, ...changes }));
-    onDraftChange?.(changes);
-  }
-
-  const Step = draft.isSubmitted ? AssessmentStep : WritingStep;
-  return <Step {...props} draft={draft} onDraftChange={changeDraft} />;
+  if (submittedDraft) return <AssessmentStep {...props} initialDraft={submittedDraft} />;
+  return <WritingStep {...props} initialDraft={initialDraft} onSubmit={submitDraft} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { WordThresholdBadge } from './WordThresholdBadge';
 type Props = { rubric: readonly WordThreshold[]; wordCount: number };
 
 /** The length of an answer, against each word threshold of `rubric`. */
-export function WordCounter({ rubric, wordCount }: Props): ReactElement {
+export const WordCounter = memo(function WordCounter({ rubric, wordCount }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
@@ -21,7 +21,7 @@ export function WordCounter({ rubric, wordCount }: Props): ReactElement {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
