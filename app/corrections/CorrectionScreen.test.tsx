@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { Button } from '@/components/ui/Button';
 import { BackendError } from '@/domain/backend/BackendError';
 import { PENDING_TIMEOUT_MS } from '@/domain/corrections/correction';
 import { CORRECT_ANSWER } from '@/domain/corrections/correctionContracts';
@@ -23,6 +24,9 @@ import { buyPremium, mockSubscription } from '@/test/subscriptionActions';
 
 jest.mock('@/components/exercises/DoubleTapGuard', () => ({
   DoubleTapGuard: ({ children }: { children: unknown }) => children,
+}));
+jest.mock('@/components/ui/Button', () => ({
+  Button: jest.fn(jest.requireActual('@/components/ui/Button').Button),
 }));
 
 const ESSAY_PATH = `exercises/workEssay/${WORK_OUTLINES[0]!.id}`;
@@ -87,7 +91,7 @@ it('links the exercise to a correction that finished while the app was closed', 
   const services = await writePremiumEssay();
   services.functionsClient.setHandler(CORRECT_ANSWER, () => new Promise(() => {}));
   await pressButton('Corectează');
-  await screen.findByText('Corectez după barem');
+  await screen.findByText('Corectăm după barem');
   storeCorrection(services, buildCorrection(listCallInputs(services, CORRECT_ANSWER)[0]!));
 
   await restartApp(services, ESSAY_PATH);
@@ -131,6 +135,29 @@ it('opens a listed correction offline and after expiry', async () => {
   await pressButton(/Celula/);
 
   expect(await screen.findByText(COMMENT)).toBeOnTheScreen();
+});
+
+it('shows a comment once when consecutive requirements share it', async () => {
+  const items = ['Ortografia', 'Punctuația', 'Lizibilitatea'].map((requirement) => ({
+    requirement,
+    awardedPoints: 0,
+    maxPoints: 2,
+    comment: COMMENT,
+  }));
+
+  await openCorrection({ items });
+
+  expect(await screen.findAllByText(COMMENT)).toHaveLength(1);
+  expect(screen.getByText('La următoarele 3 cerințe')).toBeOnTheScreen();
+});
+
+it('renders no button of the screen or the offer again on a keystroke in an essay', async () => {
+  await writePremiumEssay();
+  jest.mocked(Button).mockClear();
+
+  fireEvent.changeText(screen.getByLabelText('Răspunsul tău'), 'Eseul meu. A');
+
+  expect(Button).not.toHaveBeenCalled();
 });
 
 it('shows the not-found state for an unknown id', async () => {

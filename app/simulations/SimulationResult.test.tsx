@@ -85,3 +85,32 @@ it('withdraws a step of a correct final answer', async () => {
 
   await waitFor(() => expect(server.snapshot?.attempt.scaleScore).toBe(13));
 });
+
+describe('the solution of an item with only a final answer', () => {
+  async function openSolution(finalAnswer: string) {
+    await startSimulation();
+    await typeAnswer(finalAnswer);
+    await submitPaper();
+    await findScore(10);
+    await pressButton(/^Exercițiul I\.1/);
+    await screen.findByText('Răspuns model');
+  }
+
+  it('shows an unparseable answer once, as typed', async () => {
+    await openSolution('patru sau cinci');
+
+    expect(screen.getAllByText('patru sau cinci')).toHaveLength(1);
+  });
+
+  it('has no panel for the working', async () => {
+    await openSolution('5');
+
+    expect(screen.queryByText('Răspunsul tău')).toBeNull();
+  });
+
+  it('shows the key after a wrong answer', async () => {
+    await openSolution('5');
+
+    expect(screen.getByText('Răspunsul corect')).toBeOnTheScreen();
+  });
+});

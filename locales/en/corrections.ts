@@ -6,6 +6,8 @@ export const corrections = {
   automaticNote:
     'Corrected automatically, by artificial intelligence. A teacher may score it differently.',
   simulationNote: 'The points count towards the simulation’s result.',
+  sharedComment_one: 'For the next requirement',
+  sharedComment_other: 'For the next {{count}} requirements',
   notDownloaded: 'You need a connection the first time. After that, corrections open offline too.',
   gradingFailure: 'The correction failed',
   statuses: { draft: 'Draft', pending: 'In progress', failed: 'Needs a retry' },

@@ -75,6 +75,7 @@ export const simulations = {
     leaveConfirm: 'Leave',
     leaveCancel: 'Stay',
     deadlinePassed: 'Time is up. Your paper was submitted.',
+    reopened: 'This device’s clock jumped ahead. You still have time, so you can continue.',
   },
   submit: {
     title: 'Submit your paper?',
@@ -131,7 +132,11 @@ export const simulations = {
     },
   },
   review: {
-    unparseableTitle: 'We could not check this result',
+    verdicts: {
+      correct: 'Your result is correct',
+      incorrect: 'Your result is not correct',
+      unparseable: 'We could not check your result',
+    },
     unparseableMessage: 'Compare it with the model solution and score it yourself.',
     method: 'The idea',
     rubric: 'The scale',

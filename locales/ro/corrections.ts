@@ -7,6 +7,9 @@ export const corrections = {
   automaticNote:
     'Corectare automată, cu inteligență artificială. Un profesor poate puncta diferit.',
   simulationNote: 'Punctele intră în rezultatul simulării.',
+  sharedComment_one: 'La următoarea cerință',
+  sharedComment_few: 'La următoarele {{count}} cerințe',
+  sharedComment_other: 'La următoarele {{count}} de cerințe',
   notDownloaded: 'Ai nevoie de internet prima dată. Apoi poți citi corectările și fără.',
   gradingFailure: 'Corectarea nu a reușit',
   statuses: { draft: 'Ciornă', pending: 'În lucru', failed: 'De reluat' },
@@ -20,7 +23,7 @@ export const corrections = {
     simulationHint: 'Cu Premium, în locul autoevaluării',
   },
   grading: {
-    title: 'Corectez după barem',
+    title: 'Corectăm după barem',
     message: 'Poate dura un minut sau două. Dacă ieși, găsești rezultatul în Profil.',
   },
   failures: {
@@ -39,12 +42,12 @@ export const corrections = {
   editor: {
     subtitle: 'Pregătește răspunsul',
     emptyTitle: 'Fotografiază ce ai scris',
-    emptyMessage: 'Prinde toată pagina, de sus, în lumină bună. Eu o transcriu, tu o verifici.',
+    emptyMessage: 'Prinde toată pagina, de sus, în lumină bună. Noi o transcriem, tu o verifici.',
     checkTitle: 'Verifică transcrierea',
     checkMessage: 'Se punctează textul de mai jos. Modifică ce am citit greșit.',
     failure: 'Răspunsul nu a fost trimis',
     problems: {
-      pendingPages: 'Poți trimite după ce transcriu toate paginile.',
+      pendingPages: 'Poți trimite după ce transcriem toate paginile.',
       failedPages: 'Reia sau șterge paginile care nu au fost citite.',
       empty: 'Scrie transcrierea sau adaugă o pagină cu text.',
       tooLong: 'Răspunsul poate avea cel mult {{maxLength, number}} de caractere.',
@@ -53,23 +56,23 @@ export const corrections = {
   photos: {
     add: 'Adaugă fotografii',
     count: '{{pageCount}} din {{maxPageCount}} pagini',
-    preparing: 'Pregătesc paginile…',
+    preparing: 'Pregătim paginile…',
     camera: 'Cameră',
     gallery: 'Galerie',
     useGallery: 'Alege din galerie',
     openSettings: 'Deschide setările',
     problems: {
       cameraDenied: {
-        title: 'Nu am acces la cameră',
+        title: 'Nu avem acces la cameră',
         message: 'Poți alege din galerie fotografii făcute deja.',
       },
       galleryDenied: {
-        title: 'Nu am acces la galerie',
+        title: 'Nu avem acces la galerie',
         message: 'Permite accesul la fotografii din setările telefonului.',
       },
       unreadable: {
         title: 'O fotografie nu a fost adăugată',
-        message: 'Nu am putut să o deschid sau să o salvez. Alege alta sau eliberează spațiu.',
+        message: 'Nu am putut să o deschidem sau să o salvăm. Alege alta sau eliberează spațiu.',
       },
       tooMany: {
         title: 'Prea multe pagini',
@@ -125,7 +128,7 @@ export const corrections = {
   },
   signIn: {
     title: 'Corectările sunt în contul tău',
-    message: 'Conectează-te ca să îți vezi punctajele și discuțiile cu tutorele.',
+    message: 'Intră în cont ca să îți vezi punctajele și discuțiile cu tutorele.',
     action: 'Intră în cont',
   },
 };

@@ -47,7 +47,7 @@ export const simulations = {
       empty: 'Se salvează automat',
       device: 'Salvat local',
       server: 'Salvat în cont',
-      failed: 'Nesalvat, reîncerc',
+      failed: 'Nesalvat, reîncercăm',
     },
     navigator: 'Toate exercițiile',
     sectionPicker: 'Subiectul',
@@ -75,6 +75,7 @@ export const simulations = {
     leaveConfirm: 'Ies',
     leaveCancel: 'Rămân',
     deadlinePassed: 'Timpul a expirat. Lucrarea ta a fost predată.',
+    reopened: 'Ceasul dispozitivului a luat-o înainte. Mai ai timp, așa că poți continua.',
   },
   submit: {
     title: 'Predai lucrarea?',
@@ -89,14 +90,14 @@ export const simulations = {
   },
   states: {
     gradingTitle: 'Lucrare predată',
-    gradingMessage: 'Îți verific răspunsurile după barem.',
+    gradingMessage: 'Îți verificăm răspunsurile după barem.',
     queuedMessage:
       'Răspunsurile sunt salvate pe dispozitiv. Se trimit automat când revine internetul, apoi primești rezultatul.',
     failedTitle: 'Nu am putut calcula punctajul',
     failedMessage: 'Lucrarea este predată și niciun răspuns nu s-a pierdut.',
     signInTitle: 'Intră în cont ca să continui',
     signInMessage: 'Simulările și rezultatele lor țin de contul tău.',
-    offlineMessage: 'Simularea nu este încă pe acest dispozitiv. O descarc când ai internet.',
+    offlineMessage: 'Simularea nu este încă pe acest dispozitiv. O descărcăm când ai internet.',
     expiredTitle: 'Simularea a expirat',
     expiredMessage:
       'Timpul a trecut fără niciun răspuns, așa că nu are punctaj. O poți relua oricând.',
@@ -133,8 +134,12 @@ export const simulations = {
     },
   },
   review: {
-    unparseableTitle: 'Nu am putut verifica rezultatul',
-    unparseableMessage: 'Compară-l cu rezolvarea model și punctează-te singur.',
+    verdicts: {
+      correct: 'Rezultatul tău este corect',
+      incorrect: 'Rezultatul tău nu este corect',
+      unparseable: 'Nu am putut verifica rezultatul tău',
+    },
+    unparseableMessage: 'Compară-l cu rezolvarea model și punctează-te după barem.',
     method: 'Ideea rezolvării',
     rubric: 'Baremul',
     progress: 'Cerința {{requirementNumber}} din {{requirementCount}}',
