@@ -6,6 +6,7 @@ import type { AppServices } from '@/services/appServices';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import { createFirebaseServices } from '@/services/firebase/createFirebaseServices';
 
+import { acceptOffsetDeadlines } from './acceptOffsetDeadlines';
 import { getEmulatorConfig } from './emulatorConfig';
 import { fakeBilling } from './fakeBilling';
 import { createFakeMediaStore } from './fakeMediaStore';
@@ -24,6 +25,7 @@ const services: AppServices = {
   ...deviceServices,
   ...firebaseServices,
   clock: offsetClock,
+  functionsClient: acceptOffsetDeadlines(firebaseServices.functionsClient),
   networkMonitor,
   billing: fakeBilling,
   pushNotifications: fakePush,

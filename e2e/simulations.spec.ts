@@ -6,7 +6,7 @@ import { millisecondsInWeek } from 'date-fns/constants';
 import { listPaperItems } from '@/domain/simulations/paper';
 import { PAPERS } from '@/generated/server/papers';
 import { adminServices, createTestUser } from '@/test/emulator/testUsers';
-import { gradeAnswers, ROMANIAN_PAPER } from '@/test/simulationFixtures';
+import { gradeAnswers, PAPER_DURATION_MS, ROMANIAN_PAPER } from '@/test/simulationFixtures';
 
 import { submitSignInPage } from './support/accountActions';
 import { completeOnboarding, openTab, pressButton } from './support/appActions';
@@ -47,6 +47,20 @@ async function startFirstPaper(page: Page, earlierRomanianScores: number[] = [])
     FUNCTION_WAIT_OPTIONS,
   );
   await expect(page.getByText('Ai intrat în cont.', { exact: true })).toBeHidden();
+  return user;
+}
+
+/** The emulated server keeps the real time, so its attempt is moved into the past instead. */
+async function passServerDeadline(uid: string) {
+  const { docs } = await adminServices.firestore
+    .collection(`users/${uid}/simulationAttempts`)
+    .get();
+  const deadlineAt = Date.now();
+  await docs[0]!.ref.update({ startedAt: deadlineAt - PAPER_DURATION_MS, deadlineAt });
+}
+
+function passDeviceDeadline(page: Page) {
+  return page.clock.setFixedTime(Date.now() + PAPER_DURATION_MS);
 }
 
 async function openItem(page: Page, label: string) {
@@ -108,7 +122,7 @@ test('acceptance 4: at 0 the attempt is submitted, then graded with a score and 
   page,
 }) => {
   await openArchive(page, 'Matematică', ['M1']);
-  await startFirstPaper(page);
+  const { uid } = await startFirstPaper(page);
   await answerNumberItem(page);
   await openItem(page, PROOF_ITEM.label);
   await page.getByLabel('Rezolvarea ta').fill('Am calculat integrala prin părți.');
@@ -116,7 +130,8 @@ test('acceptance 4: at 0 the attempt is submitted, then graded with a score and 
   // Offline, the submitted state lasts until the test has seen it.
   await pressDevMenuControl(page, 'switch', 'Offline');
 
-  await pressDevMenuControl(page, 'radio', '+3 h');
+  await passServerDeadline(uid);
+  await passDeviceDeadline(page);
 
   await expect(page.getByRole('heading', { name: 'Lucrare predată' })).toBeVisible();
   await inspectScreen(page, 'simulations-queued');
@@ -127,6 +142,40 @@ test('acceptance 4: at 0 the attempt is submitted, then graded with a score and 
   await pressButton(page, `Exercițiul ${NUMBER_ITEM.label} Rezultat corect`);
   await expect(page.getByText('Răspuns model')).toBeVisible();
   await inspectScreen(page, 'simulations-solution');
+});
+
+test("a paper stays open when only the device's clock passes the deadline", async ({ page }) => {
+  await openArchive(page, 'Matematică', ['M1']);
+  await startFirstPaper(page);
+  await answerNumberItem(page);
+
+  await passDeviceDeadline(page);
+
+  await expect(page.getByText(/Mai ai timp/)).toBeVisible(FUNCTION_WAIT_OPTIONS);
+  await expect(page.getByLabel('Răspuns final')).toHaveValue(CORRECT_ANSWER);
+  await expect(page.getByRole('timer')).toHaveText(/2:5\d:\d\d/);
+});
+
+test('a paper that the student left is graded when its time ends', async ({ page }) => {
+  await openArchive(page, 'Matematică', ['M1']);
+  await startFirstPaper(page);
+  await openItem(page, NUMBER_ITEM.label);
+  await page.getByLabel('Răspuns final').fill('2027');
+  await pressButton(page, /Adaugă rezolvarea/);
+  await page.getByLabel('Rezolvarea ta').fill('Am aplicat formula din lecție.');
+  await inspectScreen(page, 'simulations-runner-working');
+  await pressButton(page, 'Toate exercițiile');
+  await pressButton(page, 'Ieși din simulare');
+  await inspectScreen(page, 'simulations-leave');
+  await pressButton(page, /^Ies$/);
+  await inspectScreen(page, 'simulations-archive-running');
+
+  await pressDevMenuControl(page, 'radio', '+3 h');
+
+  await page.getByRole('button', { name: /provizoriu/ }).click(FUNCTION_WAIT_OPTIONS);
+  await pressButton(page, 'Punctează-te după barem');
+  await expect(page.getByText('Rezultatul tău nu este corect')).toBeVisible();
+  await inspectScreen(page, 'simulations-solution-incorrect');
 });
 
 test('a Romanian paper is written, self-assessed and added to the archive', async ({ page }) => {
@@ -165,6 +214,11 @@ test('a Romanian paper is written, self-assessed and added to the archive', asyn
   await pressButton(page, 'Înapoi');
   await expect(page.getByLabel('Punctajele tale în timp: 54, 67, 81, 16')).toBeVisible();
   await inspectScreen(page, 'simulations-archive');
+
+  await pressDevMenuControl(page, 'switch', 'Offline');
+  await pressButton(page, /^Începe: Simularea 2 /);
+  await expect(page.getByText('Disponibil online')).toBeVisible();
+  await inspectScreen(page, 'simulations-start-offline');
 });
 
 test("past papers list a year's archives beside the ministry's page", async ({ page }) => {

@@ -1,9 +1,9 @@
 import { BackendError } from '@/domain/backend/BackendError';
 import { type AttemptSnapshot, itemAnswerSchema } from '@/domain/simulations/attemptSchemas';
 import {
-  acceptSubmission,
   applyAssessment,
   createAttempt,
+  receiveSubmission,
 } from '@/domain/simulations/attemptTransitions';
 import { createAttemptResponse } from '@/domain/simulations/createAttemptResponse';
 import { gradeAttempt } from '@/domain/simulations/gradeAttempt';
@@ -53,7 +53,7 @@ export class FakeSimulationServer {
         .filter(([path]) => path.includes('/simulationAnswers/'))
         .map(([, fields]) => itemAnswerSchema.parse(fields));
       const submission = { ...input, answers: [...input.answers, ...autosavedAnswers] };
-      const submitted = acceptSubmission(this.getSnapshot(), sections, submission);
+      const submitted = receiveSubmission(this.getSnapshot(), sections, submission, this.nowMs);
       return storeSnapshot(gradeAttempt(submitted, sections));
     });
     return services;

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
+import { SymbolRow } from '@/components/exercises/math/SymbolRow';
 import { QuestionCard } from '@/components/simulations/QuestionCard';
 import { BackendError } from '@/domain/backend/BackendError';
 import { SUBMIT_SIMULATION } from '@/domain/simulations/simulationContracts';
@@ -18,6 +19,9 @@ import {
 } from '@/test/simulationActions';
 import { MATH_PAPER, PAPER_DURATION_MS, ROMANIAN_PAPER } from '@/test/simulationFixtures';
 
+jest.mock('@/components/exercises/math/SymbolRow', () => ({
+  SymbolRow: jest.fn(jest.requireActual('@/components/exercises/math/SymbolRow').SymbolRow),
+}));
 jest.mock('@/components/simulations/QuestionCard', () => ({
   QuestionCard: jest.fn(jest.requireActual('@/components/simulations/QuestionCard').QuestionCard),
 }));
@@ -51,11 +55,12 @@ it('keeps an answer when the app is killed offline one second after typing', asy
 });
 
 it('becomes submitted and then graded, with a chapter chart, when the timer reaches 0', async () => {
-  const { services } = await startSimulation();
+  const { services, server } = await startSimulation();
   await typeAnswer('4');
   await setIsOnline(services, false);
 
-  services.clock.setNowMs(DEADLINE_AT);
+  server.nowMs = DEADLINE_AT;
+  services.clock.setNowMs(server.nowMs);
   await screen.findByText('Lucrare predată', {}, TICK_WAIT_OPTIONS);
   await setIsOnline(services, true);
 
@@ -68,7 +73,8 @@ it('submits once when the deadline passes in the background, with the runner clo
   await typeAnswer('4');
   await restartApp(services);
 
-  services.clock.setNowMs(DEADLINE_AT + millisecondsInHour);
+  server.nowMs = DEADLINE_AT + millisecondsInHour;
+  services.clock.setNowMs(server.nowMs);
 
   await waitFor(() => expect(server.snapshot?.attempt.scaleScore).toBe(15), TICK_WAIT_OPTIONS);
   await restartApp(services);
@@ -76,13 +82,45 @@ it('submits once when the deadline passes in the background, with the runner clo
 });
 
 it('submits at start when the deadline passed while the app was closed', async () => {
-  const { services } = await startSimulation();
+  const { services, server } = await startSimulation();
   await typeAnswer('4');
 
-  services.clock.setNowMs(DEADLINE_AT + millisecondsInDay);
+  server.nowMs = DEADLINE_AT + millisecondsInDay;
+  services.clock.setNowMs(server.nowMs);
   await restartApp(services, ATTEMPT_PATH);
 
   expect(await findScore(15)).toBeOnTheScreen();
+});
+
+describe("when only the device's clock passes the deadline", () => {
+  async function reopenAfterClockJump() {
+    const { services, server } = await startSimulation();
+    await typeAnswer('4');
+    await setIsOnline(services, false);
+    services.clock.setNowMs(DEADLINE_AT + millisecondsInDay);
+    await screen.findByText('Lucrare predată', {}, TICK_WAIT_OPTIONS);
+    server.nowMs += millisecondsInHour;
+    await setIsOnline(services, true);
+    await screen.findByText(/Mai ai timp/, {}, TICK_WAIT_OPTIONS);
+    return { services, server };
+  }
+
+  it("reopens the paper with its answers and the server's remaining time", async () => {
+    await reopenAfterClockJump();
+
+    expect(await findTimer('2:00:00')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('4')).toBeOnTheScreen();
+  });
+
+  it("grades a later edit at the server's deadline", async () => {
+    const { services, server } = await reopenAfterClockJump();
+    await typeAnswer('5');
+
+    server.nowMs += 2 * millisecondsInHour;
+    services.clock.setNowMs(services.clock.getNowMs() + 2 * millisecondsInHour);
+
+    expect(await findScore(10)).toBeOnTheScreen();
+  });
 });
 
 it('grades an offline submission after reconnecting the next day', async () => {
@@ -181,6 +219,16 @@ it('does not render the question again on a keystroke or a tick', async () => {
   await findTimer('2:59:59');
 
   expect(QuestionCard).not.toHaveBeenCalled();
+});
+
+it('does not render the final answer again on a keystroke in the working', async () => {
+  await startSimulation();
+  await pressButton(/Adaugă rezolvarea/);
+  jest.mocked(SymbolRow).mockClear();
+
+  await typeAnswer('Notez', 'Rezolvarea ta');
+
+  expect(SymbolRow).not.toHaveBeenCalled();
 });
 
 it('resumes a running attempt from Home', async () => {

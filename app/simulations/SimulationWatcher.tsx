@@ -7,7 +7,7 @@ import { useDeadlineSubmission } from '@/hooks/simulations/useDeadlineSubmission
 /** Keeps a signed-in student's attempts current and submits them on time, on any screen. */
 export function SimulationWatcher(): null {
   const { t } = useTranslation('simulations');
-  useAttemptSync();
+  useAttemptSync(() => showToast({ tone: 'success', message: t('runner.reopened') }));
   useDeadlineSubmission(() => showToast({ tone: 'info', message: t('runner.deadlinePassed') }));
   return null;
 }

@@ -7,6 +7,9 @@ import { listPaperItems, type Paper, type PaperSection } from './paper';
 import { isAssessable } from './scoreItem';
 import { scorePaper } from './scorePaper';
 
+/** Covers the error of a device's measured clock offset. */
+export const DEADLINE_TOLERANCE_MS = 10_000;
+
 // A transition that changes nothing returns the same `snapshot` object.
 
 export function createAttempt(id: string, paper: Paper, nowMs: number): AttemptSnapshot {
@@ -65,6 +68,19 @@ export function acceptSubmission(
     },
     itemResults: { ...itemResults, ...changedResults },
   };
+}
+
+/** Declines an automatic submission while `serverNowMs` is before the deadline. */
+export function receiveSubmission(
+  snapshot: AttemptSnapshot,
+  sections: PaperSection[],
+  submission: { answers: ItemAnswer[]; submittedAt: number; isAutomatic?: boolean },
+  serverNowMs: number,
+): AttemptSnapshot {
+  const { state, deadlineAt } = snapshot.attempt;
+  const hasTimeLeft = state === 'in_progress' && serverNowMs < deadlineAt - DEADLINE_TOLERANCE_MS;
+  if (submission.isAutomatic && hasTimeLeft) return snapshot;
+  return acceptSubmission(snapshot, sections, submission);
 }
 
 /** Submits the autosaved `answers` of an attempt in progress, or expires it when they are blank. */

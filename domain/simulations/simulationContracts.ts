@@ -42,12 +42,15 @@ export const GET_SIMULATION = {
   outputSchema: attemptResponseSchema,
 } satisfies CallableContract;
 
+/** Responds with the attempt still in progress when it declines a premature submission. */
 export const SUBMIT_SIMULATION = {
   name: 'submitSimulation',
   inputSchema: z.object({
     attemptId: attemptIdSchema,
     submittedAt: instantSchema,
     answers: z.array(itemAnswerSchema).max(MAX_ANSWER_COUNT),
+    /** True when the device's timer submitted, and not the student. */
+    isAutomatic: z.boolean().optional(),
   }),
   outputSchema: attemptResponseSchema,
 } satisfies CallableContract;

@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import { useServices } from '@/hooks/useServices';
@@ -8,13 +8,20 @@ import { runInBackground } from '@/store/simulations/runInBackground';
 import { selectCompletedRequests, storeQueuedResponses } from '@/store/simulations/storeResponses';
 
 /** Stores queued responses, and refreshes the attempts at start, on foreground and on reconnect. */
-export function useAttemptSync(): void {
+export function useAttemptSync(onReopen: () => void): void {
   const dispatch = useAppDispatch();
   const { auth, networkMonitor } = useServices();
   const completedRequests = useAppSelector(selectCompletedRequests);
 
+  const handleReopen = useEffectEvent(() => {
+    // The server's time in a queued response is stale if the app was suspended in between.
+    dispatch(runInBackground(refreshClockOffsets()));
+    onReopen();
+  });
+
   useEffect(() => {
-    if (completedRequests.length > 0) dispatch(runInBackground(storeQueuedResponses()));
+    if (completedRequests.length === 0) return;
+    dispatch(runInBackground(storeQueuedResponses(() => handleReopen())));
   }, [completedRequests, dispatch]);
 
   useEffect(

@@ -17,7 +17,7 @@ export function useDeadlineSubmission(onDeadline: () => void): void {
 
   useEffect(() => {
     if (overdueAttemptId === '') return;
-    dispatch(runInBackground(submitAttempt(overdueAttemptId)));
+    dispatch(runInBackground(submitAttempt(overdueAttemptId, { isAutomatic: true })));
     handleDeadline();
   }, [dispatch, overdueAttemptId]);
 }

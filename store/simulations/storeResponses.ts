@@ -53,11 +53,27 @@ export function storeResponse(response: AttemptResponse): AppThunk<Promise<void>
   };
 }
 
-export function storeQueuedResponses(): AppThunk<Promise<void>> {
+/** Unlocks an attempt whose automatic submission the server declined, and corrects its timer. */
+function reopenAttempt({ attempt, serverNowMs }: AttemptResponse): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const session = selectRecord(getState(), 'simulationSessions', attempt.id);
+    const clockOffsetMs = serverNowMs - clock.getNowMs();
+    if (session) dispatch(saveRecord('simulationSessions', { ...session, clockOffsetMs }));
+    dispatch(saveRecord('simulationAttempts', attempt));
+    dispatch(removeRequest(SUBMIT_SIMULATION, attempt.id));
+  };
+}
+
+export function storeQueuedResponses(onReopen?: () => void): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     for (const { contract, requestId } of selectCompletedRequests(getState())) {
       const request = selectRequestState(getState(), contract, requestId);
       if (request?.status !== 'completed') continue;
+      if (contract === SUBMIT_SIMULATION && request.output.attempt.state === 'in_progress') {
+        dispatch(reopenAttempt(request.output));
+        onReopen?.();
+        continue;
+      }
 
       await dispatch(storeResponse(request.output));
       await dispatch(flushWrites());

@@ -10,7 +10,10 @@ import { selectClockOffsetMs } from './attemptSelectors';
 import { loadAttemptRecords } from './loadAttemptRecords';
 
 /** Queues this device's answers once, and locks them. Rejects when they cannot be read. */
-export function submitAttempt(attemptId: string): AppThunk<Promise<void>> {
+export function submitAttempt(
+  attemptId: string,
+  { isAutomatic = false } = {},
+): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     await dispatch(loadAttemptRecords(attemptId));
     const state = getState();
@@ -19,7 +22,8 @@ export function submitAttempt(attemptId: string): AppThunk<Promise<void>> {
 
     const answers = selectAnswers(state, attemptId).map((answer) => itemAnswerSchema.parse(answer));
     const submittedAt = clock.getNowMs() + selectClockOffsetMs(state, attemptId);
-    dispatch(enqueueRequest(SUBMIT_SIMULATION, attemptId, { attemptId, submittedAt, answers }));
+    const input = { attemptId, submittedAt, answers, isAutomatic };
+    dispatch(enqueueRequest(SUBMIT_SIMULATION, attemptId, input));
     if (attempt.state === 'in_progress') {
       dispatch(saveRecord('simulationAttempts', { ...attempt, state: 'submitted' }));
     }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { checkMathAnswer } from '@/domain/exercises/checkMathAnswer';
 import type { ItemAnswer } from '@/domain/simulations/attemptSchemas';
+import { DEADLINE_TOLERANCE_MS } from '@/domain/simulations/attemptTransitions';
 import { listPaperItems } from '@/domain/simulations/paper';
 import { TEST_NOW_MS } from '@/test/createTestServices';
 import { callHandler, createTestServerServices } from '@/test/emulator/testServer';
@@ -46,6 +47,12 @@ function startAttempt(attemptId: string = ATTEMPT_ID, paperId = MATH_PAPER.id) {
 function submitAnswers(...answers: ItemAnswer[]) {
   const input = { attemptId: ATTEMPT_ID, answers, submittedAt: services.clock.getNowMs() };
   return callHandler(submitSimulation, services, { uid, input });
+}
+
+function submitAutomaticallyAt(serverNowMs: number) {
+  services.clock.setNowMs(serverNowMs);
+  const input = { attemptId: ATTEMPT_ID, answers: [CORRECT_ANSWER], submittedAt: DEADLINE_AT };
+  return callHandler(submitSimulation, services, { uid, input: { ...input, isAutomatic: true } });
 }
 
 function assessProof(points: number[], source: 'self' | 'correction' = 'self') {
@@ -119,6 +126,25 @@ it("refuses to return another user's attempt", () =>
   expect(fetchAttempt('dan')).rejects.toMatchObject({ refusalCode: 'attemptNotFound' }));
 
 describe('submitSimulation', () => {
+  it('declines an automatic submission before the deadline, and returns no solutions', async () => {
+    const response = await submitAutomaticallyAt(DEADLINE_AT - DEADLINE_TOLERANCE_MS - 1);
+
+    expect(response.attempt.state).toBe('in_progress');
+    expect(response.solutions).toBeUndefined();
+  });
+
+  it("grades an automatic submission within the deadline's tolerance", async () => {
+    const { attempt } = await submitAutomaticallyAt(DEADLINE_AT - DEADLINE_TOLERANCE_MS);
+
+    expect(attempt).toMatchObject({ state: 'graded', scaleScore: 15 });
+  });
+
+  it('merges an early automatic submission after another device submitted', async () => {
+    await submitAnswers();
+
+    expect((await submitAutomaticallyAt(TEST_NOW_MS)).attempt.scaleScore).toBe(15);
+  });
+
   it('grades a submission that arrives a day late', async () => {
     services.clock.setNowMs(DEADLINE_AT + 24 * 60 * 60_000);
 

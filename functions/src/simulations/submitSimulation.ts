@@ -1,4 +1,4 @@
-import { acceptSubmission } from '@/domain/simulations/attemptTransitions';
+import { receiveSubmission } from '@/domain/simulations/attemptTransitions';
 import { gradeAttempt } from '@/domain/simulations/gradeAttempt';
 import { SUBMIT_SIMULATION } from '@/domain/simulations/simulationContracts';
 
@@ -13,7 +13,7 @@ export const submitSimulation = defineCallable(
     const key = { uid, attemptId: input.attemptId };
     const answers = [...input.answers, ...(await readAutosavedAnswers(firestore, key))];
     await updateAttempt(firestore, key, (snapshot, sections) =>
-      acceptSubmission(snapshot, sections, { answers, submittedAt: input.submittedAt }),
+      receiveSubmission(snapshot, sections, { ...input, answers }, clock.getNowMs()),
     );
     const gradedSnapshot = await updateAttempt(firestore, key, gradeAttempt);
     return attachPaper(gradedSnapshot, clock.getNowMs());
