@@ -13,6 +13,7 @@ import type { CorrectionDraft } from '@/domain/records/correctionDraftSchemas';
 import { getRecordPath } from '@/domain/sync/syncProtocol';
 import { usePremiumAction } from '@/hooks/subscription/usePremiumAction';
 import { usePersistedQuery } from '@/hooks/sync/usePersistedQuery';
+import { useSaveQueryData } from '@/hooks/sync/useSaveQueryData';
 import { useClockValue } from '@/hooks/useClockValue';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -21,7 +22,7 @@ import { selectRecord } from '@/store/records/recordSelectors';
 import { refreshAttempts } from '@/store/simulations/fetchAttempts';
 import { runInBackground } from '@/store/simulations/runInBackground';
 
-import { CORRECTION_LISTS_KEY, getCorrectionKey, useSaveQueryData } from './correctionQueries';
+import { CORRECTION_LISTS_KEY, getCorrectionKey } from './correctionQueries';
 import { useEntitlementRefresh } from './useEntitlementRefresh';
 
 const POLL_INTERVAL_MS = 4_000;

@@ -10,11 +10,11 @@ import type { TutorDraft } from '@/domain/records/correctionDraftSchemas';
 import { getCollectionPath } from '@/domain/sync/syncProtocol';
 import { usePremiumAction } from '@/hooks/subscription/usePremiumAction';
 import { usePersistedQuery } from '@/hooks/sync/usePersistedQuery';
+import { useSaveQueryData } from '@/hooks/sync/useSaveQueryData';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectTutorDraft, updateTutorDraft } from '@/store/corrections/tutorDrafts';
 
-import { useSaveQueryData } from './correctionQueries';
 import { useEntitlementRefresh } from './useEntitlementRefresh';
 
 const messagesSchema = z.array(tutorMessageSchema);

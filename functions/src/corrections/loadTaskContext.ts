@@ -8,6 +8,7 @@ import { hasWriting } from '@/domain/simulations/answers';
 import type { AnswerContent } from '@/domain/simulations/attemptSchemas';
 import { listItemLocations } from '@/domain/simulations/itemLocations';
 import { getAttainableRubric } from '@/domain/simulations/scoreItem';
+import { TRACK_SUBJECT_IDS } from '@/domain/simulations/tracks';
 import { CORRECTION_TASKS } from '@/generated/server/correctionTasks';
 
 import { RefusalError } from '../platform/errors';
@@ -39,7 +40,7 @@ async function loadSimulationContext(
   return {
     task: {
       ...item,
-      subjectId: track === 'ro' ? 'romanian' : 'mathematics',
+      subjectId: TRACK_SUBJECT_IDS[track],
       title: `Simularea ${paperNumber} · ${item.label}`,
       prompt: passage === undefined ? item.prompt : `${passage}\n\n${item.prompt}`,
     },
