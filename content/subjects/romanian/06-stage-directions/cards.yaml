@@ -34,3 +34,11 @@
   lessonId: ro-stage-directions
   front: Ce este actul unei piese de teatru?
   back: O diviziune mare a acțiunii, alcătuită de obicei din mai multe scene.
+- id: ro-stage-directions-card-10
+  lessonId: ro-stage-directions
+  front: Ce este cronica de spectacol?
+  back: "Un articol care prezintă și evaluează argumentat o montare: regia, jocul actorilor și scenografia."
+- id: ro-stage-directions-card-11
+  lessonId: ro-stage-directions
+  front: Ce creează scenograful unui spectacol?
+  back: Decorul și costumele.

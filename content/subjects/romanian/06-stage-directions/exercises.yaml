@@ -200,3 +200,38 @@
 
     Totodată, ele dezvăluie sentimentele pe care personajele nu le rostesc. Gestul repetat al potrivirii fularului arată grija mamei, iar notația „privind în pământ” sugerează stânjeneala fiului. Elementele paraverbale „după o pauză, cu glas stins” și ștergerea lacrimilor contrazic replica „Eu sunt bine”, evidențiind o durere ascunsă din iubire.
   explanation: Grupează notațiile în două categorii, cadrul și trăirile personajelor, și interpretează câte un exemplu.
+- id: ro-stage-directions-13
+  lessonId: ro-stage-directions
+  type: matching
+  difficulty: 1
+  points: 4
+  prompt: Asociază fiecare om de teatru cu sarcina lui.
+  pairs:
+    - { left: dramaturgul, right: scrie piesa }
+    - { left: regizorul, right: stabilește viziunea montării }
+    - { left: scenograful, right: creează decorul și costumele }
+    - { left: cronicarul, right: evaluează spectacolul în presă }
+  explanation: Textul îi aparține dramaturgului, spectacolul este creația echipei conduse de regizor, iar cronica îl judecă pentru public.
+- id: ro-stage-directions-14
+  lessonId: ro-stage-directions
+  type: multipleChoice
+  difficulty: 2
+  points: 2
+  prompt: Care enunț exprimă o judecată specifică unei cronici de spectacol?
+  answer: Ritmul lent ales de regizor stinge hazul ultimului act.
+  distractors:
+    - text: În ultimul act, scrisoarea se întoarce la cea care o pierduse.
+      feedback: Enunțul rezumă subiectul piesei.
+    - text: Prefectul intră prin stânga și se oprește lângă ușă.
+      feedback: Enunțul indică o mișcare, fără să o evalueze.
+    - text: Dramaturgul își construiește magistral tipurile comice.
+      feedback: Judecata privește textul literar, nu o montare.
+  explanation: Cronica apreciază alegerile dintr-o anumită montare, precum ritmul, jocul actorilor sau decorul.
+- id: ro-stage-directions-15
+  lessonId: ro-stage-directions
+  type: trueFalse
+  difficulty: 2
+  points: 2
+  prompt: Două spectacole care păstrează toate replicile aceleiași piese transmit în mod necesar aceeași viziune.
+  answer: false
+  explanation: Tonul, gesturile, decorul și lumina pot schimba înțelesul replicilor. Fiecare montare este o interpretare a textului.

@@ -34,3 +34,11 @@
   lessonId: ro-essay
   front: Care criteriu de redactare valorează cel mai mult în eseul literar?
   back: Abilitățile de analiză și de argumentare, cu 3 puncte.
+- id: ro-essay-card-10
+  lessonId: ro-essay
+  front: Care sunt cele trei genuri literare?
+  back: Epic, liric și dramatic.
+- id: ro-essay-card-11
+  lessonId: ro-essay
+  front: Ce specii studiate poți alege când eseul cere un „text narativ”?
+  back: Basmul cult, nuvela sau romanul, toate din genul epic.

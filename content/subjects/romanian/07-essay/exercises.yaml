@@ -239,3 +239,37 @@
 
     În concluzie, Ghiță este un personaj complex, construit prin urmărirea atentă a unei conștiințe care cedează. Destinul său exprimă convingerea lui Slavici că pierderea măsurii duce la pierderea de sine.
   explanation: Modelul dă fiecărui reper paragrafele lui și le deschide cu termenii cerinței. Poți alege orice nuvelă studiată, de exemplu „Alexandru Lăpușneanul”.
+- id: ro-essay-13
+  lessonId: ro-essay
+  type: matching
+  difficulty: 1
+  points: 3
+  prompt: Asociază fiecare gen literar cu felul în care comunică.
+  pairs:
+    - { left: epic, right: un narator relatează întâmplări }
+    - { left: liric, right: un eu își exprimă trăirile }
+    - { left: dramatic, right: personajele vorbesc și acționează pe scenă }
+  explanation: Genul se recunoaște după cine vorbește în text și după scopul în care o face.
+- id: ro-essay-14
+  lessonId: ro-essay
+  type: multipleChoice
+  difficulty: 2
+  points: 2
+  prompt: Eseul cere construcția unui personaj dintr-un „text narativ studiat”. Ce operă respectă cerința?
+  answer: „Moara cu noroc”
+  distractors:
+    - text: „O scrisoare pierdută”
+      feedback: Are personaje și acțiune, dar este un text dramatic.
+    - text: „Iona”
+      feedback: Este o piesă de teatru, deși are forma unui monolog.
+    - text: „Floare albastră”
+      feedback: Este un text poetic, din genul liric.
+  explanation: „Text narativ” trimite la genul epic, deci poți alege un basm, o nuvelă sau un roman.
+- id: ro-essay-15
+  lessonId: ro-essay
+  type: trueFalse
+  difficulty: 2
+  points: 2
+  prompt: În terminologia școlară, comedia este un gen literar, iar dramaticul este una dintre speciile ei.
+  answer: false
+  explanation: Raportul este invers. Dramaticul este genul, iar comedia și drama sunt specii ale lui.

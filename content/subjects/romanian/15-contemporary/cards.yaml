@@ -70,3 +70,11 @@
   lessonId: ro-postmodernism
   front: Ce carte din 1984 are subtitlul „roman împotriva memoriei”?
   back: „Zmeura de câmpie”, de Mircea Nedelciu.
+- id: ro-postwar-poetry-card-10
+  lessonId: ro-postwar-poetry
+  front: Ce aduc poeții optzeciști în locul metaforei solemne a neomoderniștilor?
+  back: Viața de zi cu zi, vorbirea străzii, ironia și trimiterile la alte opere.
+- id: ro-postwar-poetry-card-11
+  lessonId: ro-postwar-poetry
+  front: Cine a scris „Poema chiuvetei” și cărei orientări îi aparține textul?
+  back: Mircea Cărtărescu. Textul aparține postmodernismului.

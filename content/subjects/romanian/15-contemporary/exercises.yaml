@@ -369,3 +369,47 @@
 
     A doua trăsătură este autoreferențialitatea. Naratorul își întrerupe relatarea pentru a comenta ironic felul în care este construit textul și are în vedere reacțiile cititorului. Căutarea originilor devine totodată povestea scrierii unui roman.
   explanation: Anul apariției nu ajunge pentru încadrare. Numește două procedee și arată cum apar în carte.
+- id: ro-postwar-poetry-13
+  lessonId: ro-postwar-poetry
+  type: trueFalse
+  difficulty: 1
+  points: 2
+  prompt: În poezia română, postmodernismul se afirmă după neomodernism.
+  answer: true
+  explanation: Neomodernismul aparține generației anilor 1960, iar postmodernismul se impune în jurul anului 1980, prin optzeciști.
+- id: ro-postwar-poetry-14
+  lessonId: ro-postwar-poetry
+  type: multipleChoice
+  difficulty: 2
+  points: 2
+  prompt: În „Poema chiuvetei”, iubirea unui obiect de bucătărie pentru o stea trimite în joacă la „Luceafărul”. Cum se numește o asemenea legătură între opere?
+  answer: intertextualitate
+  distractors:
+    - text: sinestezie
+      feedback: Sinestezia contopește senzații diferite.
+    - text: paralelism sintactic
+      feedback: Paralelismul reia o construcție în interiorul aceluiași text.
+    - text: ingambament
+      feedback: Ingambamentul continuă un enunț în versul următor.
+  explanation: Cărtărescu se bazează pe faptul că cititorul recunoaște modelul eminescian și observă schimbarea lui ironică.
+- id: ro-postwar-poetry-15
+  lessonId: ro-postwar-poetry
+  type: multipleChoice
+  difficulty: 3
+  points: 2
+  prompt: |-
+    Ce justifică încadrarea acestor versuri în postmodernism?
+
+    > [!SOURCE]
+    > Pe lângă blocuri fără soț
+    > treceam cu plasa de cartofi,
+    > iar tu, madam, nici că-mi ieșeai la geam.
+  answer: Un vers celebru este rescris ironic, într-un decor banal.
+  distractors:
+    - text: Un sentiment abstract capătă trup printr-o metaforă solemnă.
+      feedback: Concretizarea abstractului este neomodernistă, iar tonul de aici este glumeț.
+    - text: Munca și viața cartierului sunt lăudate în numele maselor.
+      feedback: Lozinca și vocea colectivă țin de proletcultism.
+    - text: Natura ocrotitoare ia parte la suferința îndrăgostitului.
+      feedback: Cadrul natural romantic a fost înlocuit tocmai de blocuri.
+  explanation: Versurile parodiază „Pe lângă plopii fără soț”, de Eminescu. Intertextualitatea, ironia și cotidianul sunt trăsături postmoderne.
