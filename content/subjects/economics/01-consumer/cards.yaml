@@ -70,3 +70,15 @@
   lessonId: econ-utility
   front: Care este condiția de echilibru a consumatorului?
   back: $\frac{U_{mgX}}{P_X}=\frac{U_{mgY}}{P_Y}$, cu întregul venit cheltuit.
+- id: econ-needs-resources-card-10
+  lessonId: econ-needs-resources
+  front: Ce sunt serviciile nemarfare?
+  back: Servicii oferite gratuit sau aproape gratuit, finanțate din impozite ori din contribuții voluntare.
+- id: econ-needs-resources-card-11
+  lessonId: econ-needs-resources
+  front: Ce funcții economice au administrațiile publice?
+  back: Produc servicii nemarfare și redistribuie veniturile.
+- id: econ-needs-resources-card-12
+  lessonId: econ-needs-resources
+  front: Ce sunt administrațiile private?
+  back: Organizații fără scop lucrativ, precum asociațiile și fundațiile, care oferă servicii nemarfare din contribuții voluntare.

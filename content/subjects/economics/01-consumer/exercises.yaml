@@ -348,3 +348,45 @@
 
     X aduce $40+32+24+20=116$, iar Y aduce $18+14+10=42$. Utilitatea totală este **158**.
   explanation: Cumpără unitățile în ordinea descrescătoare a utilității pe unitatea monetară, până când epuizezi venitul.
+- id: econ-needs-resources-13
+  lessonId: econ-needs-resources
+  type: matching
+  difficulty: 1
+  points: 4
+  prompt: Asociază fiecare sector instituțional cu funcția lui principală.
+  pairs:
+    - { left: gospodăriile, right: consumul }
+    - { left: firmele nefinanciare, right: producția de mărfuri }
+    - { left: băncile, right: transformarea economiilor în credite }
+    - { left: administrațiile publice, right: redistribuirea veniturilor }
+  explanation: Agenții economici se grupează în sectoare după ceea ce fac în principal, chiar dacă au și alte activități.
+- id: econ-needs-resources-14
+  lessonId: econ-needs-resources
+  type: multipleChoice
+  difficulty: 2
+  points: 3
+  prompt: O fundație oferă meditații gratuite, plătite din donații. Din ce sector instituțional face parte?
+  answer: administrațiile private
+  distractors:
+    - text: administrațiile publice
+      feedback: Acestea se finanțează mai ales din impozite, nu din donații.
+    - text: firmele nefinanciare
+      feedback: Firmele își vând serviciile și urmăresc profitul.
+    - text: instituțiile financiare
+      feedback: Fundația strânge bani, dar nu acordă credite și nu asigură riscuri.
+  explanation: Serviciile nemarfare finanțate din contribuții voluntare sunt specifice administrațiilor private.
+- id: econ-needs-resources-15
+  lessonId: econ-needs-resources
+  type: multipleChoice
+  difficulty: 3
+  points: 3
+  prompt: Trecătorii nu plătesc un preț pentru iluminatul străzii, asigurat de primărie. Cum se încadrează acest serviciu?
+  answer: bun economic nemarfar
+  distractors:
+    - text: bun economic marfar
+      feedback: Serviciul nu le este vândut celor care îl folosesc.
+    - text: bun liber, fiind gratuit
+      feedback: Pentru iluminat se consumă resurse rare.
+    - text: resursă primară naturală
+      feedback: Iluminatul este produs de oameni.
+  explanation: Serviciul este economic fiindcă se obține cu un consum de resurse și este nemarfar fiindcă se plătește din impozite, nu printr-un preț.
