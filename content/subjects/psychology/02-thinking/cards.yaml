@@ -34,3 +34,11 @@
   lessonId: psy-thinking
   front: Care sunt stadiile dezvoltării gândirii la Piaget?
   back: Senzoriomotor, preoperațional, al operațiilor concrete și al operațiilor formale.
+- id: psy-thinking-card-10
+  lessonId: psy-thinking
+  front: Cum ajută analogia înțelegerea?
+  back: Explică un lucru nou după modelul unuia familiar, de exemplu curentul electric prin curgerea apei.
+- id: psy-thinking-card-11
+  lessonId: psy-thinking
+  front: De ce este înțelegerea socotită funcția esențială a gândirii?
+  back: Fără descoperirea legăturilor esențiale nu se pot forma noțiuni și nu se pot rezolva probleme.

@@ -172,3 +172,42 @@
 
     Memoria oferă gândirii materialul de lucru. Andrei poate extinde concluzia la toate basmele pentru că își reactualizează lecturile anterioare și le compară cu cele noi.
   explanation: Pornește de la verbe și leagă fiecare acțiune mintală de definiția unei operații.
+- id: psy-thinking-13
+  lessonId: psy-thinking
+  type: fillInBlank
+  difficulty: 1
+  points: 2
+  prompt: Sorin pricepe cum lucrează inima după modelul unei pompe, pe care o cunoaște bine. Acest mecanism al înțelegerii, bazat pe transferul de la un caz la altul asemănător, se numește {{1}}.
+  blanks:
+    - { kind: text, value: analogie, alternatives: [analogia, raționament analogic, raționament prin analogie] }
+  explanation: Prin analogie, relațiile dintr-un lucru familiar sunt folosite pentru a explica unul nou.
+- id: psy-thinking-14
+  lessonId: psy-thinking
+  type: multipleChoice
+  difficulty: 2
+  points: 3
+  prompt: Care elev ajunge la înțelegere prin analogie?
+  answer: Dana își explică ochiul după modelul aparatului foto.
+  distractors:
+    - text: Matei desparte mintal ochiul în părțile lui componente.
+      feedback: Desfacerea întregului în părți este analiză.
+    - text: Ilinca încadrează ochiul în clasa organelor de simț.
+      feedback: Ea raportează cazul la o clasă, nu la un alt caz asemănător.
+    - text: Victor repetă definiția ochiului până o știe pe de rost.
+      feedback: Repetarea mecanică ține de memorie și nu asigură înțelegerea.
+  explanation: Analogia leagă două lucruri diferite care funcționează asemănător. Cristalinul are rolul lentilei, iar retina, pe al senzorului.
+- id: psy-thinking-15
+  lessonId: psy-thinking
+  type: multipleChoice
+  difficulty: 3
+  points: 3
+  prompt: Ce argument susține ideea că înțelegerea este funcția esențială a gândirii?
+  answer: Fără sesizarea legăturilor dintre date nu poți rezolva o problemă nouă.
+  distractors:
+    - text: Fără înțelegere, stimulii nu pot acționa asupra organelor de simț.
+      feedback: Senzațiile apar și când nu înțelegi ce le provoacă.
+    - text: Fără înțelegere, niciun text nu poate fi memorat și apoi reprodus întocmai.
+      feedback: Memorarea mecanică este posibilă și fără înțelegere.
+    - text: Înțelegerea se produce întotdeauna imediat și fără niciun efort.
+      feedback: Înțelegerea discursivă cere timp și etape.
+  explanation: Formarea noțiunilor și rezolvarea problemelor presupun descoperirea relațiilor esențiale, adică tocmai înțelegerea.
