@@ -106,3 +106,11 @@
   lessonId: geo-europe-world
   front: Ce este delocalizarea industriei?
   back: Mutarea producției în țări cu costuri mai mici.
+- id: geo-europe-world-card-10
+  lessonId: geo-europe-world
+  front: Prin ce diferă internaționalizarea de mondializare?
+  back: Internaționalizarea extinde o activitate dincolo de granițele unei țări. Mondializarea o răspândește la scara întregii lumi.
+- id: geo-europe-world-card-11
+  lessonId: geo-europe-world
+  front: Ce este o companie transnațională?
+  back: O firmă care își împarte activitatea între filiale din mai multe state.

@@ -494,3 +494,48 @@
   blanks:
     - { kind: number, value: '40', unit: mii de euro }
   explanation: Cele 360 de miliarde înseamnă 360.000 de milioane. Împărțite la 9 milioane de locuitori, dau 40.000 de euro, adică 40 de mii.
+- id: geo-europe-world-13
+  lessonId: geo-europe-world
+  type: multipleChoice
+  difficulty: 1
+  points: 2
+  prompt: Ce termen se folosește adesea ca sinonim al globalizării?
+  answer: mondializare
+  distractors:
+    - text: regionalizare
+      feedback: Regionalizarea privește numai o parte a lumii sau a unei țări.
+    - text: urbanizare
+      feedback: Urbanizarea este creșterea orașelor și a populației lor.
+    - text: privatizare
+      feedback: Privatizarea trece bunuri de la stat la particulari.
+  explanation: Ambii termeni numesc extinderea legăturilor economice și culturale la scara întregii lumi.
+- id: geo-europe-world-14
+  lessonId: geo-europe-world
+  type: multipleChoice
+  difficulty: 2
+  points: 2
+  prompt: O fabrică de mobilă își păstrează toată producția în România, dar începe să vândă și în Austria. Ce proces ilustrează?
+  answer: internaționalizarea activității
+  distractors:
+    - text: delocalizarea producției
+      feedback: Fabrica nu s-a mutat în altă țară.
+    - text: formarea unei companii transnaționale
+      feedback: Firma doar exportă; nu are filiale în alte state.
+    - text: naționalizarea întreprinderii
+      feedback: Firma nu a trecut în proprietatea statului.
+  explanation: Exportul este cea mai simplă cale prin care o activitate trece dincolo de granițele unei țări.
+- id: geo-europe-world-15
+  lessonId: geo-europe-world
+  type: multipleChoice
+  difficulty: 2
+  points: 2
+  prompt: Cum le ajută integrarea în Uniunea Europeană pe statele mici să facă față globalizării?
+  answer: Negociază acorduri comerciale ca o singură piață mare.
+  distractors:
+    - text: Renunță la schimburile comerciale cu celelalte continente.
+      feedback: Uniunea este unul dintre marii participanți la comerțul mondial.
+    - text: Își stabilesc fiecare propriile taxe vamale la import.
+      feedback: Statele membre au un tarif vamal comun.
+    - text: Nu mai au nevoie de materii prime din afara Europei.
+      feedback: Uniunea rămâne dependentă de energie și de materii prime importate.
+  explanation: O piață de circa 450 de milioane de locuitori cântărește în negocieri mult mai mult decât fiecare stat luat separat.
