@@ -11,6 +11,7 @@ const SCREENSHOT_VARIANTS = [
   { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 } },
 ] as const;
 
+/** The page receives a new theme or size with its next frame, which a busy machine delays. */
 function waitForFrame(page: Page) {
   return page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
 }
@@ -20,10 +21,7 @@ async function saveScreenshots(page: Page, screenName: string) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
-    // On a busy machine, the render for the new theme or size outlasts the timeout.
-    await page.evaluate(
-      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2_000 })),
-    );
+    await waitForFrame(page);
     await page.screenshot({ path: `screenshots/${screenName}.${name}.png` });
   }
 }
