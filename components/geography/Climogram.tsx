@@ -13,12 +13,12 @@ import { formatNumber, listMonthlyValues } from '@/domain/geography/climate';
 import {
   AXIS_SECTION_COUNT,
   getPlotHeights,
+  listMonthLabels,
   MIN_AXIS_TEMPERATURE_C,
   TEMPERATURE_STEP_C,
 } from '@/domain/geography/climogramAxes';
 import type { Station } from '@/domain/geography/questionTypes';
 
-const MONTH_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X', 'XI', 'XII'];
 const AXIS_LABEL_WIDTH = 34;
 /** The line's canvas starts under the axis labels, and without this ends before December. */
 const PADDING_BAR = { value: 0, barWidth: AXIS_LABEL_WIDTH };
@@ -53,7 +53,8 @@ export const Climogram = memo(function Climogram({
   const plotWidth = width - 2 * AXIS_LABEL_WIDTH;
 
   const { barHeights, lineHeights } = getPlotHeights(station, precipitationStepMm);
-  const bars = barHeights.map((value, index) => ({ value, label: MONTH_NUMERALS[index] }));
+  const monthLabels = listMonthLabels(plotWidth);
+  const bars = barHeights.map((value, index) => ({ value, label: monthLabels[index] }));
   const spokenValues = listMonthlyValues(station)
     .map(({ month, temperature, precipitation }) => `${month}: ${temperature}, ${precipitation}`)
     .join('; ');

@@ -46,6 +46,7 @@ export function StationFigures({ station }: { station: Station }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  cell: { flex: 1 },
+  // Enlarged text moves a whole cell to the next line instead of breaking a word.
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  cell: { flexGrow: 1, minWidth: '33%' },
 });
