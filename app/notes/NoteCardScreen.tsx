@@ -1,21 +1,16 @@
-import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PackPickerSheet } from '@/app/flashcards/PackPickerSheet';
 import type { StackScreenProps } from '@/app/navigation/routeTypes';
 import { CardFields } from '@/components/flashcards/CardFields';
 import { DiscardCardDialog } from '@/components/flashcards/DiscardCardDialog';
+import { NoteLinePicker } from '@/components/notes/NoteLinePicker';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { parseCardSides } from '@/domain/flashcards/textValidation';
 import type { CardContent } from '@/domain/records/cardSchema';
-import { convertHtmlToText } from '@/domain/text/convertHtmlToText';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useAppSelector } from '@/hooks/useStore';
 import { findLesson } from '@/services/content/contentIndex';
@@ -28,11 +23,14 @@ type FormProps = { lessonId: string; lessonTitle: string; onBack: () => void };
 function NoteCardForm({ lessonId, lessonTitle, onBack }: FormProps): ReactElement {
   const { t } = useTranslation('notes');
   const noteHtml = useAppSelector((state) => selectRecord(state, 'notes', lessonId)?.html ?? '');
-  const noteLines = convertHtmlToText(noteHtml).split('\n').filter(Boolean);
   const [content, setContent] = useState<CardContent>({ front: '', back: '', textFormat: 'plain' });
   const [isErrorVisible, setIsErrorVisible] = useState(false);
   const [submittedCard, setSubmittedCard] = useState<CardContent | null>(null);
   const { dialogProps, closeScreen } = useDiscardGuard(content.front !== '' || content.back !== '');
+
+  const appendToBack = useCallback((line: string): void => {
+    setContent((previous) => ({ ...previous, back: `${previous.back}\n${line}`.trim() }));
+  }, []);
 
   function submitCard(): void {
     const sides = parseCardSides(content);
@@ -50,18 +48,7 @@ function NoteCardForm({ lessonId, lessonTitle, onBack }: FormProps): ReactElemen
         isErrorVisible={isErrorVisible}
         onChange={(side, text) => setContent({ ...content, [side]: text })}
       />
-      <SectionHeader title={t('card.lines')} caption={t('card.linesHint')} />
-      <Card>
-        {noteLines.map((line, index) => (
-          <ListRow
-            key={index}
-            title={line}
-            trailing={<Icon icon={Plus} color="primaryText" />}
-            hasChevron={false}
-            onPress={() => setContent({ ...content, back: `${content.back}\n${line}`.trim() })}
-          />
-        ))}
-      </Card>
+      <NoteLinePicker noteHtml={noteHtml} onPick={appendToBack} />
       {submittedCard && (
         <PackPickerSheet
           cards={[submittedCard]}

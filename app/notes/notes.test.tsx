@@ -1,20 +1,22 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MAX_NOTE_HTML_LENGTH } from '@/domain/records/noteSchema';
+import { convertHtmlToText } from '@/domain/text/convertHtmlToText';
 import { saveRecord } from '@/store/records/recordThunks';
 import { pressButton, renderApp, restartApp } from '@/test/renderApp';
 import { TEST_ACCOUNT } from '@/test/signInActions';
 import { webViewHandle } from '@/test/webViewMock';
 
+jest.mock('@/domain/text/convertHtmlToText', () => ({
+  convertHtmlToText: jest.fn(
+    jest.requireActual('@/domain/text/convertHtmlToText').convertHtmlToText,
+  ),
+}));
+// TenTap and Paper's input start timers that would fire outside a test's `act`.
+jest.useFakeTimers();
+
 const LESSON_ID = 'bio-cell';
 const SUBJECTS = [{ id: 'biology', syllabusVariants: [] }];
-
-/** On Android, TenTap starts a 200 ms timer at each render and never clears it. */
-const EDITOR_TIMER_MS = 250;
-
-afterAll(() => setTimeout(EDITOR_TIMER_MS));
 
 function renderWithNote(path, html = '<p>Ribozomii fac proteine</p>') {
   return renderApp({
@@ -67,6 +69,18 @@ it('does not reload the editor for its own change', async () => {
   );
 });
 
+it.each(['contentProcessDidTerminate', 'renderProcessGone'])(
+  'reopens the editor with the latest text after %s',
+  async (eventName) => {
+    await renderWithNote(`notes/${LESSON_ID}`);
+    await typeHtml('<p>Text nou</p>');
+
+    fireEvent(await findEditor(), eventName);
+
+    expect((await findEditor()).props.injectedJavaScriptBeforeContentLoaded).toContain('Text nou');
+  },
+);
+
 it('names the limit when a note is too long', async () => {
   await renderWithNote(`notes/${LESSON_ID}`);
 
@@ -107,4 +121,15 @@ it('makes a card from a line of the note', async () => {
   await pressButton('Salvează');
 
   expect(await screen.findByText(/1 card.*Din notițele mele/)).toBeOnTheScreen();
+});
+
+it('does not parse the note again on a keystroke in the card', async () => {
+  await renderWithNote(`notes/${LESSON_ID}`);
+  await pressButton('Fă un card');
+  const frontField = await screen.findByLabelText(/^Față/);
+  convertHtmlToText.mockClear();
+
+  fireEvent.changeText(frontField, 'C');
+
+  expect(convertHtmlToText).not.toHaveBeenCalled();
 });

@@ -35,7 +35,9 @@ const FORMAT_BRIDGES = [
   HistoryBridge,
 ];
 
-export function NoteEditor({ initialHtml, onChange }: NoteEditorProps): ReactElement {
+type WebViewEditorProps = NoteEditorProps & { onProcessExit: () => void };
+
+function WebViewEditor({ initialHtml, onChange, onProcessExit }: WebViewEditorProps): ReactElement {
   const { t } = useTranslation('notes');
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -75,7 +77,20 @@ export function NoteEditor({ initialHtml, onChange }: NoteEditorProps): ReactEle
       }}
       onUndo={editor.undo}
     >
-      <RichText editor={editor} aria-label={t('editorLabel')} />
+      <RichText
+        editor={editor}
+        aria-label={t('editorLabel')}
+        onContentProcessDidTerminate={onProcessExit}
+        onRenderProcessGone={onProcessExit}
+      />
     </EditorFrame>
+  );
+}
+
+/** Remounts the editor when the system ends its WebView's process, as it may in the background. */
+export function NoteEditor(props: NoteEditorProps): ReactElement {
+  const [exitCount, setExitCount] = useState(0);
+  return (
+    <WebViewEditor key={exitCount} {...props} onProcessExit={() => setExitCount(exitCount + 1)} />
   );
 }
