@@ -3,8 +3,8 @@ import { createTestServices, TEST_NOW_MS } from '@/test/createTestServices';
 import { buildDraftFields, buildScheduleFields } from '@/test/recordBuilders';
 import { startTestStore } from '@/test/startTestStore';
 
-import { findRecord } from './recordTable';
 import { selectRecord, selectRecords } from './recordSelectors';
+import { findRecord } from './recordTable';
 import { deleteRecord, saveRecord, saveRecords } from './recordThunks';
 
 const DRAFT = buildDraftFields();

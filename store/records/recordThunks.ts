@@ -2,8 +2,8 @@ import type { BaseRecord } from '@/domain/records/baseRecordSchema';
 import { COLLECTIONS, type CollectionName, type RecordFields } from '@/domain/records/collections';
 import type { AppThunk, RootState } from '@/store/createAppStore';
 
-import { findRecord } from './recordTable';
 import { selectRecord } from './recordSelectors';
+import { findRecord } from './recordTable';
 import { type RecordBatch, recordsMerged } from './recordsReducer';
 
 /**
