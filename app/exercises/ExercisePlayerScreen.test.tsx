@@ -27,6 +27,9 @@ const lessons = getSubjectOutline('biology')
 /** The first exercise of a lesson whose second exercise is also multiple choice. */
 let question: MultipleChoiceExercise;
 let structuredExercise: Exercise;
+let matchingExercise: Exercise;
+/** Has two blanks, both of which take text. */
+let blankExercise: Exercise;
 
 beforeAll(async () => {
   const { exercisesById } = await loadSubjectContent('biology');
@@ -36,7 +39,12 @@ beforeAll(async () => {
   question = lessonExercises.flatMap(([first, second]) =>
     first?.type === 'multipleChoice' && second?.type === 'multipleChoice' ? first : [],
   )[0]!;
-  structuredExercise = lessonExercises.flat().find(({ type }) => type === 'structured')!;
+  const exercises = lessonExercises.flat();
+  structuredExercise = exercises.find(({ type }) => type === 'structured')!;
+  matchingExercise = exercises.find(({ type }) => type === 'matching')!;
+  blankExercise = exercises.find(
+    ({ blanks }) => blanks?.length === 2 && blanks.every(({ kind }) => kind === 'text'),
+  )!;
 });
 
 function getLessonPath({ lessonId }: Exercise) {
@@ -149,6 +157,36 @@ it('restores a draft after a restart', async () => {
   await restartApp(services, getLessonPath(structuredExercise));
 
   expect(await screen.findByDisplayValue('Ciorna mea')).toBeOnTheScreen();
+});
+
+it('restores the text of a blank after a restart', async () => {
+  const services = await openLastExercise(blankExercise);
+  fireEvent.changeText(await screen.findByLabelText('Spațiul 1'), 'citopl');
+
+  await restartApp(services, getLessonPath(blankExercise));
+
+  expect(await screen.findByDisplayValue('citopl')).toBeOnTheScreen();
+});
+
+it('restores an unchecked match after a restart', async () => {
+  const services = await openLastExercise(matchingExercise);
+  await pressAfterGuard(/^B, /);
+
+  await restartApp(services, getLessonPath(matchingExercise));
+
+  expect(await screen.findByRole('button', { name: /^B, .*, ales$/ })).toBeOnTheScreen();
+});
+
+it('shows a missed blank empty when it returns', async () => {
+  const services = await openLastExercise(blankExercise);
+  fireEvent.changeText(await screen.findByLabelText('Spațiul 1'), 'altceva');
+  fireEvent.changeText(screen.getByLabelText('Spațiul 2'), 'altceva');
+  await pressAfterGuard('Verifică');
+  await advanceDays(services, 1);
+
+  await restartApp(services, 'exercises/missed');
+
+  expect(await screen.findByLabelText('Spațiul 1')).toHaveDisplayValue('');
 });
 
 it('returns to the self-assessment after a restart', async () => {

@@ -12,17 +12,21 @@ import type { QuestionProps } from './questionProps';
 import { TypedAnswerField } from './TypedAnswerField';
 
 export function BlanksQuestion(props: QuestionProps<FillInBlankExercise>): ReactElement {
-  const { exercise, result, onResult } = props;
+  const { exercise, initialInputs = [], result, onInputsChange, onResult } = props;
   const { blanks } = exercise;
   const { t } = useTranslation('exercises');
-  const [inputs, setInputs] = useState(() => blanks.map(() => ''));
+  const [inputs, setInputs] = useState(() =>
+    blanks.map((_blank, index) => initialInputs[index] ?? ''),
+  );
   const [checks, setChecks] = useState<(InputCheck | undefined)[]>([]);
   const firstMistakeRef = useRef<View>(null);
   const firstMistakeIndex = checks.findIndex((check) => check?.status !== 'correct');
   const hasHint = checks.some((check) => check?.status === 'unparseable');
 
   function changeInput(blankIndex: number, text: string): void {
-    setInputs(inputs.map((input, index) => (index === blankIndex ? text : input)));
+    const nextInputs = inputs.map((input, index) => (index === blankIndex ? text : input));
+    setInputs(nextInputs);
+    onInputsChange?.(nextInputs);
     setChecks(checks.map((check, index) => (index === blankIndex ? undefined : check)));
   }
 

@@ -19,13 +19,30 @@ import { OptionButton } from './OptionButton';
 import { QuestionFrame } from './QuestionFrame';
 import type { QuestionProps } from './questionProps';
 
+/** Drops an input that is no longer among the right sides, as after a correction of the content. */
+function restoreMatches(
+  { pairs }: MatchingExercise,
+  inputs: readonly string[] = [],
+): (string | undefined)[] {
+  return pairs.map((_pair, index) => pairs.find(({ right }) => right === inputs[index])?.right);
+}
+
 /** Each left side is a card. The open card lists the right sides, so both get the full width. */
 export function MatchingQuestion(props: QuestionProps<MatchingExercise>): ReactElement {
-  const { exercise, figuresByPath, attemptCount = 0, result, onResult, onSelectionChange } = props;
+  const {
+    exercise,
+    figuresByPath,
+    attemptCount = 0,
+    initialInputs,
+    result,
+    onInputsChange,
+    onResult,
+    onSelectionChange,
+  } = props;
   const { id, pairs } = exercise;
   const { t } = useTranslation('exercises');
-  const [matches, setMatches] = useState<(string | undefined)[]>(() => pairs.map(() => undefined));
-  const [openIndex, setOpenIndex] = useState(0);
+  const [matches, setMatches] = useState(() => restoreMatches(exercise, initialInputs));
+  const [openIndex, setOpenIndex] = useState(matches.indexOf(undefined));
   const visiblePairRef = useRef<View>(null);
 
   const options = shuffleOptions(
@@ -42,6 +59,7 @@ export function MatchingQuestion(props: QuestionProps<MatchingExercise>): ReactE
     nextMatches[openIndex] = option;
     setMatches(nextMatches);
     setOpenIndex(nextMatches.indexOf(undefined));
+    onInputsChange?.(nextMatches.map((match) => match ?? ''));
     onSelectionChange?.();
   }
 

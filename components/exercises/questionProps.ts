@@ -9,9 +9,10 @@ export type ExerciseViewProps<Type extends Exercise = Exercise> = {
   figuresByPath?: Record<string, string>;
   /** The number of earlier attempts, which selects the order of the options. Keep it constant. */
   attemptCount?: number;
+  /** The text of each blank, or the right side of each pair, from an earlier showing. */
+  initialInputs?: readonly string[];
+  onInputsChange?: (inputs: readonly string[]) => void;
   initialDraft?: StructuredDraft;
-  /** The stored text of the draft, which sync can change while the exercise is open. */
-  savedText?: Pick<StructuredDraft, 'text' | 'finalAnswer'>;
   /** Shown above a structured answer while the student writes it. */
   draftNotice?: ReactNode;
   /** Shown below a structured answer until it is graded. */
@@ -37,6 +38,5 @@ export type QuestionProps<Type extends Exercise> = ExerciseViewProps<Type> & {
 };
 
 export type StructuredStepProps = QuestionProps<StructuredExercise> & {
-  draft: StructuredDraft;
-  onDraftChange: (changes: Partial<StructuredDraft>) => void;
+  initialDraft: StructuredDraft;
 };

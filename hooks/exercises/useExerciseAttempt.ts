@@ -8,15 +8,21 @@ import { useTodayStartMs } from '@/hooks/useClockValue';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { recordAttempt } from '@/store/exercises/attempts';
 import { deleteDraft, selectDraft, updateDraft } from '@/store/exercises/drafts';
+import {
+  deleteUncheckedInputs,
+  saveUncheckedInputs,
+  selectUncheckedInputs,
+} from '@/store/exercises/uncheckedAnswers';
 import { selectRecord } from '@/store/records/recordSelectors';
 
 import { useInitialSelection } from './useInitialSelection';
 
 type ExerciseAttempt = {
   attemptCount: number;
+  initialInputs: string[];
   initialDraft: StructuredDraft;
-  savedText: Pick<StructuredDraft, 'text' | 'finalAnswer'> | undefined;
   feedbackNote: string | undefined;
+  onInputsChange: (inputs: readonly string[]) => void;
   onDraftChange: (changes: Partial<StructuredDraft>) => void;
   onResult: (result: ExerciseResult) => void;
 };
@@ -26,8 +32,8 @@ export function useExerciseAttempt(exerciseId: string): ExerciseAttempt {
   const { t } = useTranslation(['exercises', 'common']);
   const dispatch = useAppDispatch();
   const todayStartMs = useTodayStartMs();
+  const initialInputs = useInitialSelection((state) => selectUncheckedInputs(state, exerciseId));
   const initialDraft = useInitialSelection((state) => selectDraft(state, exerciseId));
-  const savedText = useAppSelector((state) => selectRecord(state, 'drafts', exerciseId));
   const initialProgress = useInitialSelection((state) =>
     selectRecord(state, 'exerciseProgress', exerciseId),
   );
@@ -46,12 +52,14 @@ export function useExerciseAttempt(exerciseId: string): ExerciseAttempt {
 
   return {
     attemptCount: initialProgress?.attemptCount ?? 0,
+    initialInputs,
     initialDraft,
-    savedText,
     feedbackNote: getFeedbackNote(),
+    onInputsChange: (inputs) => dispatch(saveUncheckedInputs(exerciseId, inputs)),
     onDraftChange: (changes) => dispatch(updateDraft(exerciseId, changes)),
     onResult: (result) => {
       dispatch(recordAttempt({ exerciseId, ...result }));
+      dispatch(deleteUncheckedInputs(exerciseId));
       dispatch(deleteDraft(exerciseId));
       playAnswerHaptic(result.isCorrect);
     },
