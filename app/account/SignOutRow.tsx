@@ -9,14 +9,13 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { showToast } from '@/components/ui/toast';
 import { GRADIENTS } from '@/constants/theme';
 import { useAccountContext } from '@/hooks/account/useAccountContext';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { prepareSignOut, selectHasDeviceOnlyWork } from '@/store/account/prepareSignOut';
+import { useAppDispatch } from '@/hooks/useStore';
+import { prepareSignOut } from '@/store/account/prepareSignOut';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
   const { sessionManager } = useAccountContext();
-  const hasDeviceOnlyWork = useAppSelector(selectHasDeviceOnlyWork);
 
   function showFailure(): void {
     showToast({ tone: 'error', message: t('signOut.failed') });
@@ -27,17 +26,18 @@ export function SignOutRow(): ReactElement {
     onError: showFailure,
   });
   const signOut = useMutation({ mutationFn: () => sessionManager.signOut(), onError: showFailure });
-  const pendingCount = preparation.data?.pendingCount ?? 0;
+  const { pendingCount = 0, deviceOnlyKinds = [] } = preparation.data ?? {};
+  const workList = deviceOnlyKinds.map((kind) => t(`signOut.deviceOnlyKinds.${kind}`)).join(', ');
   const warnings = [
     pendingCount > 0 && t('signOut.pendingMessage', { count: pendingCount }),
-    hasDeviceOnlyWork && t('signOut.deviceOnlyMessage'),
+    deviceOnlyKinds.length > 0 && t('signOut.deviceOnlyMessage', { workList }),
   ].filter(Boolean);
   const dialogContent =
     warnings.length > 0
       ? {
           icon: CloudAlert,
           title: t('signOut.pendingQuestion'),
-          message: warnings.join(' '),
+          message: warnings.join('\n\n'),
           confirmLabel: t('signOut.pendingConfirm'),
           isDestructive: true,
         }

@@ -70,8 +70,14 @@ export const account = {
       'One change has not reached your account and is lost if you sign out now. To keep it, sync first.',
     pendingMessage_other:
       '{{count}} changes have not reached your account and are lost if you sign out now. To keep them, sync first.',
-    deviceOnlyMessage:
-      'Photos not yet sent for correction and unsaved generated cards are only on this device, and will be lost.',
+    deviceOnlyMessage: 'If you sign out, you lose what is only on this device: {{workList}}.',
+    deviceOnlyKinds: {
+      correctionPhotos: 'photos not sent for correction',
+      tutorQuestions: 'unsent questions for the tutor',
+      generationNotes: 'text prepared for cards',
+      generatedCards: 'unsaved generated cards',
+      competitionAnswers: 'unsent competition answers',
+    },
     pendingConfirm: 'Sign out anyway',
     failed: 'Could not sign out. Try again.',
   },

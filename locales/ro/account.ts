@@ -67,8 +67,14 @@ export const account = {
       '{{count}} modificări nu au ajuns încă în cont și se pierd dacă ieși acum. Ca să le păstrezi, sincronizează mai întâi.',
     pendingMessage_other:
       '{{count}} de modificări nu au ajuns încă în cont și se pierd dacă ieși acum. Ca să le păstrezi, sincronizează mai întâi.',
-    deviceOnlyMessage:
-      'Fotografiile netrimise la corectare și cardurile generate, dar nesalvate, sunt doar pe acest dispozitiv și se pierd.',
+    deviceOnlyMessage: 'Dacă ieși, pierzi ce e doar pe acest dispozitiv: {{workList}}.',
+    deviceOnlyKinds: {
+      correctionPhotos: 'fotografiile netrimise la corectare',
+      tutorQuestions: 'întrebările netrimise tutorelui',
+      generationNotes: 'textul pregătit pentru carduri',
+      generatedCards: 'cardurile generate și nesalvate',
+      competitionAnswers: 'răspunsurile netrimise la concurs',
+    },
     pendingConfirm: 'Ieși oricum',
     failed: 'Nu am putut ieși din cont. Încearcă din nou.',
   },
