@@ -106,3 +106,15 @@
   lessonId: soc-groups
   front: Ce măsoară testul sociometric?
   back: Atracțiile și respingerile dintre membrii unui grup mic.
+- id: soc-status-role-card-10
+  lessonId: soc-status-role
+  front: Ce sunt indicatorii de status?
+  back: Caracteristici după care se recunoaște poziția socială, precum ocupația, studiile, venitul și funcția.
+- id: soc-status-role-card-11
+  lessonId: soc-status-role
+  front: Ce este un simbol de status?
+  back: Un semn care face vizibilă poziția cuiva, precum uniforma, titlul sau locuința.
+- id: soc-status-role-card-12
+  lessonId: soc-status-role
+  front: Ce este conflictul interstatus?
+  back: Ciocnirea dintre cerințele unor statusuri diferite ale aceleiași persoane, de exemplu cel profesional și cel de părinte.

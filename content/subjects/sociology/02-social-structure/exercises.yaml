@@ -505,3 +505,41 @@
 
     Conflictul este **interrol**: rolul de angajată și cel de mamă, legate de statusuri diferite, îi cer să fie în două locuri deodată.
   explanation: Numește conceptul, apoi arată ce element din text îi corespunde.
+- id: soc-status-role-13
+  lessonId: soc-status-role
+  type: multipleChoice
+  difficulty: 1
+  points: 3
+  prompt: Care serie cuprinde numai indicatori ai statusului social?
+  answer: ocupația, venitul, studiile
+  distractors:
+    - text: ocupația, temperamentul, venitul
+      feedback: Temperamentul este o însușire psihică, nu un semn al poziției sociale.
+    - text: funcția, studiile, buna dispoziție
+      feedback: Dispoziția este o stare afectivă trecătoare.
+    - text: cooperarea, competiția, conflictul
+      feedback: Acestea sunt tipuri de relații sociale.
+  explanation: Indicatorii de status sunt caracteristici observabile după care stabilești locul unei persoane în ierarhia socială.
+- id: soc-status-role-14
+  lessonId: soc-status-role
+  type: multipleChoice
+  difficulty: 2
+  points: 3
+  prompt: Ce reprezintă, pentru un sociolog, roba purtată de un judecător?
+  answer: un simbol de status
+  distractors:
+    - text: un status atribuit
+      feedback: Roba nu este o poziție, iar poziția de judecător se dobândește.
+    - text: un set de roluri
+      feedback: Setul de roluri cuprinde comportamente așteptate, nu obiecte.
+    - text: o incongruență de status
+      feedback: Nu apare nicio nepotrivire între pozițiile persoanei.
+  explanation: Roba face vizibilă poziția celui care o poartă și le arată celorlalți ce conduită să aștepte de la el.
+- id: soc-status-role-15
+  lessonId: soc-status-role
+  type: trueFalse
+  difficulty: 2
+  points: 2
+  prompt: Venitul este un indicator suficient, astfel că două persoane care câștigă la fel au întotdeauna același status social.
+  answer: false
+  explanation: Ele pot avea ocupații, studii, putere și prestigiu foarte diferite. Statusul se stabilește comparând mai mulți indicatori.

@@ -106,3 +106,23 @@
   lessonId: soc-parties-ngos
   front: Ce este un grup de presiune?
   back: O organizație care influențează deciziile publice în folosul unei categorii, fără să guverneze.
+- id: soc-state-card-10
+  lessonId: soc-state
+  front: Ce prevede principiul delegării puterii?
+  back: Poporul guvernează prin reprezentanți aleși pe o durată limitată.
+- id: soc-state-card-11
+  lessonId: soc-state
+  front: Ce prevede principiul supremației constituției?
+  back: Toate legile și autoritățile se supun legii fundamentale. Este temelia domniei legii.
+- id: soc-state-card-12
+  lessonId: soc-state
+  front: Cui îi aparține puterea, potrivit principiului suveranității naționale?
+  back: Națiunii întregi, nu unei persoane sau unui grup.
+- id: soc-parties-ngos-card-10
+  lessonId: soc-parties-ngos
+  front: Cum se clasifică organizațiile după forma de proprietate?
+  back: În publice, ale statului sau ale administrației locale, și private.
+- id: soc-parties-ngos-card-11
+  lessonId: soc-parties-ngos
+  front: Cum se clasifică organizațiile după motivul participării?
+  back: În voluntare (din convingere), utilitare (pentru un venit) și coercitive (prin constrângere).

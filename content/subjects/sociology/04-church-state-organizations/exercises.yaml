@@ -501,3 +501,78 @@
 
     Societatea civilă este necesară deoarece le permite cetățenilor să controleze autoritățile și între alegeri. De exemplu, verificarea cheltuielilor unei primării descurajează risipa și corupția.
   explanation: Criteriul hotărâtor este raportul organizației cu puterea politică.
+- id: soc-state-13
+  lessonId: soc-state
+  type: matching
+  difficulty: 1
+  points: 3
+  prompt: Asociază fiecare principiu al statului democratic cu înțelesul lui.
+  pairs:
+    - { left: suveranitatea națională, right: izvorul puterii este întregul popor }
+    - { left: pluralismul, right: mai multe partide și organizații concurează }
+    - { left: separația puterilor, right: 'legiferarea, guvernarea și judecata revin unor instituții diferite' }
+  explanation: Primul principiu arată cui îi aparține puterea, al doilea, cum se concurează pentru ea, iar al treilea, cum este împărțită în stat.
+- id: soc-state-14
+  lessonId: soc-state
+  type: multipleChoice
+  difficulty: 2
+  points: 3
+  prompt: Cetățenii nu votează ei înșiși fiecare lege, ci le încredințează această sarcină unor parlamentari, pentru patru ani. Ce principiu se aplică?
+  answer: delegarea puterii
+  distractors:
+    - text: separația puterilor
+      feedback: Aceasta privește raportul dintre instituții, nu pe cel dintre alegători și aleși.
+    - text: democrația directă
+      feedback: În democrația directă, cetățenii decid ei înșiși.
+    - text: supremația constituției
+      feedback: Situația nu compară o lege cu legea fundamentală.
+  explanation: Poporul rămâne titularul puterii, dar o exercită prin reprezentanți aleși. Principiul se mai numește guvernare reprezentativă.
+- id: soc-state-15
+  lessonId: soc-state
+  type: multipleChoice
+  difficulty: 3
+  points: 3
+  prompt: Ce rezultă din principiul supremației constituției?
+  answer: Nici majoritatea parlamentară nu poate adopta orice lege.
+  distractors:
+    - text: Legea fundamentală nu mai poate fi revizuită niciodată.
+      feedback: Constituția poate fi revizuită, după procedura pe care o prevede ea însăși.
+    - text: Șeful statului se află deasupra celorlalte legi ale țării.
+      feedback: Domnia legii îi obligă și pe conducători.
+    - text: Guvernul poate anula hotărârile judecătorești nepopulare.
+      feedback: Aceasta ar încălca independența justiției.
+  explanation: Toate legile și autoritățile se supun legii fundamentale. O lege care o contrazice poate fi înlăturată, oricâte voturi ar fi primit.
+- id: soc-parties-ngos-13
+  lessonId: soc-parties-ngos
+  type: multipleChoice
+  difficulty: 1
+  points: 3
+  prompt: Care dintre acestea este o organizație publică, după forma de proprietate?
+  answer: o prefectură
+  distractors:
+    - text: o fundație a unor medici
+      feedback: Fundația poate servi un interes public, dar este privată.
+    - text: un restaurant de familie
+      feedback: Este deschis publicului, dar aparține unor particulari.
+    - text: un sindicat al șoferilor
+      feedback: Sindicatul este o asociere a salariaților, independentă de stat.
+  explanation: Organizațiile publice aparțin statului sau administrației locale. Nu contează dacă publicul are acces la serviciile lor.
+- id: soc-parties-ngos-14
+  lessonId: soc-parties-ngos
+  type: matching
+  difficulty: 2
+  points: 3
+  prompt: Asociază fiecare situație cu tipul de organizație, după motivul participării.
+  pairs:
+    - { left: Ioana ajută fără plată într-o asociație ecologistă., right: voluntară }
+    - { left: Mihai lucrează pentru salariu într-o fabrică., right: utilitară }
+    - { left: Un condamnat își execută pedeapsa în penitenciar., right: coercitivă }
+  explanation: Întreabă-te ce îl ține pe om în organizație. Poate fi convingerea, câștigul sau constrângerea.
+- id: soc-parties-ngos-15
+  lessonId: soc-parties-ngos
+  type: trueFalse
+  difficulty: 2
+  points: 2
+  prompt: Aceeași organizație poate fi economică, după domeniu, și publică, după forma de proprietate.
+  answer: true
+  explanation: Criteriile sunt independente. O companie feroviară a statului are activitate economică și proprietar public.

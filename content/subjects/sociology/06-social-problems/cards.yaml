@@ -34,3 +34,11 @@
   lessonId: soc-problems
   front: Prin ce diferă sărăcia absolută de cea relativă?
   back: Prima înseamnă lipsa celor necesare traiului; a doua, resurse mult sub nivelul obișnuit al societății.
+- id: soc-problems-card-10
+  lessonId: soc-problems
+  front: Ce este xenofobia?
+  back: Teama și ostilitatea față de străini.
+- id: soc-problems-card-11
+  lessonId: soc-problems
+  front: Ce este sexismul?
+  back: Desconsiderarea unei persoane din cauza sexului ei. Disprețul față de femei se numește misoginism.

@@ -183,3 +183,37 @@
 
     O măsură ar fi recalificarea foștilor mineri pentru meserii căutate. Ea acționează asupra șomajului, care este cauza pierderii veniturilor.
   explanation: O explicație arată pașii prin care un fenomen îl produce sau îl agravează pe celălalt.
+- id: soc-problems-14
+  lessonId: soc-problems
+  type: matching
+  difficulty: 1
+  points: 3
+  prompt: Asociază fiecare formă de intoleranță cu descrierea ei.
+  pairs:
+    - { left: xenofobia, right: ostilitate față de străini }
+    - { left: misoginismul, right: dispreț față de femei }
+    - { left: rasismul, right: ierarhizarea oamenilor după culoarea pielii }
+  explanation: Toate judecă persoana după grupul din care face parte. Diferă criteriul după care este ales grupul.
+- id: soc-problems-15
+  lessonId: soc-problems
+  type: multipleChoice
+  difficulty: 2
+  points: 3
+  prompt: Un director respinge cea mai bine pregătită candidată, spunând că femeile nu pot conduce o echipă. Cum se încadrează fapta?
+  answer: discriminare negativă, întemeiată pe sexism
+  distractors:
+    - text: discriminare pozitivă, întemeiată pe sexism
+      feedback: Discriminarea pozitivă sprijină o categorie defavorizată.
+    - text: discriminare negativă, întemeiată pe xenofobie
+      feedback: Motivul invocat este sexul, nu originea străină.
+    - text: simplă prejudecată, rămasă fără urmări practice
+      feedback: Directorul a acționat, iar candidata a pierdut postul.
+  explanation: O prejudecată legată de sex s-a transformat într-un tratament care dezavantajează nejustificat.
+- id: soc-problems-16
+  lessonId: soc-problems
+  type: trueFalse
+  difficulty: 2
+  points: 2
+  prompt: Cineva poate avea atitudini xenofobe fără să fi comis un act de discriminare.
+  answer: true
+  explanation: Xenofobia este o atitudine. Ea duce la discriminare atunci când se transformă într-un tratament inegal.
