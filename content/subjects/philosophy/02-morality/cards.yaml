@@ -70,3 +70,11 @@
   lessonId: philo-applied-ethics
   front: Ce se confruntă în dezbaterea morală despre avort?
   back: Dreptul la viață atribuit fătului și dreptul femeii de a decide asupra propriului corp.
+- id: philo-applied-ethics-card-10
+  lessonId: philo-applied-ethics
+  front: Ce două condiții îndeplinește o problemă de etică aplicată?
+  back: Este controversată și are un caracter moral explicit.
+- id: philo-applied-ethics-card-11
+  lessonId: philo-applied-ethics
+  front: Prin ce diferă sinuciderea asistată de eutanasia activă?
+  back: În prima, gestul final îi aparține bolnavului. În a doua, îi aparține altei persoane.

@@ -335,3 +335,41 @@
     - text: Embrionul este viu.
       feedback: Nu orice ființă vie este o persoană.
   explanation: Concluzia decurge dacă embrionul este inclus în clasa persoanelor. Tocmai această premisă este disputată în dezbaterea despre avort.
+- id: philo-applied-ethics-13
+  lessonId: philo-applied-ethics
+  type: trueFalse
+  difficulty: 1
+  points: 2
+  prompt: Etica aplicată s-a dezvoltat și pentru că teoriile morale generale păreau prea abstracte în fața unor cazuri concrete.
+  answer: true
+  explanation: Principiile teleologice și deontologice nu spun singure ce trebuie făcut în situațiile noi create de medicină și de tehnică.
+- id: philo-applied-ethics-14
+  lessonId: philo-applied-ethics
+  type: multipleChoice
+  difficulty: 2
+  points: 3
+  prompt: După ce criteriu se deosebește sinuciderea asistată de eutanasia activă voluntară?
+  answer: după cine face gestul final
+  distractors:
+    - text: după existența cererii bolnavului
+      feedback: În ambele situații, cererea vine de la bolnav.
+    - text: după gravitatea diagnosticului
+      feedback: Boala poate fi aceeași în ambele situații.
+    - text: după acordul dat de familie
+      feedback: Părerea familiei nu intră în definiția niciuneia.
+  explanation: În sinuciderea asistată acționează bolnavul însuși, iar în eutanasia activă, o altă persoană.
+- id: philo-applied-ethics-15
+  lessonId: philo-applied-ethics
+  type: multipleChoice
+  difficulty: 3
+  points: 3
+  prompt: De ce întrebarea „Este rău să chinuiești un om din amuzament?” nu este socotită o problemă de etică aplicată?
+  answer: Are caracter moral, dar nu este controversată.
+  distractors:
+    - text: Este controversată, dar nu are caracter moral.
+      feedback: Întrebarea privește tocmai binele și răul, iar răspunsul nu stârnește dispute.
+    - text: Este reglementată de lege, deci iese din sfera moralei.
+      feedback: Și eutanasia este reglementată de lege, dar rămâne o problemă morală.
+    - text: Nu privește medicina, singurul domeniu al disciplinei.
+      feedback: Etica aplicată se ocupă și de mediu, de afaceri sau de presă.
+  explanation: Cele două condiții trebuie îndeplinite împreună. Aici lipsesc argumentele serioase de ambele părți.

@@ -70,3 +70,7 @@
   lessonId: philo-justice
   front: De ce respinge Nozick redistribuirea forțată a averilor?
   back: Pentru că încalcă dreptul oamenilor asupra bunurilor dobândite legitim.
+- id: philo-freedom-card-10
+  lessonId: philo-freedom
+  front: Ce înseamnă libertatea pozitivă, în sens larg?
+  back: Să ai capacitatea și mijloacele de a-ți atinge scopurile, nu doar să nu fii împiedicat.

@@ -70,3 +70,11 @@
   lessonId: philo-human-rights
   front: În ce condiții poate fi restrânsă exercitarea unui drept?
   back: Numai prin lege, pentru un scop legitim și în mod proporțional.
+- id: philo-political-theories-card-10
+  lessonId: philo-political-theories
+  front: Ce susține etatismul?
+  back: Statul are întâietate față de individ, iar intervenția lui largă în viața socială este necesară.
+- id: philo-political-theories-card-11
+  lessonId: philo-political-theories
+  front: Ce înseamnă, etimologic, „democrație”?
+  back: Puterea poporului, din grecescul _demos_, popor, și _kratos_, putere.

@@ -338,3 +338,57 @@
     - text: Interzicerea, prin referendum, a unei religii minoritare
       feedback: Votul majorității nu poate desființa un drept fundamental.
   explanation: O restrângere trebuie să fie prevăzută de lege, să aibă un scop legitim și să fie proporțională cu el.
+- id: philo-political-theories-13
+  lessonId: philo-political-theories
+  type: fillInBlank
+  difficulty: 1
+  points: 3
+  prompt: Potrivit originii sale grecești, cuvântul „democrație” numește puterea {{1}}.
+  blanks:
+    - { kind: text, value: poporului, alternatives: [popor, poporul, puterea poporului] }
+  explanation: Termenul unește cuvintele _demos_, popor, și _kratos_, putere.
+- id: philo-political-theories-14
+  lessonId: philo-political-theories
+  type: multipleChoice
+  difficulty: 2
+  points: 3
+  prompt: Un autor susține că interesele indivizilor trebuie subordonate statului, singurul în măsură să îndrume economia, școala și cultura. Ce concepție apără?
+  answer: etatismul
+  distractors:
+    - text: anarhismul
+      feedback: Anarhismul respinge orice stat.
+    - text: liberalismul
+      feedback: Liberalismul limitează statul, ca să apere libertatea individului.
+    - text: individualismul
+      feedback: Individualismul dă întâietate persoanei.
+  explanation: Întâietatea statului față de individ și intervenția lui largă în viața socială sunt cele două teze ale etatismului.
+- id: philo-political-theories-15
+  lessonId: philo-political-theories
+  type: multipleChoice
+  difficulty: 2
+  points: 3
+  prompt: Ce idee a lui Aristotel sprijină o concepție etatistă?
+  answer: Cetatea precedă individul, așa cum întregul precedă partea.
+  distractors:
+    - text: Cetatea se naște dintr-un contract între indivizi liberi și egali.
+      feedback: Aceasta este teza contractualiștilor; la Aristotel, statul este natural.
+    - text: Virtutea morală este calea de mijloc dintre două vicii.
+      feedback: Ideea îi aparține, dar nu privește raportul dintre individ și stat.
+    - text: Monarhia se strică atunci când regele își urmărește interesul.
+      feedback: Ideea critică abuzul de putere, nu afirmă întâietatea statului.
+  explanation: Dacă omul se împlinește numai ca parte a cetății, comunitatea politică are întâietate față de individul luat separat.
+- id: philo-political-theories-16
+  lessonId: philo-political-theories
+  type: multipleChoice
+  difficulty: 3
+  points: 3
+  prompt: Ce teză acceptă atât un etatist, cât și un liberal clasic, dar respinge un anarhist?
+  answer: Societatea are nevoie de stat.
+  distractors:
+    - text: Statul are întâietate față de individ.
+      feedback: Pentru liberal, statul există în folosul indivizilor.
+    - text: Statul trebuie doar să apere drepturile.
+      feedback: Etatistul îi dă statului sarcini mult mai largi.
+    - text: Orice stat este o dominație nelegitimă.
+      feedback: Aceasta este chiar teza anarhistului.
+  explanation: Etatistul și liberalul se despart în privința întinderii puterii. Numai anarhistul îi contestă însăși necesitatea.

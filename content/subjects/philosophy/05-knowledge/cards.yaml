@@ -70,3 +70,7 @@
   lessonId: philo-truth-error
   front: Ce atitudine recomandă scepticii în cunoaștere?
   back: Suspendarea judecății, fiindcă nu găsesc un criteriu sigur al adevărului.
+- id: philo-knowledge-forms-card-10
+  lessonId: philo-knowledge-forms
+  front: Ce fel de idei sunt, la Descartes, modelul ideilor clare și distincte?
+  back: Ideile înnăscute, spre deosebire de cele venite prin simțuri sau plăsmuite de imaginație.
