@@ -6,6 +6,9 @@ import { RADII, SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
 
+/** Paper animates its floating label on each keystroke, although this field has none. */
+const THEME_WITHOUT_ANIMATION = { animation: { scale: 0 } };
+
 type Props = Omit<TextInputProps, 'label' | 'error' | 'mode' | 'ref'> & {
   label: string;
   /** Keeps `label` for screen readers only, as in a search field. */
@@ -35,6 +38,7 @@ export function TextField({
       )}
       <TextInput
         mode="outlined"
+        theme={THEME_WITHOUT_ANIMATION}
         aria-label={label}
         error={hasError}
         outlineStyle={styles.outline}
