@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { createQuestion } from '@/domain/competition/quiz';
 import { getCalendarWeek } from '@/domain/competition/weekCalendar';
 import { deleteCompetitionEntries } from '@/functions/src/competition/entries';
-import { getQuiz } from '@/functions/src/competition/quizzes';
+import { loadQuiz } from '@/functions/src/competition/loadQuiz';
 import { adminServices, createTestUser } from '@/test/emulator/testUsers';
 
 import { submitSignInPage } from './support/accountActions';
@@ -26,7 +26,7 @@ async function openCompetition(page: Page) {
   await page.goto('/');
   await openTab(page, 'Materii');
   await pressButton(page, /^Concursul săptămânii/);
-  await expect(page.getByText('Concurează cu un cont')).toBeVisible();
+  await expect(page.getByText('Pentru concurs ai nevoie de cont')).toBeVisible();
 }
 
 async function signInNewStudent(page: Page) {
@@ -40,7 +40,8 @@ async function signInNewStudent(page: Page) {
 /** Answers the first `mistakeCount` questions incorrectly, and stays on the last question. */
 async function answerQuiz(page: Page, mistakeCount: number) {
   await pressButton(page, 'Începe concursul');
-  for (const [index, exercise] of getQuiz(getCalendarWeek(Date.now())).entries()) {
+  const quiz = await loadQuiz(adminServices.firestore, getCalendarWeek(Date.now()));
+  for (const [index, exercise] of quiz.entries()) {
     if (index > 0) await pressButton(page, 'Următoarea');
     const option = index < mistakeCount ? exercise.distractors[0]!.text : exercise.answer;
     const letter = 'ABCD'[createQuestion(exercise).options.indexOf(option)];
@@ -113,4 +114,24 @@ test('a student signs in and reads last week’s ranking and solutions', async (
   await pressButton(page, 'Vezi soluțiile');
   await expect(page.getByText('Explicație', { exact: true })).toBeVisible();
   await inspectScreen(page, 'competition-solution');
+
+  await page.goto('/competition/quiz/2026-W01');
+  await expect(page.getByText('Săptămâna s-a încheiat')).toBeVisible(FUNCTION_WAIT);
+  await inspectScreen(page, 'competition-quiz-ended');
+});
+
+test('the server refuses an obscene nickname that an older form accepted', async ({ page }) => {
+  test.slow();
+  await page.route('**/submitCompetitionAnswers', (route) =>
+    route.continue({ postData: route.request().postData()?.replace('Otilia', 'Muie Bac') }),
+  );
+  await openCompetition(page);
+  await signInNewStudent(page);
+  await answerQuiz(page, 0);
+  await pressButton(page, /^Încheie$/);
+
+  await submitAnswers(page, 'Otilia');
+
+  await expect(page.getByText(/^Porecla ta nu poate apărea/)).toBeVisible(FUNCTION_WAIT);
+  await inspectScreen(page, 'competition-refused');
 });

@@ -114,12 +114,15 @@ it('keeps a chosen option after an offline restart', async () => {
   ]);
 });
 
-it('refuses a phone number as nickname without sending it', async () => {
+it.each([
+  ['0722 123 456', /număr de telefon/],
+  ['Muie Bac', /cuvânt vulgar/],
+])('refuses the nickname %j without sending it', async (nickname, expectedMessage) => {
   await answerFirstQuestion();
 
-  await submitAnswers('0722 123 456');
+  await submitAnswers(nickname);
 
-  expect(screen.getByText(/număr de telefon/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(listSubmittedInputs()).toEqual([]);
 });
 
@@ -164,6 +167,15 @@ it('offers the quiz again after a refusal for a corrected option', async () => {
 
   await screen.findByText('Răspunsurile nu au fost primite');
   expect(screen.getByRole('button', { name: 'Continuă concursul' })).toBeOnTheScreen();
+});
+
+it('asks for another nickname when the server refuses it', async () => {
+  mockRefusal('invalidNickname');
+  await answerFirstQuestion();
+
+  await submitAnswers();
+
+  expect(await screen.findByText(/Porecla ta nu poate apărea/)).toBeOnTheScreen();
 });
 
 it('ends an open quiz when its week closes', async () => {

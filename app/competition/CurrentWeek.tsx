@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RankingSection } from '@/components/competition/RankingSection';
+import { RefusalNotice } from '@/components/competition/RefusalNotice';
 import { WeekSummary } from '@/components/competition/WeekSummary';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import type { FetchedWeek } from '@/hooks/competition/useCompetitionWeek';
 import { useParticipation } from '@/hooks/competition/useParticipation';
@@ -44,12 +43,7 @@ export function CurrentWeek({ week, header, fetchError }: Props): ReactElement {
     <Screen header={header} footer={renderFooter()}>
       <LateSubmissionNotice />
       {canAnswer && request?.status === 'refused' && (
-        <Notice
-          tone="error"
-          icon={CircleAlert}
-          title={t('refused.title')}
-          message={t('refused.message')}
-        />
+        <RefusalNotice refusalCode={request.refusalCode} />
       )}
       <WeekSummary
         week={week}

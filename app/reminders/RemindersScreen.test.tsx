@@ -145,5 +145,5 @@ it('opens the screen of the reminder that started the app', async () => {
 
   await renderApp({ services, subjects: SUBJECTS });
 
-  expect(await screen.findByText('Concurează cu un cont')).toBeOnTheScreen();
+  expect(await screen.findByText('Pentru concurs ai nevoie de cont')).toBeOnTheScreen();
 });

@@ -9,6 +9,8 @@ export const MAX_RANKING_ROW_COUNT = 50;
 export const WEEK_CLOSED_CODE = 'weekClosed';
 /** The `refusalCode` of an answer that is not among the options, as after a content update. */
 export const UNKNOWN_OPTION_CODE = 'unknownOption';
+/** The `refusalCode` of a nickname for which `getNicknameProblem` returns a problem. */
+export const INVALID_NICKNAME_CODE = 'invalidNickname';
 
 export const weekIdSchema = z.string().regex(/^\d{4}-W\d{2}$/);
 

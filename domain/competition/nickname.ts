@@ -1,9 +1,17 @@
 import { z } from 'zod';
 
+import { containsObscenity } from './containsObscenity';
+
 export const NICKNAME_LIMITS = { minLength: 3, maxLength: 20, maxDigitCount: 4 };
 
 export type NicknameProblem =
-  'emailAddress' | 'link' | 'phoneNumber' | 'invalidCharacters' | 'invalidLength' | 'noLetter';
+  | 'emailAddress'
+  | 'link'
+  | 'phoneNumber'
+  | 'invalidCharacters'
+  | 'invalidLength'
+  | 'noLetter'
+  | 'obscenity';
 
 const EMAIL_PATTERN = /@|gmail|yahoo|hotmail|icloud/i;
 const LINK_PATTERN = /http|www|\.[a-z]{2}|\b(dot|punct)[ _-]?(com|ro|net|org)\b/i;
@@ -17,26 +25,21 @@ function normalizeNickname(text: string): string {
     .trim();
 }
 
-function findProblem(nickname: string): NicknameProblem | undefined {
+/** Only normalizes. `getNicknameProblem` validates, so that a refusal can name its cause. */
+export const nicknameSchema = z.string().overwrite(normalizeNickname);
+
+/**
+ * Returns undefined for a valid nickname. Many students are minors, so a public nickname must carry
+ * no contact details and no obscenity.
+ */
+export function getNicknameProblem(text: string): NicknameProblem | undefined {
+  const nickname = normalizeNickname(text);
   const { minLength, maxLength, maxDigitCount } = NICKNAME_LIMITS;
   if (EMAIL_PATTERN.test(nickname)) return 'emailAddress';
   if (LINK_PATTERN.test(nickname)) return 'link';
   if (nickname.replace(/\D/g, '').length > maxDigitCount) return 'phoneNumber';
   if (!ALLOWED_CHARACTERS_PATTERN.test(nickname)) return 'invalidCharacters';
   if (nickname.length < minLength || nickname.length > maxLength) return 'invalidLength';
-  return /\p{L}/u.test(nickname) ? undefined : 'noLetter';
-}
-
-/** Many students are minors, so a public nickname must not carry contact details. */
-export const nicknameSchema = z
-  .string()
-  .overwrite(normalizeNickname)
-  .superRefine((nickname, context) => {
-    const problem = findProblem(nickname);
-    if (problem) context.addIssue({ code: 'custom', message: problem });
-  });
-
-/** Returns the reason for which `nicknameSchema` rejects `text`, or undefined when it is valid. */
-export function getNicknameProblem(text: string): NicknameProblem | undefined {
-  return nicknameSchema.safeParse(text).error?.issues[0]?.message as NicknameProblem | undefined;
+  if (!/\p{L}/u.test(nickname)) return 'noLetter';
+  return containsObscenity(nickname) ? 'obscenity' : undefined;
 }

@@ -4,10 +4,10 @@ export const competition = {
   signIn: 'Sign in',
   refresh: 'Refresh the ranking',
   offline: 'The competition needs a connection. Lessons and cards work without one.',
-  ownScore: 'your score',
-  ownRank: 'your rank',
+  ownScore: 'Your score',
+  ownRank: 'Your rank',
   locked: {
-    title: 'Compete with an account',
+    title: 'The competition needs an account',
     message: 'Ten questions each week. The ranking shows only the nickname that you choose.',
   },
   periods: { label: 'Week', current: 'This week', previous: 'Last week' },
@@ -62,7 +62,8 @@ export const competition = {
   },
   refused: {
     title: 'Your answers were not accepted',
-    message: 'A question may have been corrected meanwhile. Check them and send them again.',
+    answers: 'A question may have been corrected meanwhile. Check them and send them again.',
+    nickname: 'Your nickname cannot appear in the ranking. Choose another and send them again.',
   },
   result: {
     withEntry: { title: 'Your result', message: 'See the solutions beside your answers.' },
@@ -104,6 +105,7 @@ export const competition = {
       invalidCharacters: 'Use only Latin letters, digits, spaces, “-” and “_”.',
       invalidLength: 'Choose a nickname of {{minLength}}–{{maxLength}} characters.',
       noLetter: 'A nickname needs at least one letter.',
+      obscenity: 'This nickname seems to contain a vulgar or offensive word. Choose another.',
     },
   },
   solutions: {

@@ -4,10 +4,10 @@ export const competition = {
   signIn: 'Intră în cont',
   refresh: 'Actualizează clasamentul',
   offline: 'Concursul are nevoie de internet. Lecțiile și cardurile merg și fără.',
-  ownScore: 'punctajul tău',
-  ownRank: 'locul tău',
+  ownScore: 'Punctajul tău',
+  ownRank: 'Locul tău',
   locked: {
-    title: 'Concurează cu un cont',
+    title: 'Pentru concurs ai nevoie de cont',
     message:
       'Zece întrebări în fiecare săptămână. În clasament apare doar porecla pe care o alegi.',
   },
@@ -66,7 +66,8 @@ export const competition = {
   },
   refused: {
     title: 'Răspunsurile nu au fost primite',
-    message: 'Poate o întrebare a fost corectată între timp. Verifică-le și trimite-le din nou.',
+    answers: 'Poate o întrebare a fost corectată între timp. Verifică-le și trimite-le din nou.',
+    nickname: 'Porecla ta nu poate apărea în clasament. Alege alta și trimite-le din nou.',
   },
   result: {
     withEntry: {
@@ -75,7 +76,7 @@ export const competition = {
     },
     withoutEntry: {
       title: 'Nu ai participat',
-      message: 'Poți parcurge oricum întrebările, cu soluțiile explicate.',
+      message: 'Poți vedea totuși întrebările, cu soluțiile explicate.',
     },
   },
   ranking: {
@@ -114,6 +115,7 @@ export const competition = {
       invalidCharacters: 'Folosește doar litere latine, cifre, spații, „-” și „_”.',
       invalidLength: 'Alege o poreclă de {{minLength}}–{{maxLength}} de caractere.',
       noLetter: 'Porecla are nevoie de cel puțin o literă.',
+      obscenity: 'Porecla pare să conțină un cuvânt vulgar sau jignitor. Alege alta.',
     },
   },
   solutions: {

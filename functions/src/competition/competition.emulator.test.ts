@@ -7,7 +7,7 @@ import { deleteAccount } from '../account/deleteAccount';
 import { exportAccountData } from '../account/exportAccountData';
 import { getEntries } from './entries';
 import { getCompetitionWeek } from './getCompetitionWeek';
-import { getQuiz } from './quizzes';
+import { loadQuiz } from './loadQuiz';
 import { submitCompetitionAnswers } from './submitCompetitionAnswers';
 
 const WEEK = getCalendarWeek(Date.parse('2027-02-17'));
@@ -19,9 +19,13 @@ beforeEach(() => {
   services.clock.setNowMs(WEEK.startsAt);
 });
 
-function submitQuiz(uid: string, { week = WEEK, correctCount = 10, inputOverrides = {} } = {}) {
+async function submitQuiz(
+  uid: string,
+  { week = WEEK, correctCount = 10, inputOverrides = {} } = {},
+) {
+  const quiz = await loadQuiz(services.firestore, week);
   const answers = Object.fromEntries(
-    getQuiz(week).map(({ id, answer, distractors }, index) => [
+    quiz.map(({ id, answer, distractors }, index) => [
       id,
       index < correctCount ? answer : distractors[0].text,
     ]),
@@ -55,11 +59,20 @@ describe('a submission', () => {
   });
 
   it.each([
-    ['an email address as nickname', { nickname: 'ana@example.com' }, 'invalidInput'],
-    ['an unknown option', { answers: { [getQuiz(WEEK)[0].id]: '?' } }, 'unknownOption'],
+    ['an email address as nickname', { nickname: 'ana@example.com' }, 'invalidNickname'],
+    ['an obscene nickname', { nickname: 'Muie Bac' }, 'invalidNickname'],
+    ['an unknown question', { answers: { unknown: '?' } }, 'unknownOption'],
     ['a future weekId', { weekId: '2027-W08' }, 'weekClosed'],
   ])('is refused with %s', async (_description, inputOverrides, refusalCode) => {
     await expect(submitQuiz('ana', { inputOverrides })).rejects.toMatchObject({ refusalCode });
+  });
+
+  it('is refused with an unknown option', async () => {
+    const [{ id }] = await loadQuiz(services.firestore, WEEK);
+
+    const result = submitQuiz('ana', { inputOverrides: { answers: { [id]: '?' } } });
+
+    await expect(result).rejects.toMatchObject({ refusalCode: 'unknownOption' });
   });
 });
 
@@ -94,7 +107,7 @@ describe('the week boundary', () => {
   });
 
   it('sends the solutions with the chosen options once the week closes', async () => {
-    const [{ answer, distractors }] = getQuiz(WEEK);
+    const [{ answer, distractors }] = await loadQuiz(services.firestore, WEEK);
     await submitQuiz('ana', { correctCount: 0 });
     services.clock.setNowMs(WEEK.endsAt);
 

@@ -4,8 +4,8 @@ import { getCalendarWeek } from '@/domain/competition/weekCalendar';
 
 import { defineCallable } from '../platform/defineCallable';
 import { getEntries, getSubmissions } from './entries';
+import { loadQuiz } from './loadQuiz';
 import { loadRanking } from './loadRanking';
-import { getQuiz } from './quizzes';
 
 export const getCompetitionWeek = defineCallable(
   GET_COMPETITION_WEEK,
@@ -14,7 +14,7 @@ export const getCompetitionWeek = defineCallable(
     const week = getCalendarWeek(nowMs, input.period === 'current' ? 0 : -1);
     const { weekId, firstDate, lastDate, endsAt } = week;
     const isClosed = nowMs >= endsAt;
-    const quiz = getQuiz(week);
+    const quiz = await loadQuiz(firestore, week);
     const submission = (await getSubmissions(firestore, uid).doc(weekId).get()).data();
 
     return {

@@ -1,9 +1,11 @@
 import { ACCOUNT_DELETED_CODE } from '@/domain/account/accountContracts';
 import {
+  INVALID_NICKNAME_CODE,
   SUBMIT_COMPETITION_ANSWERS,
   UNKNOWN_OPTION_CODE,
   WEEK_CLOSED_CODE,
 } from '@/domain/competition/competitionContracts';
+import { getNicknameProblem } from '@/domain/competition/nickname';
 import { countValidAnswers, createQuestion, scoreAnswers } from '@/domain/competition/quiz';
 import { getCalendarWeek } from '@/domain/competition/weekCalendar';
 
@@ -11,14 +13,14 @@ import { getDeletedUsers } from '../account/deletedUsers';
 import { defineCallable } from '../platform/defineCallable';
 import { RefusalError, UnauthenticatedError } from '../platform/errors';
 import { getEntries, getSubmissions } from './entries';
-import { getQuiz } from './quizzes';
+import { loadQuiz } from './loadQuiz';
 
 export const submitCompetitionAnswers = defineCallable(
   SUBMIT_COMPETITION_ANSWERS,
-  ({ uid, input: { weekId, nickname, answers } }, { firestore, clock }) => {
+  async ({ uid, input: { weekId, nickname, answers } }, { firestore, clock }) => {
     const submittedAt = clock.getNowMs();
     const openWeek = getCalendarWeek(submittedAt);
-    const quiz = getQuiz(openWeek);
+    const quiz = await loadQuiz(firestore, openWeek);
     const submissionRef = getSubmissions(firestore, uid).doc(weekId);
 
     return firestore.runTransaction(async (transaction) => {
@@ -31,6 +33,7 @@ export const submitCompetitionAnswers = defineCallable(
       if (existingSubmission) return existingSubmission.entry;
 
       if (weekId !== openWeek.weekId) throw new RefusalError(WEEK_CLOSED_CODE);
+      if (getNicknameProblem(nickname)) throw new RefusalError(INVALID_NICKNAME_CODE);
       if (countValidAnswers(quiz.map(createQuestion), answers) < Object.keys(answers).length) {
         throw new RefusalError(UNKNOWN_OPTION_CODE);
       }
