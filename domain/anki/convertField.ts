@@ -1,4 +1,4 @@
-import { convertHtmlToText } from '../text/convertHtmlToText';
+import { convertFieldHtml } from './convertFieldHtml';
 
 const SOUND_PATTERN = /\[sound:[^\]]*\]/g;
 const DISPLAY_FORMULA_PATTERN = /\[\$\$\]([^]*?)\[\/\$\$\]/g;
@@ -13,8 +13,8 @@ function convertLatexBlock(_match: string, body: string): string {
 
 /** Converts an Anki field to plain card text: no HTML or media, formulas in `\(…\)` and `\[…\]`. */
 export function convertField(field: string): string {
-  if (!field.includes('[')) return convertHtmlToText(field);
-  return convertHtmlToText(
+  if (!field.includes('[')) return convertFieldHtml(field);
+  return convertFieldHtml(
     field
       .replace(SOUND_PATTERN, '')
       .replace(DISPLAY_FORMULA_PATTERN, '\\[$1\\]')

@@ -35,7 +35,7 @@ function parseBalancedDeletions(text: string): ClozeText | null {
   for (let index = 0; index < tokens.length; index += 1) {
     const token = tokens[index] ?? '';
     const deletion = openDeletions.at(-1);
-    if (OPENING_PATTERN.test(token)) {
+    if (token.startsWith('{{')) {
       openDeletions.push({ answer: '', braceDepth: 0 });
     } else if (!deletion) {
       result.hiddenText += token;
