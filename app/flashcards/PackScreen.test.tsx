@@ -2,6 +2,7 @@ import '@/test/mockFlashListLayout';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getFormulaText } from '@/domain/markdown/getFormulaText';
 import { MAX_CARD_SIDE_LENGTH } from '@/domain/records/cardSchema';
 import { addCards } from '@/store/flashcards/cards';
 import { saveRecord } from '@/store/records/recordThunks';
@@ -14,10 +15,10 @@ jest.useFakeTimers();
 const PACK_PATH = 'pack/pack-1';
 const NEW_CARD_PATH = `${PACK_PATH}/card`;
 
-function renderPack(path = PACK_PATH) {
+function renderPack(path = PACK_PATH, cards = buildCardContents(2)) {
   const seedStore = (dispatch) => {
     dispatch(saveRecord('packs', { id: 'pack-1', title: 'Formule', source: 'user', createdAt: 0 }));
-    return dispatch(addCards({ packId: 'pack-1' }, buildCardContents(2)));
+    return dispatch(addCards({ packId: 'pack-1' }, cards));
   };
   return renderApp({ subjects: SUBJECTS, seedStore, path });
 }
@@ -45,6 +46,12 @@ it('shows an edited card in the list', async () => {
   await pressButton('Salvează');
 
   expect(await screen.findByRole('button', { name: /Alt răspuns/ })).toBeOnTheScreen();
+});
+
+it("typesets a formula in a card's row", async () => {
+  await renderPack(PACK_PATH, [{ front: 'Cubul lui x', back: '\\(x^3\\)', textFormat: 'plain' }]);
+
+  expect(await screen.findByRole('img', { name: getFormulaText('x^3') })).toBeOnTheScreen();
 });
 
 it('names the limit of an over-long side', async () => {

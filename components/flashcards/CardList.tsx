@@ -82,7 +82,7 @@ export function CardList({ cards, header, onOpenCard }: Props): ReactElement {
               {deferredQuery === '' && header}
               {matches.length > 0 && (
                 <SectionHeader
-                  title={t(deferredQuery === '' ? 'pack.cardCount' : 'search.results')}
+                  title={t(deferredQuery === '' ? 'pack.allCards' : 'search.results')}
                   caption={t('common:cardCount', { count: matches.length })}
                 />
               )}

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { createStyleHook } from '@/components/ui/theme';
 import type { CardContent } from '@/domain/records/cardSchema';
 
-/** Both sides of a card in full, with formulas and figures. */
+/** Both sides of a card in full, with formulas and figures. In the editor, a side can be empty. */
 export const CardPreview = memo(function CardPreview({
   front,
   back,
@@ -17,9 +17,9 @@ export const CardPreview = memo(function CardPreview({
   const textOptions = { textFormat, figuresByPath };
   return (
     <Card>
-      <Markdown {...textOptions} source={front} />
-      <View style={styles.divider} />
-      <Markdown {...textOptions} source={back} color="textSecondary" />
+      {front !== '' && <Markdown {...textOptions} source={front} />}
+      {front !== '' && back !== '' && <View style={styles.divider} />}
+      {back !== '' && <Markdown {...textOptions} source={back} color="textSecondary" />}
     </Card>
   );
 });

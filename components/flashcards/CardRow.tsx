@@ -2,35 +2,29 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { MarkdownProvider } from '@/components/markdown/MarkdownProvider';
+import { Paragraph } from '@/components/markdown/Paragraph';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/theme';
-import { getPlainText } from '@/domain/markdown/getPlainText';
-import { parseMarkdown } from '@/domain/markdown/parseMarkdown';
-import { parsePlainText } from '@/domain/markdown/parsePlainText';
-import type { CardContent, CardSides } from '@/domain/records/cardSchema';
-
-const MAX_EXCERPT_LENGTH = 300;
-
-function getExcerpt(card: CardContent, side: keyof CardSides): string {
-  const parseText = card.textFormat === 'plain' ? parsePlainText : parseMarkdown;
-  return getPlainText(parseText(card[side])).slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
-}
+import { getExcerpt } from '@/domain/flashcards/getExcerpt';
+import { parseCardText } from '@/domain/flashcards/parseCardText';
+import type { CardContent } from '@/domain/records/cardSchema';
 
 type Props = { card: CardContent; onPress: () => void };
 
-/** Shows formulas as text, so that scrolling never waits for MathJax. */
+/** Shows an excerpt of each side, which bounds the formulas that a row typesets during a scroll. */
 export function CardRow({ card, onPress }: Props): ReactElement {
+  const frontNodes = getExcerpt(parseCardText(card.front, card.textFormat));
+  const backNodes = getExcerpt(parseCardText(card.back, card.textFormat));
+
   return (
     <Card onPress={onPress} style={styles.row}>
       <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={2}>
-          {getExcerpt(card, 'front')}
-        </AppText>
-        <AppText color="textSecondary" numberOfLines={2}>
-          {getExcerpt(card, 'back')}
-        </AppText>
+        <MarkdownProvider blocks={[{ type: 'paragraph', children: [...frontNodes, ...backNodes] }]}>
+          <Paragraph nodes={frontNodes} variant="label" />
+          <Paragraph nodes={backNodes} variant="body" color="textSecondary" />
+        </MarkdownProvider>
       </View>
       <Icon icon={Pencil} color="textSecondary" size={18} />
     </Card>

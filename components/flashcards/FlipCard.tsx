@@ -5,10 +5,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStyleHook } from '@/components/ui/theme';
 import { DURATIONS_MS, RADII, SPACING } from '@/constants/theme';
+import { parseCardText } from '@/domain/flashcards/parseCardText';
 import type { ReviewStep } from '@/domain/flashcards/reviewSession';
 import { getPlainText } from '@/domain/markdown/getPlainText';
-import { parseMarkdown } from '@/domain/markdown/parseMarkdown';
-import { parsePlainText } from '@/domain/markdown/parsePlainText';
 
 import { CardFace } from './CardFace';
 
@@ -37,8 +36,8 @@ export function FlipCard({ step, isRevealed, hasNextCard, onReveal }: Props): Re
   }, [isRevealed, rotationDegrees]);
 
   useEffect(() => {
-    const parseText = textFormat === 'plain' ? parsePlainText : parseMarkdown;
-    AccessibilityInfo.announceForAccessibility(getPlainText(parseText(visibleText)));
+    const blocks = parseCardText(visibleText, textFormat);
+    AccessibilityInfo.announceForAccessibility(getPlainText(blocks));
   }, [visibleText, textFormat]);
 
   const frontStyle = useAnimatedStyle(() => ({

@@ -27,7 +27,7 @@ export const packs = {
     deleteConfirm: 'Delete',
     deleted: 'Pack deleted',
     review: 'Review the pack',
-    cardCount: 'Cards',
+    allCards: 'All cards',
     addCards: 'Add cards',
     emptyTitle: 'This pack is empty',
     emptyMessage: 'Write a question on the front and its answer on the back.',

@@ -10,8 +10,8 @@ export const ankiImport = {
   },
   pickFile: 'Alege fișierul',
   pickAnotherFile: 'Alege alt fișier',
-  reading: 'Citesc pachetul…',
-  saving: 'Salvez cardurile…',
+  reading: 'Citim pachetul…',
+  saving: 'Salvăm cardurile…',
   failures: {
     unreadable: {
       title: 'Nu am putut citi acest pachet.',

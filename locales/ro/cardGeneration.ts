@@ -2,12 +2,12 @@ export const cardGeneration = {
   title: 'Carduri din notițe',
   packTitle: 'Din notițele mele',
   generate: 'Generează carduri',
-  generating: 'Îți citesc notițele. Poate dura un minut sau două.',
+  generating: 'Îți citim notițele. Poate dura un minut sau două.',
   failure: 'Cardurile nu au fost generate',
   intro: {
     badge: 'Premium',
     title: 'Notițele tale, gata de repetat',
-    message: 'Îți propun întrebări și răspunsuri, iar tu alegi ce păstrezi.',
+    message: 'Îți propunem întrebări și răspunsuri, iar tu alegi ce păstrezi.',
   },
   notes: {
     label: 'Notițele tale',

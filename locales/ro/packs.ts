@@ -27,10 +27,10 @@ export const packs = {
     deleteConfirm: 'Șterge',
     deleted: 'Pachet șters',
     review: 'Repetă pachetul',
-    cardCount: 'Carduri',
+    allCards: 'Toate cardurile',
     addCards: 'Adaugă carduri',
     emptyTitle: 'Pachetul este gol',
-    emptyMessage: 'Scrie o întrebare pe față și răspunsul pe verso.',
+    emptyMessage: 'Scrie întrebarea pe fața cardului și răspunsul pe verso.',
   },
   search: {
     label: 'Caută în pachet',
@@ -45,7 +45,7 @@ export const packs = {
   addedCount_other: '{{count}} adăugate',
   editor: {
     newTitle: 'Card nou',
-    editTitle: 'Modifică cardul',
+    editTitle: 'Editează cardul',
     front: { label: 'Față', placeholder: 'Întrebarea sau termenul' },
     back: { label: 'Verso', placeholder: 'Răspunsul' },
     formulaHint: {
