@@ -43,6 +43,16 @@ it.each([
   expect(openURL).toHaveBeenLastCalledWith(expectedUrl);
 });
 
+it('reports a link that fails to open', async () => {
+  await openPastPapers(`${PAGE_URL}moved.zip`);
+  await screen.findByRole('radio', { name: '2030' });
+  openURL.mockRejectedValueOnce(new Error('No activity handles the URL'));
+
+  await pressControl('link', /Pagina ministerului/);
+
+  expect(await screen.findByText('Nu am putut deschide linkul.')).toBeOnTheScreen();
+});
+
 it("ignores a published address outside the ministry's domain", async () => {
   await openPastPapers('https://example.com/paper.zip');
 

@@ -9,7 +9,7 @@ import { Grid } from '@/components/ui/Grid';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { showToast } from '@/components/ui/toast';
+import { showLinkFailure } from '@/components/ui/showLinkFailure';
 import bundledCatalogue from '@/content/pastPapers/catalogue.json';
 import { listYearPapers, listYears, pastPaperSchema } from '@/domain/pastPapers/pastPapers';
 import { useCatalogue } from '@/hooks/useCatalogue';
@@ -27,10 +27,6 @@ export function PastPapersScreen({ navigation }: StackScreenProps<'PastPapers'>)
   const [latestExamYear] = listYears(pastPapers.filter(({ session }) => session !== 'model'));
   const [selectedYear, setSelectedYear] = useState<number>();
   const year = selectedYear ?? latestExamYear;
-
-  function openInBrowser(url: string): void {
-    openURL(url).catch(() => showToast({ tone: 'error', message: t('openFailed') }));
-  }
 
   return (
     <Screen
@@ -51,7 +47,7 @@ export function PastPapersScreen({ navigation }: StackScreenProps<'PastPapers'>)
             key={pastPaper.id}
             pastPaper={pastPaper}
             chosenSubjectIds={chosenSubjectIds}
-            onOpenUrl={openInBrowser}
+            onOpenUrl={(url) => void openURL(url).catch(showLinkFailure)}
           />
         ))}
       </Grid>

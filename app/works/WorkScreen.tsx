@@ -15,7 +15,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { showToast } from '@/components/ui/toast';
+import { showLinkFailure } from '@/components/ui/showLinkFailure';
 import { FullTextLinks } from '@/components/works/FullTextLinks';
 import { WorkSummary } from '@/components/works/WorkSummary';
 import { GRADIENTS } from '@/constants/theme';
@@ -41,13 +41,10 @@ export function WorkScreen({ navigation, route }: StackScreenProps<'Work'>): Rea
   const work = findWork(workId);
   if (!work) return <UnknownWork />;
   const itemCount = listWorkExerciseIds(work, 'workQuiz').length;
+  const speciesLabel = work.species.charAt(0).toUpperCase() + work.species.slice(1);
 
   function openExercises(scope: WorkExerciseScope): void {
     navigation.navigate('ExercisePlayer', { scope, scopeId: workId });
-  }
-
-  function openFullText(url: string): void {
-    openBrowserAsync(url).catch(() => showToast({ tone: 'error', message: t('fullText.failed') }));
   }
 
   return (
@@ -62,7 +59,7 @@ export function WorkScreen({ navigation, route }: StackScreenProps<'Work'>): Rea
     >
       <WorkSummary
         work={work}
-        badgeLabels={[work.year, t(`movements.${work.movement}`), work.species]}
+        badgeLabels={[work.year, t(`movements.${work.movement}`), speciesLabel]}
       />
       <SectionHeader title={t('sections.study')} />
       <Card>
@@ -98,7 +95,10 @@ export function WorkScreen({ navigation, route }: StackScreenProps<'Work'>): Rea
         />
       </Card>
       <SectionHeader title={t('sections.fullText')} />
-      <FullTextLinks work={work} onOpenUrl={openFullText} />
+      <FullTextLinks
+        work={work}
+        onOpenUrl={(url) => void openBrowserAsync(url).catch(showLinkFailure)}
+      />
     </Screen>
   );
 }

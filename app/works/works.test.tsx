@@ -64,6 +64,15 @@ describe("a work's page", () => {
     expect(openBrowserAsync).toHaveBeenCalledWith(NOVELLA.fullTextLinks[0].url);
   });
 
+  it('reports a link that fails to open', async () => {
+    await openPath(`works/${NOVELLA.id}`);
+    openBrowserAsync.mockRejectedValueOnce(new Error('No activity handles the URL'));
+
+    await pressControl('link', /wikisource/);
+
+    expect(await screen.findByText('Nu am putut deschide linkul.')).toBeOnTheScreen();
+  });
+
   it('says where to find a protected text', async () => {
     await openPath(`works/${POEM.id}`);
 

@@ -14,7 +14,6 @@ export const pastPapers = {
   publisherPage: "The ministry's page",
   publisherPageHint: 'If an archive does not open',
   modelPageHint: 'Models and scales for every written exam',
-  openFailed: 'The browser could not be opened.',
   disclaimerTitle: 'An unofficial app',
   disclaimer:
     "Links open in your browser, on the Ministry of Education's site, which may move them. The exercises and simulations in this app are our own, not official papers.",

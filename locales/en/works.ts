@@ -50,7 +50,6 @@ export const works = {
   },
   fullText: {
     source: 'On {{hostname}}, online',
-    failed: 'The text could not be opened. Try again.',
     whereToFind: 'Where to find the text',
     protected:
       'This work is under copyright. Look for it in your textbook, the school library or a bookshop.',

@@ -14,7 +14,6 @@ export const pastPapers = {
   publisherPage: 'Pagina ministerului',
   publisherPageHint: 'Dacă o arhivă nu se deschide',
   modelPageHint: 'Modelele și baremele tuturor probelor scrise',
-  openFailed: 'Nu am putut deschide browserul.',
   disclaimerTitle: 'Aplicație neoficială',
   disclaimer:
     'Linkurile se deschid în browser, pe site-ul Ministerului Educației, care le poate muta. Exercițiile și simulările din aplicație sunt ale noastre, nu subiecte oficiale.',

@@ -51,7 +51,6 @@ export const works = {
   },
   fullText: {
     source: 'Pe {{hostname}}, cu internet',
-    failed: 'Nu am putut deschide textul. Încearcă din nou.',
     whereToFind: 'Unde găsești textul',
     protected:
       'Opera este protejată de drepturi de autor. Caut-o în manual, la biblioteca școlii sau în librării.',
@@ -102,7 +101,7 @@ export const works = {
     },
     failed: {
       title: 'Nu am putut reda comentariul',
-      message: 'Încearcă din nou și continui de unde ai rămas.',
+      message: 'Încearcă din nou. Continuăm de unde ai rămas.',
     },
   },
 };
