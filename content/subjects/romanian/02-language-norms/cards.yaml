@@ -105,4 +105,4 @@
 - id: ro-functional-styles-card-09
   lessonId: ro-functional-styles
   front: Ce se schimbă când treci o replică din stil direct în stil indirect?
-  back: Replica devine subordonată, persoana se schimbă, imperativul devine conjunctiv, iar vocativele și interjecțiile dispar.
+  back: Replica devine subordonată, persoana se schimbă, imperativul trece la conjunctiv, vocativul devine complement sau dispare, iar interjecțiile se omit.

@@ -483,7 +483,7 @@
   type: multipleChoice
   difficulty: 3
   points: 2
-  prompt: Mama îi spune lui Radu „Radule, adu-mi ochelarii!”. Care este transpunerea corectă în stil indirect, făcută de un narator din afara scenei?
+  prompt: 'Mama spune: „Radule, adu-mi ochelarii!” Care este transpunerea corectă în stil indirect, făcută de un narator din afara scenei?'
   answer: Mama îi cere lui Radu să îi aducă ochelarii.
   distractors:
     - text: Mama îi cere lui Radu să îmi aducă ochelarii.

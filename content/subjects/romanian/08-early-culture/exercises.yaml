@@ -72,7 +72,7 @@
   points: 2
   prompt: Vorbirea din Banat este unul dintre cele patru dialecte ale limbii române.
   answer: false
-  explanation: Ea este un grai al dialectului dacoromân. Celelalte trei dialecte sunt aromân, meglenoromân și istroromân.
+  explanation: Ea este un grai al dialectului dacoromân. Celelalte trei dialecte sunt cel aromân, cel meglenoromân și cel istroromân.
 - id: ro-language-origins-07
   lessonId: ro-language-origins
   type: multipleChoice

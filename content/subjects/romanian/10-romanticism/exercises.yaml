@@ -321,7 +321,7 @@
   answer: Poetul își contopește glasul cu al comunității.
   distractors:
     - text: Poetul vorbește solemn, dar numai despre sine.
-      feedback: Pluralul îi cuprinde pe cei umiliți, nu este unul de politețe.
+      feedback: „Noastre” îi cuprinde și pe cei umiliți, deci nu este un plural al maiestății.
     - text: Poetul își regăsește iubita de care se despărțise.
       feedback: În poezie nu apare un cuplu.
     - text: Poetul îi lasă divinității ultimul cuvânt al textului.
