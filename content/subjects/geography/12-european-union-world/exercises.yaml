@@ -529,7 +529,7 @@
   type: multipleChoice
   difficulty: 2
   points: 2
-  prompt: Cum le ajută integrarea în Uniunea Europeană pe statele mici să facă față globalizării?
+  prompt: Ce avantaj au, în fața globalizării, statele mici integrate în Uniunea Europeană?
   answer: Negociază acorduri comerciale ca o singură piață mare.
   distractors:
     - text: Renunță la schimburile comerciale cu celelalte continente.
