@@ -357,7 +357,7 @@
   pairs:
     - { left: gospodăriile, right: consumul }
     - { left: firmele nefinanciare, right: producția de mărfuri }
-    - { left: băncile, right: transformarea economiilor în credite }
+    - { left: instituțiile financiare, right: transformarea economiilor în credite }
     - { left: administrațiile publice, right: redistribuirea veniturilor }
   explanation: Agenții economici se grupează în sectoare după ceea ce fac în principal, chiar dacă au și alte activități.
 - id: econ-needs-resources-14
