@@ -179,7 +179,7 @@
   points: 2
   prompt: Sorin pricepe cum lucrează inima după modelul unei pompe, pe care o cunoaște bine. Acest mecanism al înțelegerii, bazat pe transferul de la un caz la altul asemănător, se numește {{1}}.
   blanks:
-    - { kind: text, value: analogie, alternatives: [analogia, raționament analogic, raționament prin analogie] }
+    - { kind: text, value: analogie, alternatives: [analogia, raționament analogic, raționamentul analogic, raționament prin analogie, raționamentul prin analogie, înțelegere prin analogie] }
   explanation: Prin analogie, relațiile dintr-un lucru familiar sunt folosite pentru a explica unul nou.
 - id: psy-thinking-14
   lessonId: psy-thinking
