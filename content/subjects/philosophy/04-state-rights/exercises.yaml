@@ -345,7 +345,7 @@
   points: 3
   prompt: Potrivit originii sale grecești, cuvântul „democrație” numește puterea {{1}}.
   blanks:
-    - { kind: text, value: poporului, alternatives: [popor, poporul, puterea poporului] }
+    - { kind: text, value: poporului, alternatives: [popor, poporul, puterea poporului, demosului] }
   explanation: Termenul unește cuvintele _demos_, popor, și _kratos_, putere.
 - id: philo-political-theories-14
   lessonId: philo-political-theories
@@ -382,7 +382,7 @@
   type: multipleChoice
   difficulty: 3
   points: 3
-  prompt: Ce teză acceptă atât un etatist, cât și un liberal clasic, dar respinge un anarhist?
+  prompt: Ce teză este acceptată atât de un etatist, cât și de un liberal clasic, dar este respinsă de un anarhist?
   answer: Societatea are nevoie de stat.
   distractors:
     - text: Statul are întâietate față de individ.
