@@ -34,3 +34,15 @@
   lessonId: phys-lenses
   front: Ce distanță este între cele două lentile ale unui sistem afocal?
   back: $d=f_1+f_2$
+- id: phys-lenses-card-10
+  lessonId: phys-lenses
+  front: Ce sunt razele paraxiale?
+  back: Raze apropiate de axa optică principală și puțin înclinate față de ea.
+- id: phys-lenses-card-11
+  lessonId: phys-lenses
+  front: Ce sunt două puncte conjugate față de un sistem optic?
+  back: Un punct al obiectului și imaginea lui.
+- id: phys-lenses-card-12
+  lessonId: phys-lenses
+  front: Când este virtual obiectul unei lentile?
+  back: Când razele incidente converg spre un punct aflat dincolo de lentilă. Atunci $x_1>0$.

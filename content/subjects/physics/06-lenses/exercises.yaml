@@ -166,3 +166,32 @@
     Pentru a doua, obiectul are coordonata $x_1'=30-50=-20$ cm. Rezultă $x_2'=60$ cm și $\beta_2=-3$.
     Mărirea totală este $\beta=6$, deci imaginea este dreaptă și are 30 mm.
   explanation: Imaginea dată de prima lentilă este obiect pentru a doua. Mută originea în centrul fiecărei lentile.
+- id: phys-lenses-15
+  lessonId: phys-lenses
+  type: matching
+  difficulty: 1
+  points: 3
+  prompt: Asociază fiecare noțiune de optică geometrică cu descrierea ei.
+  pairs:
+    - { left: fascicul paraxial, right: raze apropiate de axă și puțin înclinate }
+    - { left: puncte conjugate, right: un punct al obiectului și imaginea lui }
+    - { left: obiect virtual, right: intersecția prelungirilor razelor incidente }
+    - { left: imagine virtuală, right: intersecția prelungirilor razelor emergente }
+  explanation: Obiectul este definit de razele care intră în sistem, iar imaginea, de cele care ies. Sunt virtuale când se întâlnesc numai prelungirile razelor.
+- id: phys-lenses-16
+  lessonId: phys-lenses
+  type: trueFalse
+  difficulty: 2
+  points: 3
+  prompt: O lentilă divergentă poate forma o imagine reală dacă obiectul este virtual.
+  answer: true
+  explanation: Pentru $0<x_1<|f|$, formula lentilelor dă $x_2>0$. Lentila face fasciculul mai puțin convergent, dar razele tot se întâlnesc.
+- id: phys-lenses-17
+  lessonId: phys-lenses
+  type: fillInBlank
+  difficulty: 3
+  points: 3
+  prompt: O lentilă formează o imagine reală la 50 cm după ea. La 20 cm după lentilă se așază, pe aceeași axă, o a doua lentilă, convergentă, cu distanța focală de 60 cm. La ce distanță de a doua lentilă, în centimetri, se formează imaginea finală?
+  blanks:
+    - { kind: number, value: '20', unit: cm }
+  explanation: Prima imagine este obiect virtual pentru a doua lentilă, cu $x_1=+30$ cm. Din $\frac1{x_2}=\frac1{60}+\frac1{30}$ rezultă $x_2=20$ cm.

@@ -34,3 +34,11 @@
   lessonId: phys-gas-state
   front: Ce este un proces cvasistatic?
   back: Un proces atât de lent încât toate stările intermediare sunt stări de echilibru.
+- id: phys-gas-state-card-10
+  lessonId: phys-gas-state
+  front: Cum se definește unitatea atomică de masă?
+  back: Este a douăsprezecea parte din masa unui atom de carbon-12.
+- id: phys-gas-state-card-11
+  lessonId: phys-gas-state
+  front: Ce este masa moleculară relativă?
+  back: Raportul dintre masa moleculei și unitatea atomică de masă. Nu are unitate de măsură.

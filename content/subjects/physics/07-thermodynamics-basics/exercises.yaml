@@ -168,3 +168,32 @@
     $$\frac{\ell_1}{\ell_2}=\frac{0{,}5\cdot480}{1\cdot300}=\frac45$$
     Cum $\ell_1+\ell_2=90$ cm, rezultă $\ell_1=40$ cm.
   explanation: La presiuni egale, volumele sunt proporționale cu produsele $\nu T$, nu cu masele gazelor.
+- id: phys-gas-state-15
+  lessonId: phys-gas-state
+  type: trueFalse
+  difficulty: 1
+  points: 3
+  prompt: În SI, masa moleculară relativă se măsoară în kilograme pe mol.
+  answer: false
+  explanation: Este raportul dintre masa moleculei și unitatea atomică de masă, deci nu are unitate. În kg/mol se măsoară masa molară.
+- id: phys-gas-state-16
+  lessonId: phys-gas-state
+  type: multipleChoice
+  difficulty: 2
+  points: 3
+  prompt: Metanul are masa moleculară relativă 16. Ce masă au 250 de moli de metan?
+  answer: 4 kg
+  distractors:
+    - { text: 4000 kg, feedback: 'Masa molară este de 16 g/mol, nu de 16 kg/mol.' }
+    - { text: '15,6 kg', feedback: 'Ai împărțit cantitatea de substanță la masa moleculară relativă.' }
+    - { text: '0,064 kg', feedback: 'Ai împărțit masa moleculară relativă la numărul de moli.' }
+  explanation: Masa molară este de 16 g/mol, deci $m=250\cdot16=4000$ g, adică 4 kg.
+- id: phys-gas-state-17
+  lessonId: phys-gas-state
+  type: fillInBlank
+  difficulty: 2
+  points: 3
+  prompt: O moleculă are masa de $4{,}98\cdot10^{-26}$ kg. Cât este masa ei moleculară relativă? Se dă $u=1{,}66\cdot10^{-27}$ kg.
+  blanks:
+    - { kind: number, value: '30' }
+  explanation: Împarți masa moleculei la unitatea atomică de masă și obții $49{,}8/1{,}66=30$.

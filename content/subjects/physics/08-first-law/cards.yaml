@@ -34,3 +34,11 @@
   lessonId: phys-first-law
   front: Ce este un înveliș adiabatic?
   back: Un înveliș care nu permite schimbul de căldură.
+- id: phys-first-law-card-10
+  lessonId: phys-first-law
+  front: Ce călduri molare folosești pentru un gaz ideal poliatomic?
+  back: $C_V=3R$ și $C_p=4R$.
+- id: phys-first-law-card-11
+  lessonId: phys-first-law
+  front: Cât este energia internă a $\nu$ moli de gaz ideal poliatomic, la temperatura $T$?
+  back: $U=3\nu RT$

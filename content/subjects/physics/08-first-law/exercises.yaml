@@ -166,3 +166,35 @@
     $$3R\cdot300+5R\cdot460=8RT$$
     Rezultă $T=400$ K.
   explanation: Temperatura finală este o medie ponderată cu produsele $\nu C_V$, nu doar cu numerele de moli.
+- id: phys-first-law-15
+  lessonId: phys-first-law
+  type: matching
+  difficulty: 2
+  points: 3
+  prompt: Asociază fiecare tip de gaz ideal cu exponentul său adiabatic.
+  pairs:
+    - { left: monoatomic, right: '$5/3$' }
+    - { left: biatomic, right: '$7/5$' }
+    - { left: poliatomic, right: '$4/3$' }
+  explanation: Exponentul este $(C_V+R)/C_V$, iar $C_V$ are, în ordine, valorile $3R/2$, $5R/2$ și $3R$.
+- id: phys-first-law-16
+  lessonId: phys-first-law
+  type: fillInBlank
+  difficulty: 2
+  points: 3
+  prompt: Un gaz ideal poliatomic, cu $C_V=3R$, ocupă 4 L la presiunea de 150 kPa. Cât este energia lui internă, în jouli?
+  blanks:
+    - { kind: number, value: '1800', unit: J }
+  explanation: Din ecuația de stare, $U=3\nu RT=3pV$. Produsul $pV$ este de 600 J, deci energia este de 1800 J.
+- id: phys-first-law-17
+  lessonId: phys-first-law
+  type: multipleChoice
+  difficulty: 3
+  points: 3
+  prompt: Un amestec conține 2 mol de heliu, cu $C_V=3R/2$, și 1 mol de gaz poliatomic, cu $C_V=3R$. Cât este căldura molară la volum constant a amestecului?
+  answer: $2R$
+  distractors:
+    - { text: '$2{,}25R$', feedback: 'Media aritmetică ar fi corectă numai pentru cantități egale.' }
+    - { text: '$6R$', feedback: 'Mai trebuie să împarți la numărul total de moli.' }
+    - { text: '$2{,}5R$', feedback: 'Ai inversat cantitățile celor două gaze.' }
+  explanation: Energiile interne se adună, deci faci media ponderată cu numerele de moli, $(3R+3R)/3=2R$.

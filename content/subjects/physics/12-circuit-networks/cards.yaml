@@ -70,3 +70,11 @@
   lessonId: phys-grouping
   front: Cum socotești un generator montat invers într-o grupare serie?
   back: Îi scazi tensiunea electromotoare, dar îi aduni rezistența interioară.
+- id: phys-grouping-card-10
+  lessonId: phys-grouping
+  front: Ce șunt mărește de $n$ ori domeniul unui ampermetru cu rezistența $R_A$?
+  back: Un rezistor de $R_A/(n-1)$, legat în paralel.
+- id: phys-grouping-card-11
+  lessonId: phys-grouping
+  front: Ce rezistență adițională mărește de $n$ ori domeniul unui voltmetru cu rezistența $R_V$?
+  back: Un rezistor de $(n-1)R_V$, legat în serie.

@@ -310,3 +310,32 @@
     $$I=\frac{36}{10+12+2}=1{,}5\ \mathrm A$$
     Tensiunea pe ea este $R_{23}I=18$ V, deci $I_3=18/30=0{,}6$ A.
   explanation: Restrângi circuitul ca să afli curentul total, apoi revii la ramuri, care au aceeași tensiune.
+- id: phys-grouping-14
+  lessonId: phys-grouping
+  type: trueFalse
+  difficulty: 1
+  points: 3
+  prompt: Domeniul de măsurare al unui voltmetru se extinde legând un rezistor în paralel cu aparatul.
+  answer: false
+  explanation: În paralel, voltmetrul ar primi tot întreaga tensiune. Rezistența adițională se leagă în serie, ca să preia o parte din ea.
+- id: phys-grouping-15
+  lessonId: phys-grouping
+  type: multipleChoice
+  difficulty: 2
+  points: 3
+  prompt: Un ampermetru cu rezistența de $1{,}8\ \Omega$ măsoară cel mult 0,5 A. Ce șunt îi permite să măsoare până la 5 A?
+  answer: $0{,}2\ \Omega$
+  distractors:
+    - { text: '$0{,}18\ \Omega$', feedback: 'Ai împărțit la $n$, nu la $n-1$.' }
+    - { text: '$16{,}2\ \Omega$', feedback: 'Ai folosit formula rezistenței adiționale.' }
+    - { text: '$0{,}4\ \Omega$', feedback: 'La curentul prin șunt se împarte tensiunea, nu rezistența aparatului.' }
+  explanation: Tensiunea maximă pe aparat este de 0,9 V. Prin șunt trebuie să treacă 4,5 A, deci rezistența lui este $0{,}9/4{,}5=0{,}2\ \Omega$.
+- id: phys-grouping-16
+  lessonId: phys-grouping
+  type: fillInBlank
+  difficulty: 2
+  points: 3
+  prompt: Un voltmetru cu rezistența de $2\ \mathrm{k}\Omega$ este legat în serie cu o rezistență adițională de $10\ \mathrm{k}\Omega$. Tensiunea pe voltmetru este de 7 V. Cât este tensiunea pe întreaga grupare, în volți?
+  blanks:
+    - { kind: number, value: '42', unit: V }
+  explanation: Rezistența adițională este de cinci ori mai mare, deci preia 35 V. Împreună cu cei 7 V de pe aparat, obții 42 V.
