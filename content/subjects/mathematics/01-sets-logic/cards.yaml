@@ -34,3 +34,15 @@
   lessonId: math-sets-logic
   front: Cât este suma $1^2+2^2+\dots+n^2$?
   back: $\frac{n(n+1)(2n+1)}{6}$
+- id: math-sets-logic-card-10
+  lessonId: math-sets-logic
+  front: Care sunt aproximările prin lipsă și prin adaos la sutimi ale numărului $\pi$?
+  back: Prin lipsă, $3{,}14$. Prin adaos, $3{,}15$.
+- id: math-sets-logic-card-11
+  lessonId: math-sets-logic
+  front: Ce este un predicat în logica matematică?
+  back: Un enunț cu variabile, care devine propoziție când le dai valori sau când le legi prin cuantificatori.
+- id: math-sets-logic-card-12
+  lessonId: math-sets-logic
+  front: Cum decurge o demonstrație matematică prin reducere la absurd?
+  back: Păstrezi ipoteza, presupui concluzia falsă și ajungi la o contradicție.

@@ -238,3 +238,96 @@
 
     Din $\frac{n}{n+1}>\frac{49}{50}$ rezultă $50n>49n+49$, adică $n>49$. Cel mai mic număr este $50$.
   explanation: În pasul de inducție aduni termenul următor la suma presupusă cunoscută. Pentru $n=49$ suma este exact $0{,}98$, deci nu verifică inegalitatea strictă.
+- id: math-sets-logic-17
+  lessonId: math-sets-logic
+  type: fillInBlank
+  difficulty: 1
+  points: 5
+  prompt: Știind că $\sqrt3=1{,}7320\dots$, scrie aproximarea prin adaos la sutimi a numărului $\sqrt3$.
+  blanks:
+    - { kind: number, value: '1.74' }
+  explanation: Numărul se află între $1{,}73$ și $1{,}74$. Aproximarea prin adaos este capătul mai mare, chiar dacă celălalt este mai apropiat.
+- id: math-sets-logic-18
+  lessonId: math-sets-logic
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Care este aproximarea prin lipsă la zecimi a numărului $-4{,}237$?
+  answer: $-4{,}3$
+  distractors:
+    - { text: '$-4{,}2$', feedback: 'Acest număr este mai mare decât cel dat, deci îl aproximează prin adaos.' }
+    - { text: '$-4{,}24$', feedback: 'Ai aproximat prin lipsă la sutimi, nu la zecimi.' }
+    - { text: '$-5$', feedback: 'Aceasta este partea întreagă, adică aproximarea prin lipsă la unități.' }
+  explanation: Încadrezi numărul între două zecimi consecutive, $-4{,}3$ și $-4{,}2$, și o alegi pe cea mai mică.
+- id: math-sets-logic-19
+  lessonId: math-sets-logic
+  type: trueFalse
+  difficulty: 2
+  points: 5
+  prompt: Rotunjirea la zecimi a numărului $\sqrt{10}$ coincide cu aproximarea lui prin adaos la zecimi.
+  answer: true
+  explanation: Din $3{,}15^2<10<3{,}2^2$ rezultă că numărul se află între $3{,}15$ și $3{,}2$. Cea mai apropiată zecime este deci $3{,}2$, aproximarea prin adaos.
+- id: math-sets-logic-20
+  lessonId: math-sets-logic
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Care dintre următoarele propoziții cu cuantificatori este adevărată?
+  answer: $\exists x\in\mathbb{R},\ x^2<x$
+  distractors:
+    - { text: '$\forall x\in\mathbb{R},\ x^2\ge x$', feedback: 'Numărul $\frac12$ este un contraexemplu.' }
+    - { text: '$\exists x\in\mathbb{Z},\ 2x=5$', feedback: 'Soluția ecuației nu este număr întreg.' }
+    - { text: '$\forall x\in\mathbb{R},\ |x|>0$', feedback: 'Inegalitatea strictă este falsă pentru zero.' }
+  explanation: Pentru „există” ajunge un exemplu, iar $\frac14<\frac12$. O propoziție cu „oricare” este falsă dacă are măcar un contraexemplu.
+- id: math-sets-logic-21
+  lessonId: math-sets-logic
+  type: matching
+  difficulty: 2
+  points: 5
+  prompt: Pe $\mathbb{R}$, predicatul $p$ este „$x>1$”, iar predicatul $q$ este „$x\le4$”. Asociază fiecare predicat cu mulțimea lui de adevăr.
+  pairs:
+    - { left: '$p\land q$', right: '$(1,4]$' }
+    - { left: '$p\lor q$', right: '$\mathbb{R}$' }
+    - { left: 'negația lui $p$', right: '$(-\infty,1]$' }
+    - { left: 'negația lui $q$', right: '$(4,+\infty)$' }
+  explanation: Conjuncția dă intersecția mulțimilor de adevăr, disjuncția dă reuniunea, iar negația dă complementara.
+- id: math-sets-logic-22
+  lessonId: math-sets-logic
+  type: fillInBlank
+  difficulty: 2
+  points: 5
+  prompt: Scrie, ca reuniune de intervale, complementara față de $\mathbb{R}$ a intervalului $[2,7)$.
+  blanks:
+    - { kind: interval, value: '(-inf; 2) U [7; inf)' }
+  explanation: Complementara conține numerele din afara intervalului. Numărul $2$ îi aparține intervalului, deci îl excluzi, iar $7$ nu îi aparține, deci îl păstrezi.
+- id: math-sets-logic-23
+  lessonId: math-sets-logic
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Vrei să demonstrezi prin reducere la absurd că, dacă $n$ este întreg și $n^2$ este par, atunci $n$ este par. De la ce pornești?
+  answer: $n^2$ este par și $n$ este impar.
+  distractors:
+    - { text: '$n^2$ este impar și $n$ este par.', feedback: 'Ai negat ipoteza în locul concluziei.' }
+    - { text: '$n^2$ este impar și $n$ este impar.', feedback: 'Ipoteza se păstrează; negi numai concluzia.' }
+    - { text: '$n^2$ este par și $n$ este par.', feedback: 'Ai presupus chiar ceea ce trebuie demonstrat.' }
+  explanation: Păstrezi ipoteza și negi concluzia. Pătratul unui număr impar este impar, ceea ce contrazice ipoteza.
+- id: math-sets-logic-24
+  lessonId: math-sets-logic
+  type: trueFalse
+  difficulty: 1
+  points: 5
+  prompt: Într-o demonstrație prin reducere la absurd, contradicția obținută arată că afirmația de demonstrat este falsă.
+  answer: false
+  explanation: Contradicția respinge presupunerea de la care ai pornit, adică negația concluziei. Afirmația de demonstrat este deci adevărată.
+- id: math-sets-logic-25
+  lessonId: math-sets-logic
+  type: structured
+  difficulty: 3
+  points: 5
+  prompt: Numerele reale $a$, $b$ și $c$ au suma $10$. Demonstrați, prin reducere la absurd, că cel puțin unul dintre ele este strict mai mare decât $3$.
+  rubric:
+    - { requirement: 'Neagă concluzia, presupunând că toate cele trei numere sunt cel mult egale cu $3$.', maxPoints: 2 }
+    - { requirement: 'Obține $a+b+c\le9$, constată contradicția și formulează concluzia.', maxPoints: 3 }
+  modelAnswer: Presupunem că $a\le3$, $b\le3$ și $c\le3$. Adunând, obținem $a+b+c\le9$, adică $10\le9$, ceea ce este fals. Așadar, cel puțin unul dintre numere este strict mai mare decât $3$.
+  explanation: Negația lui „cel puțin unul are proprietatea” este „niciunul nu o are”. Ea îți dă trei inegalități pe care le poți aduna.

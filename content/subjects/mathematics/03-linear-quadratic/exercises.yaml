@@ -335,3 +335,65 @@
 
     Avem $\Delta=4(m^2-m-6)$. Expresia din paranteză are rădăcinile $-2$ și $3$ și este negativă între ele, deci $m\in(-2,3)$.
   explanation: Parabola trebuie să fie în întregime deasupra axei $Ox$. Condiția pe discriminant devine o nouă inecuație de gradul al II-lea, în $m$.
+- id: math-linear-15
+  lessonId: math-linear
+  type: trueFalse
+  difficulty: 2
+  points: 5
+  prompt: Funcțiile $f,g:\{-1,0,1\}\to\mathbb{R}$, date prin $f(x)=x$ și $g(x)=x^3$, sunt egale.
+  answer: true
+  explanation: Au același domeniu, același codomeniu și aceleași valori în toate cele trei puncte. Formulele nu trebuie să arate la fel.
+- id: math-linear-16
+  lessonId: math-linear
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Pe care dintre următoarele domenii este mărginită funcția dată prin $f(x)=4-3x$?
+  answer: $(-5,2)$
+  distractors:
+    - { text: '$[0,+\infty)$', feedback: 'Valorile nu depășesc $4$, dar scad oricât de mult.' }
+    - { text: '$(-\infty,0]$', feedback: 'Valorile sunt cel puțin $4$, dar cresc oricât de mult.' }
+    - { text: '$\mathbb{Z}$', feedback: 'Și pentru argumente întregi valorile pot fi oricât de mari sau de mici.' }
+  explanation: O funcție mărginită are și o margine de jos, și una de sus. Pe $(-5,2)$, toate valorile se află între $-2$ și $19$.
+- id: math-linear-17
+  lessonId: math-linear
+  type: fillInBlank
+  difficulty: 2
+  points: 5
+  prompt: Fie $f:\mathbb{R}\to\mathbb{R}$, $f(x)=|x|$. Scrie, ca interval, imaginea restricției funcției la $(-3,2]$.
+  blanks:
+    - { kind: interval, value: '[0; 3)' }
+  explanation: Pe $(-3,0]$ funcția ia valorile din $[0,3)$, iar pe $[0,2]$, valorile din $[0,2]$. Reuniunea lor este $[0,3)$. Funcția nu este monotonă, deci nu ajung valorile de la capete.
+- id: math-linear-18
+  lessonId: math-linear
+  type: fillInBlank
+  difficulty: 2
+  points: 5
+  prompt: Scrie, ca interval, mulțimea soluțiilor reale ale sistemului format din inecuațiile $3x-2\ge1$ și $9-2x>-1$.
+  blanks:
+    - { kind: interval, value: '[1; 5)' }
+  explanation: Prima inecuație dă $x\ge1$. A doua devine $-2x>-10$, adică $x<5$. Intersecția este $[1,5)$.
+- id: math-linear-19
+  lessonId: math-linear
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Câte numere întregi verifică simultan inecuațiile $2x+7>1$ și $4x-3\le x+3$?
+  answer: $5$
+  distractors:
+    - { text: '$6$', feedback: 'Numărul $-3$ nu verifică prima inecuație, care este strictă.' }
+    - { text: '$4$', feedback: 'Ai pierdut o soluție; atât $0$, cât și $2$ verifică sistemul.' }
+    - { text: '$3$', feedback: 'Ai numărat doar soluțiile naturale.' }
+  explanation: Obții $x>-3$ și $x\le2$. Numerele întregi potrivite sunt $-2,-1,0,1,2$.
+- id: math-linear-20
+  lessonId: math-linear
+  type: multipleChoice
+  difficulty: 3
+  points: 5
+  prompt: Care este mulțimea valorilor reale ale lui $m$ pentru care sistemul format din inecuațiile $2x-8\ge0$ și $x-m<0$ nu are soluții reale?
+  answer: $(-\infty,4]$
+  distractors:
+    - { text: '$(-\infty,4)$', feedback: 'Nici pentru $m=4$ nu există soluții, fiindcă a doua inecuație este strictă.' }
+    - { text: '$(4,+\infty)$', feedback: 'Pentru aceste valori sistemul are soluții.' }
+    - { text: '$[4,+\infty)$', feedback: 'Pentru $m=5$, de exemplu, numărul $4$ este soluție.' }
+  explanation: Sistemul cere $4\le x<m$. Un asemenea număr există exact când $m>4$, deci soluțiile lipsesc pentru $m\le4$.

@@ -202,3 +202,157 @@
 
     Cum $\overrightarrow{AB}+\overrightarrow{AD}=\overrightarrow{AC}$, rezultă $k=\frac13$.
   explanation: Exprimă toți vectorii prin două laturi alăturate. Relația obținută arată și că punctele $A$, $N$ și $C$ sunt coliniare.
+- id: math-collinearity-01
+  lessonId: math-collinearity
+  type: matching
+  difficulty: 1
+  points: 5
+  prompt: Asociază fiecare teoremă de geometrie a triunghiului cu ceea ce demonstrezi prin reciproca ei.
+  pairs:
+    - { left: teorema lui Thales, right: două drepte sunt paralele }
+    - { left: teorema lui Menelau, right: trei puncte sunt coliniare }
+    - { left: teorema lui Ceva, right: trei drepte sunt concurente }
+  explanation: Thales compară două rapoarte. Menelau și Ceva folosesc un produs de trei rapoarte, pentru o transversală, respectiv pentru trei ceviene.
+- id: math-collinearity-02
+  lessonId: math-collinearity
+  type: multipleChoice
+  difficulty: 1
+  points: 5
+  prompt: Punctul $M$ se află pe segmentul $AB$ și $\frac{AM}{MB}=\frac34$. Pentru ce număr $t$ are loc egalitatea $\overrightarrow{AM}=t\,\overrightarrow{AB}$?
+  answer: $\frac37$
+  distractors:
+    - { text: '$\frac34$', feedback: 'Acesta este raportul părților, nu raportul față de întregul segment.' }
+    - { text: '$\frac47$', feedback: 'Această fracție din segment este $MB$.' }
+    - { text: '$\frac73$', feedback: 'Ai împărțit întregul la parte.' }
+  explanation: Segmentul are $3+4=7$ părți egale, dintre care $AM$ ocupă trei. Vectorii au același sens.
+- id: math-collinearity-03
+  lessonId: math-collinearity
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Punctele $A$ și $B$ sunt distincte, iar $\overrightarrow{AM}=4\overrightarrow{MB}$. Care este vectorul de poziție al punctului $M$, față de o origine oarecare?
+  answer: $\frac15\vec r_A+\frac45\vec r_B$
+  distractors:
+    - { text: '$\frac45\vec r_A+\frac15\vec r_B$', feedback: 'Punctul este mai aproape de $B$, deci acesta primește coeficientul mai mare.' }
+    - { text: '$\frac14\vec r_A+\frac34\vec r_B$', feedback: 'Segmentul are cinci părți egale, nu patru.' }
+    - { text: '$-\frac13\vec r_A+\frac43\vec r_B$', feedback: 'Ai folosit raportul $-4$, care dă un punct din afara segmentului.' }
+  explanation: În formula $\vec r_M=\frac{\vec r_A+k\,\vec r_B}{1+k}$ înlocuiești $k=4$.
+- id: math-collinearity-04
+  lessonId: math-collinearity
+  type: fillInBlank
+  difficulty: 2
+  points: 5
+  prompt: Se consideră $A(-2,1)$ și $B(6,13)$. Punctul $M$ cu $\overrightarrow{AM}=3\overrightarrow{MB}$ are abscisa {{1}} și ordonata {{2}}.
+  blanks:
+    - { kind: number, value: '4' }
+    - { kind: number, value: '10' }
+  explanation: Cu $k=3$, obții $x_M=\frac{-2+18}4=4$ și $y_M=\frac{1+39}4=10$.
+- id: math-collinearity-05
+  lessonId: math-collinearity
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Triunghiul $ABC$ are centrul de greutate $G$. Cum se exprimă vectorul de poziție al vârfului $C$, față de o origine oarecare?
+  answer: $3\vec r_G-\vec r_A-\vec r_B$
+  distractors:
+    - { text: '$2\vec r_G-\vec r_A-\vec r_B$', feedback: 'Centrul de greutate este media a trei vectori, nu a doi.' }
+    - { text: '$3\vec r_G+\vec r_A+\vec r_B$', feedback: 'Termenii mutați în celălalt membru își schimbă semnul.' }
+    - { text: '$\vec r_A+\vec r_B-\vec r_G$', feedback: 'Acesta dă simetricul lui $G$ față de mijlocul laturii $AB$.' }
+  explanation: Suma vectorilor de poziție ai vârfurilor este $3\vec r_G$. Din ea îi scazi pe cei ai vârfurilor $A$ și $B$.
+- id: math-collinearity-06
+  lessonId: math-collinearity
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: În triunghiul $ABC$, o paralelă la $BC$ taie laturile $AB$ și $AC$ în $M$, respectiv $N$. Dacă $AM=4$, $MB=6$ și $AC=15$, cât este $AN$?
+  answer: $6$
+  distractors:
+    - { text: '$10$', feedback: 'Ai egalat raportul părților cu raportul dintre o parte și întreg.' }
+    - { text: '$9$', feedback: 'Aceasta este lungimea segmentului $NC$.' }
+    - { text: '$4$', feedback: 'Paralela determină segmente proporționale, nu neapărat egale.' }
+  explanation: Din teorema lui Thales, $\frac{AN}{AC}=\frac{AM}{AB}=\frac4{10}$, deci $AN=6$.
+- id: math-collinearity-07
+  lessonId: math-collinearity
+  type: trueFalse
+  difficulty: 2
+  points: 5
+  prompt: În triunghiul $ABC$, dacă $\overrightarrow{AM}=\frac34\overrightarrow{AB}$ și $\overrightarrow{AN}=3\overrightarrow{NC}$, atunci dreptele $MN$ și $BC$ sunt paralele.
+  answer: true
+  explanation: A doua relație înseamnă $\overrightarrow{AN}=\frac34\overrightarrow{AC}$. Prin scădere, $\overrightarrow{MN}=\frac34\overrightarrow{BC}$.
+- id: math-collinearity-08
+  lessonId: math-collinearity
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Triunghiul $ABC$ are $AB=6$, $AC=9$ și $BC=10$. Bisectoarea unghiului $A$ taie latura $BC$ în $D$. Cât este $BD$?
+  answer: $4$
+  distractors:
+    - { text: '$6$', feedback: 'Acesta este $DC$, segmentul de lângă latura mai lungă.' }
+    - { text: '$5$', feedback: 'Bisectoarea ar fi mediană numai dacă $AB=AC$.' }
+    - { text: '$\frac{20}3$', feedback: 'Raportul $\frac23$ compară $BD$ cu $DC$, nu cu $BC$.' }
+  explanation: Din teorema bisectoarei, $\frac{BD}{DC}=\frac23$. Segmentul $BD$ este deci $\frac25$ din latura $BC$.
+- id: math-collinearity-09
+  lessonId: math-collinearity
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Punctele $M$, $P$ și $N$ sunt pe laturile $AB$, $BC$, respectiv $CA$ ale unui triunghi, iar $AP$, $BN$ și $CM$ sunt concurente. Dacă $MA=2MB$ și $PB=3PC$, cât este $\frac{NC}{NA}$?
+  answer: $\frac16$
+  distractors:
+    - { text: '$6$', feedback: 'Acesta este raportul invers, $\frac{NA}{NC}$.' }
+    - { text: '$\frac23$', feedback: 'Ai inversat raportul de pe latura $AB$.' }
+    - { text: '$\frac15$', feedback: 'În teorema lui Ceva rapoartele se înmulțesc, nu se adună.' }
+  explanation: Teorema lui Ceva dă $2\cdot3\cdot\frac{NC}{NA}=1$.
+- id: math-collinearity-10
+  lessonId: math-collinearity
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: |-
+    Punctele $M$, $P$ și $N$ se află în interiorul laturilor $AB$, $BC$, respectiv $CA$ ale unui triunghi. Ce rezultă cu siguranță din relația următoare?
+
+    $$\frac{MA}{MB}\cdot\frac{PB}{PC}\cdot\frac{NC}{NA}=1$$
+  answer: Dreptele $AP$, $BN$ și $CM$ sunt concurente.
+  distractors:
+    - { text: 'Punctele $M$, $N$ și $P$ sunt coliniare.', feedback: 'O dreaptă nu poate tăia interiorul tuturor celor trei laturi.' }
+    - { text: 'Punctele $M$, $N$ și $P$ sunt mijloacele laturilor.', feedback: 'Produsul poate fi $1$ fără ca fiecare factor să fie $1$.' }
+    - { text: 'Dreptele $MN$ și $BC$ sunt paralele.', feedback: 'Acest lucru se întâmplă numai dacă $P$ este mijlocul laturii $BC$.' }
+  explanation: Toate punctele sunt pe laturi, deci aplici reciproca teoremei lui Ceva.
+- id: math-collinearity-11
+  lessonId: math-collinearity
+  type: multipleChoice
+  difficulty: 3
+  points: 5
+  prompt: O dreaptă taie laturile $AB$ și $AC$ ale unui triunghi în $M$, respectiv $N$, iar dreapta $BC$, în $P$. Dacă $MB=2MA$ și $NA=2NC$, cât este $\frac{PB}{PC}$?
+  answer: $4$
+  distractors:
+    - { text: '$\frac14$', feedback: 'Acesta este produsul celorlalte două rapoarte; mai trebuie inversat.' }
+    - { text: '$1$', feedback: 'Ai inversat unul dintre rapoartele date.' }
+    - { text: '$2$', feedback: 'Ai folosit numai unul dintre cele două rapoarte.' }
+  explanation: Teorema lui Menelau dă $\frac12\cdot\frac{PB}{PC}\cdot\frac12=1$, deci raportul este $4$.
+- id: math-collinearity-12
+  lessonId: math-collinearity
+  type: multipleChoice
+  difficulty: 3
+  points: 5
+  prompt: În planul triunghiului $ABC$, punctul $D$ verifică $\overrightarrow{AD}=\frac53\overrightarrow{AB}+m\,\overrightarrow{AC}$. Pentru ce valoare a lui $m$ sunt coliniare punctele $B$, $C$ și $D$?
+  answer: $-\frac23$
+  distractors:
+    - { text: '$\frac23$', feedback: 'Ai pierdut semnul în calculul $1-\frac53$.' }
+    - { text: '$-\frac53$', feedback: 'Dacă suma coeficienților este zero, dreapta $AD$ este paralelă cu $BC$.' }
+    - { text: '$\frac35$', feedback: 'Suma coeficienților trebuie să fie $1$, nu produsul lor.' }
+  explanation: Cu originea în $A$, un punct se află pe dreapta $BC$ exact când cei doi coeficienți au suma $1$. Rezultă $m=1-\frac53$.
+- id: math-collinearity-13
+  lessonId: math-collinearity
+  type: structured
+  difficulty: 3
+  points: 5
+  prompt: În triunghiul $ABC$, punctele $M$ și $N$ verifică $\overrightarrow{AM}=\frac13\overrightarrow{AB}$ și $\overrightarrow{AN}=\frac12\overrightarrow{AC}$, iar $P$ este simetricul lui $B$ față de $C$. Demonstrați că punctele $M$, $N$ și $P$ sunt coliniare.
+  rubric:
+    - { requirement: 'Obține $\frac{MA}{MB}=\frac12$, $\frac{PB}{PC}=2$ și $\frac{NC}{NA}=1$ sau descompune $\overrightarrow{MN}$ și $\overrightarrow{MP}$ după două laturi.', maxPoints: 3 }
+    - { requirement: 'Deduce coliniaritatea din reciproca teoremei lui Menelau sau din $\overrightarrow{MP}=4\overrightarrow{MN}$.', maxPoints: 2 }
+  modelAnswer: |-
+    Punctele $M$ și $N$ sunt pe laturi, iar $P$ este pe prelungirea laturii $BC$. Avem $\frac{MA}{MB}=\frac12$, $\frac{PB}{PC}=2$ și $\frac{NC}{NA}=1$.
+
+    Produsul rapoartelor este $1$, deci, din reciproca teoremei lui Menelau, punctele sunt coliniare.
+  explanation: Transformă fiecare relație într-un raport între distanțele la capetele laturii și precizează care punct este pe prelungire.

@@ -70,3 +70,11 @@
   lessonId: math-equations
   front: Ai observat o soluție a ecuației $f(x)=c$. Cum poți arăta că este singura?
   back: Arăți că $f$ este strict monotonă, deci injectivă.
+- id: math-equations-card-10
+  lessonId: math-equations
+  front: Ce rezultă din $a^u<a^v$, dacă $0<a<1$?
+  back: $u>v$, fiindcă funcția exponențială este strict descrescătoare.
+- id: math-equations-card-11
+  lessonId: math-equations
+  front: Cu ce este echivalentă inecuația $\log_a u<b$, dacă $a>1$?
+  back: Cu $0<u<a^b$.

@@ -343,3 +343,33 @@
 
     Obținem $x=0$, care nu convine, și $x=5$, care convine.
   explanation: Fiecare ridicare la pătrat poate aduce soluții străine. Pentru $x=0$ radicalii există, dar diferența lor este $-1$.
+- id: math-equations-16
+  lessonId: math-equations
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Care este mulțimea soluțiilor reale ale inecuației $\left(\frac12\right)^{x-1}\ge8$?
+  answer: $(-\infty,-2]$
+  distractors:
+    - { text: '$[-2,+\infty)$', feedback: 'Baza este subunitară, deci sensul inegalității se schimbă.' }
+    - { text: '$(-\infty,4]$', feedback: 'În baza $\frac12$, numărul $8$ are exponentul $-3$, nu $3$.' }
+    - { text: '$(-\infty,-4]$', feedback: 'Din $x-1\le-3$ îl afli pe $x$ adunând $1$.' }
+  explanation: Scrii $8=\left(\frac12\right)^{-3}$. Funcția este descrescătoare, deci $x-1\le-3$.
+- id: math-equations-17
+  lessonId: math-equations
+  type: fillInBlank
+  difficulty: 2
+  points: 5
+  prompt: Scrie, ca interval, mulțimea soluțiilor reale ale inecuației $\log_3(2x+1)\le2$.
+  blanks:
+    - { kind: interval, value: '(-1/2; 4]' }
+  explanation: Condiția de existență și monotonia logaritmului dau $0<2x+1\le9$, adică $-\frac12<x\le4$.
+- id: math-equations-18
+  lessonId: math-equations
+  type: fillInBlank
+  difficulty: 3
+  points: 5
+  prompt: Scrie, ca interval, mulțimea soluțiilor reale ale inecuației $4^x-9\cdot2^x+8<0$.
+  blanks:
+    - { kind: interval, value: '(0; 3)' }
+  explanation: Cu $t=2^x$ obții $(t-1)(t-8)<0$, deci $1<2^x<8$. Baza este supraunitară, așa că $0<x<3$.

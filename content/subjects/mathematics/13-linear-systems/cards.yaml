@@ -87,3 +87,11 @@
   lessonId: math-rank-compatibility
   front: Ce condiție asupra rangului arată că un sistem omogen are soluții nenule?
   back: Rangul matricei este mai mic decât numărul necunoscutelor.
+- id: math-cramer-rule-card-10
+  lessonId: math-cramer-rule
+  front: În ce constă metoda lui Gauss pentru sisteme liniare?
+  back: Elimini pe rând necunoscutele până la o formă în trepte, apoi rezolvi ecuațiile de jos în sus.
+- id: math-cramer-rule-card-11
+  lessonId: math-cramer-rule
+  front: Ce arată o egalitate de forma $0=c$, cu $c\ne0$, obținută prin metoda lui Gauss?
+  back: Sistemul este incompatibil.

@@ -435,3 +435,45 @@
     Cu $z=\alpha$, din $x+y=3+2\alpha$ și $x-y=3$ obținem $x=\alpha+3$ și $y=\alpha$.
     Suma pătratelor este $3\alpha^2+6\alpha+9$, adică $3(\alpha+1)^2+6$. Ea este minimă pentru $\alpha=-1$, deci soluția cerută este $(2,-1,-1)$.
   explanation: După ce scrii soluția generală, suma cerută devine o funcție de gradul al doilea în parametru.
+- id: math-cramer-rule-16
+  lessonId: math-cramer-rule
+  type: multipleChoice
+  difficulty: 1
+  points: 5
+  prompt: Care transformare poate schimba soluțiile unui sistem liniar și, de aceea, nu este permisă în metoda lui Gauss?
+  answer: Înmulțirea unei ecuații cu zero
+  distractors:
+    - { text: 'Schimbarea a două ecuații între ele', feedback: 'Ordinea ecuațiilor nu influențează soluțiile.' }
+    - { text: 'Scăderea unei ecuații din alta', feedback: 'Poți reveni la sistemul inițial printr-o adunare, deci soluțiile se păstrează.' }
+    - { text: 'Împărțirea unei ecuații la $-2$', feedback: 'Este o înmulțire cu un număr nenul, deci este permisă.' }
+  explanation: Înmulțită cu zero, ecuația devine $0=0$. Condiția pe care o impunea se pierde, așa că pot apărea soluții noi.
+- id: math-cramer-rule-17
+  lessonId: math-cramer-rule
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Prin metoda lui Gauss, un sistem ajunge la ecuațiile $x+y-z=2$, $y+3z=1$ și $(m-2)z=m^2-4$. Câte soluții reale are sistemul pentru $m=2$?
+  answer: O infinitate
+  distractors:
+    - { text: 'Nicio soluție', feedback: 'Se anulează și membrul drept, deci nu apare o egalitate falsă.' }
+    - { text: 'Exact una', feedback: 'Nu poți împărți la $m-2$, care este zero.' }
+    - { text: 'Exact două', feedback: 'Un sistem liniar cu două soluții reale are o infinitate de soluții.' }
+  explanation: Ultima ecuație devine $0=0$. Rămân două ecuații în trepte cu trei necunoscute, deci $z$ poate lua orice valoare.
+- id: math-cramer-rule-18
+  lessonId: math-cramer-rule
+  type: structured
+  difficulty: 2
+  points: 5
+  prompt: |-
+    Determinați, prin metoda lui Gauss, soluția $(x,y,z)$ a sistemului:
+
+    $$\begin{cases} x+2y-z=-3\\2x+5y+z=2\\3x+7y+2z=5\end{cases}$$
+  finalAnswer: { kind: tuple, value: '2; -1; 3' }
+  rubric:
+    - { requirement: 'Elimină o necunoscută din două ecuații, obținând, de exemplu, $y+3z=8$ și $y+5z=14$.', maxPoints: 3 }
+    - { requirement: 'Obține $z=3$, $y=-1$ și $x=2$.', maxPoints: 2 }
+  modelAnswer: |-
+    Scădem dublul primei ecuații din a doua și triplul ei din a treia. Obținem $y+3z=8$ și $y+5z=14$.
+
+    Diferența lor este $2z=6$, deci $z=3$. Rezultă $y=-1$ și, din prima ecuație, $x=2$.
+  explanation: Prima ecuație îl elimină pe $x$, iar noua ecuație a doua îl elimină pe $y$. Aplică fiecare operație și termenilor liberi.

@@ -132,3 +132,11 @@
   lessonId: math-continuity
   front: Câte soluții poate avea ecuația $f(x)=0$, dacă $f$ este strict monotonă?
   back: Cel mult una.
+- id: math-function-limits-card-10
+  lessonId: math-function-limits
+  front: Ce este o vecinătate a numărului real $a$?
+  back: O mulțime care include un interval deschis ce îl conține pe $a$.
+- id: math-function-limits-card-11
+  lessonId: math-function-limits
+  front: Când este $a$ punct de acumulare al mulțimii $D$?
+  back: Când orice vecinătate a lui $a$ conține elemente din $D$ diferite de $a$.

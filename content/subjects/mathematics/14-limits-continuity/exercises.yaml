@@ -621,3 +621,35 @@
     Când $x\to1$, numitorul tinde la $0$, iar numărătorul tinde la $a-2$. Limita la stânga poate fi finită numai dacă $a=2$.
     Atunci numărătorul este $(x-1)(x+3)$, deci $l_s(1)=4$. Cum $l_d(1)=f(1)=b-1$, rezultă $b=5$.
   explanation: Dacă numitorul tinde la zero și limita trebuie să fie finită, atunci și numărătorul trebuie să tindă la zero.
+- id: math-function-limits-14
+  lessonId: math-function-limits
+  type: multipleChoice
+  difficulty: 1
+  points: 5
+  prompt: Care dintre următoarele mulțimi este o vecinătate a numărului $3$?
+  answer: $[2,4)$
+  distractors:
+    - { text: '$[3,5)$', feedback: 'Mulțimea nu conține numere aflate la stânga lui $3$.' }
+    - { text: '$(1,3)$', feedback: 'O vecinătate trebuie să conțină chiar punctul.' }
+    - { text: '$\{2,3,4\}$', feedback: 'O mulțime finită nu include niciun interval deschis nevid.' }
+  explanation: Mulțimea $[2,4)$ include intervalul deschis $(2,4)$, care îl conține pe $3$.
+- id: math-function-limits-15
+  lessonId: math-function-limits
+  type: trueFalse
+  difficulty: 2
+  points: 5
+  prompt: Mulțimea numerelor de forma $\frac1n$, cu $n$ natural nenul, este nemărginită, deoarece are o infinitate de elemente.
+  answer: false
+  explanation: Toate elementele se află în $[0,1]$, deci $0$ este minorant, iar $1$ este majorant. O mulțime infinită poate fi mărginită.
+- id: math-function-limits-16
+  lessonId: math-function-limits
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: O funcție are domeniul $D=(1,4]\cup\{6\}$. Care dintre numerele următoare este punct de acumulare pentru $D$?
+  answer: $1$
+  distractors:
+    - { text: '$6$', feedback: 'Este un punct izolat, fiindcă $(5,7)$ nu conține alt element al domeniului.' }
+    - { text: '$5$', feedback: 'Vecinătatea $(4,6)$ nu conține niciun element al domeniului.' }
+    - { text: '$0$', feedback: 'Vecinătatea $(-1,1)$ nu conține niciun element al domeniului.' }
+  explanation: Orice vecinătate a lui $1$ conține numere din $(1,4]$. Un punct de acumulare nu trebuie să aparțină mulțimii.

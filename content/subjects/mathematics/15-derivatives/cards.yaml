@@ -92,3 +92,11 @@
   lessonId: math-mean-value-theorems
   front: Cum este o funcție care are derivata nulă pe un interval?
   back: Constantă pe acel interval.
+- id: math-mean-value-theorems-card-10
+  lessonId: math-mean-value-theorems
+  front: Cât este derivata inversei în $b=f(a)$, dacă $f$ este bijectivă și derivabilă pe un interval, iar $f'(a)\ne0$?
+  back: $(f^{-1})'(b)=\frac1{f'(a)}$
+- id: math-mean-value-theorems-card-11
+  lessonId: math-mean-value-theorems
+  front: În ce puncte nu este derivabilă inversa unei funcții bijective și derivabile pe un interval?
+  back: În punctele $f(a)$ pentru care $f'(a)=0$.

@@ -422,3 +422,32 @@
     Rezultă $\ln a+\ln4-2\ln6=0$, deci $4a=36$ și $a=9$.
     Pentru această valoare, $f(x)=(3^x-2^x)^2\ge0$, deci ea convine.
   explanation: Caută punctul în care inegalitatea devine egalitate. Teorema lui Fermat dă doar o condiție necesară, așa că la sfârșit verifici valoarea găsită.
+- id: math-mean-value-theorems-14
+  lessonId: math-mean-value-theorems
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Funcția bijectivă și derivabilă $f:\mathbb{R}\to\mathbb{R}$ verifică $f(2)=5$, $f'(2)=3$ și $f'(5)=7$. Cât este $(f^{-1})'(5)$?
+  answer: $\frac13$
+  distractors:
+    - { text: '$\frac17$', feedback: 'Derivata funcției se calculează în $2$, punctul în care ea ia valoarea $5$.' }
+    - { text: '$3$', feedback: 'Ai ales punctul corect, dar nu ai inversat derivata.' }
+    - { text: '$2$', feedback: 'Aceasta este valoarea inversei, nu a derivatei ei.' }
+  explanation: Din $f(2)=5$ rezultă că derivata inversei în $5$ este inversul numărului $f'(2)=3$.
+- id: math-mean-value-theorems-15
+  lessonId: math-mean-value-theorems
+  type: fillInBlank
+  difficulty: 3
+  points: 5
+  prompt: Funcția $f:\mathbb{R}\to\mathbb{R}$, $f(x)=e^x+4x$, are inversa $g$. Calculează $g'(1)$.
+  blanks:
+    - { kind: number, value: '1/5' }
+  explanation: Observi că $f(0)=1$. Cum $f'(x)=e^x+4$, ai $f'(0)=5$, deci $g'(1)=\frac15$.
+- id: math-mean-value-theorems-16
+  lessonId: math-mean-value-theorems
+  type: trueFalse
+  difficulty: 3
+  points: 5
+  prompt: Inversa oricărei funcții bijective și derivabile $f:\mathbb{R}\to\mathbb{R}$ este derivabilă pe $\mathbb{R}$.
+  answer: false
+  explanation: Este nevoie și ca derivata să nu se anuleze. Funcția $x^3$ are derivata zero în origine, iar inversa ei, $\sqrt[3]{x}$, nu este derivabilă acolo.

@@ -47,3 +47,39 @@
   lessonId: math-function-analysis
   front: Care este imaginea unei funcții continue și descrescătoare pe $[a,b]$?
   back: $[f(b),f(a)]$
+- id: math-conics-card-01
+  lessonId: math-conics
+  front: Când are graficul unei funcții un punct unghiular?
+  back: Când funcția este continuă în punct, iar derivatele laterale sunt diferite și cel puțin una este finită.
+- id: math-conics-card-02
+  lessonId: math-conics
+  front: Când are graficul unei funcții un punct de întoarcere?
+  back: Când funcția este continuă în punct, iar derivatele laterale sunt infinite și au semne contrare.
+- id: math-conics-card-03
+  lessonId: math-conics
+  front: Care este ecuația cercului cu centrul $C(a,b)$ și raza $r$?
+  back: $(x-a)^2+(y-b)^2=r^2$
+- id: math-conics-card-04
+  lessonId: math-conics
+  front: Care este ecuația elipsei cu vârfurile $(\pm a,0)$ și $(0,\pm b)$?
+  back: $\frac{x^2}{a^2}+\frac{y^2}{b^2}=1$
+- id: math-conics-card-05
+  lessonId: math-conics
+  front: Ce proprietate au distanțele de la un punct al elipsei la focare?
+  back: Suma lor este constantă, egală cu dublul semiaxei mari.
+- id: math-conics-card-06
+  lessonId: math-conics
+  front: Cum afli focarele $(\pm c,0)$ ale unei elipse cu semiaxele $a>b$?
+  back: Din $c^2=a^2-b^2$.
+- id: math-conics-card-07
+  lessonId: math-conics
+  front: Ce asimptote are hiperbola $\frac{x^2}{a^2}-\frac{y^2}{b^2}=1$?
+  back: Dreptele $y=\pm\frac bax$.
+- id: math-conics-card-08
+  lessonId: math-conics
+  front: Cum afli focarele $(\pm c,0)$ ale hiperbolei $\frac{x^2}{a^2}-\frac{y^2}{b^2}=1$?
+  back: Din $c^2=a^2+b^2$.
+- id: math-conics-card-09
+  lessonId: math-conics
+  front: Care sunt focarul și directoarea parabolei $y^2=2px$?
+  back: Focarul este $\left(\frac p2,0\right)$, iar directoarea este $x=-\frac p2$.

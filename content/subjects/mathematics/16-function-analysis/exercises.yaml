@@ -255,3 +255,141 @@
     Derivata $f'(x)=\ln x-1$ este negativă pe $(0,e)$ și pozitivă pe $(e,+\infty)$. Minimul global este $f(e)=e-2e=-e$.
     Inegalitatea are loc pentru orice $x>0$ exact când $a\le-e$, deci numărul cerut este $-e$.
   explanation: Cea mai mare constantă care nu depășește nicio valoare a funcției este chiar minimul ei global.
+- id: math-conics-01
+  lessonId: math-conics
+  type: matching
+  difficulty: 1
+  points: 5
+  prompt: Asociază fiecare ecuație cu conica pe care o descrie.
+  pairs:
+    - { left: '$x^2+y^2=4$', right: cerc }
+    - { left: '$x^2+4y^2=4$', right: elipsă cu semiaxe diferite }
+    - { left: '$x^2-y^2=4$', right: hiperbolă }
+    - { left: '$y^2=4x$', right: parabolă }
+  explanation: O sumă de pătrate dă un cerc, când coeficienții sunt egali, și o elipsă, când diferă. O diferență dă o hiperbolă, iar un singur pătrat, o parabolă.
+- id: math-conics-02
+  lessonId: math-conics
+  type: multipleChoice
+  difficulty: 1
+  points: 5
+  prompt: Care este ecuația cercului cu centrul $C(-2,3)$ și raza $4$?
+  answer: $(x+2)^2+(y-3)^2=16$
+  distractors:
+    - { text: '$(x-2)^2+(y+3)^2=16$', feedback: 'Coordonatele centrului se scad din $x$ și din $y$.' }
+    - { text: '$(x+2)^2+(y-3)^2=4$', feedback: 'În membrul drept apare pătratul razei.' }
+    - { text: '$(x+2)^2-(y-3)^2=16$', feedback: 'În formula distanței, pătratele se adună.' }
+  explanation: Scrii că pătratul distanței de la $(x,y)$ la centru este egal cu pătratul razei.
+- id: math-conics-03
+  lessonId: math-conics
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Care dintre funcțiile următoare, definite pe $\mathbb{R}$, are un punct de întoarcere în origine?
+  answer: $f(x)=\sqrt[3]{x^2}$
+  distractors:
+    - { text: '$f(x)=\sqrt[3]{x}$', feedback: 'Ambele derivate laterale sunt $+\infty$, deci au același semn.' }
+    - { text: '$f(x)=x+|x|$', feedback: 'Derivatele laterale sunt $0$ și $2$, deci punctul este unghiular.' }
+    - { text: '$f(x)=x\cdot|x|$', feedback: 'Ambele derivate laterale sunt zero, deci funcția este derivabilă.' }
+  explanation: Funcția este continuă, iar raportul $\frac{f(x)}x=\frac1{\sqrt[3]{x}}$ tinde la $-\infty$ la stânga originii și la $+\infty$ la dreapta ei.
+- id: math-conics-04
+  lessonId: math-conics
+  type: fillInBlank
+  difficulty: 2
+  points: 5
+  prompt: Funcția $f:\mathbb{R}\to\mathbb{R}$, $f(x)=x\,|x-3|$, are în punctul unghiular $3$ derivata la stânga {{1}} și derivata la dreapta {{2}}.
+  blanks:
+    - { kind: number, value: '-3' }
+    - { kind: number, value: '3' }
+  explanation: Raportul $\frac{f(x)-f(3)}{x-3}$ este $-x$ pentru $x<3$ și $x$ pentru $x>3$. Limitele lui laterale sunt $-3$ și $3$.
+- id: math-conics-05
+  lessonId: math-conics
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Ce rază are cercul de ecuație $x^2+y^2-6x+8y=11$?
+  answer: $6$
+  distractors:
+    - { text: '$36$', feedback: 'Acesta este pătratul razei.' }
+    - { text: '$\sqrt{11}$', feedback: 'Trebuie să completezi pătratele înainte să citești raza.' }
+    - { text: '$5$', feedback: 'Aceasta este distanța de la origine la centru.' }
+  explanation: Aduni $9$ și $16$ în ambii membri și obții $(x-3)^2+(y+4)^2=36$.
+- id: math-conics-06
+  lessonId: math-conics
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Care sunt focarele elipsei $\frac{x^2}{169}+\frac{y^2}{25}=1$?
+  answer: $(\pm12,0)$
+  distractors:
+    - { text: '$(\pm13,0)$', feedback: 'Acestea sunt vârfurile de pe axa mare.' }
+    - { text: '$(0,\pm12)$', feedback: 'Focarele se află pe axa mare, care este aici $Ox$.' }
+    - { text: '$(\pm\sqrt{194},0)$', feedback: 'Pătratele semiaxelor se adună la hiperbolă, nu la elipsă.' }
+  explanation: La elipsă, $c^2=a^2-b^2=144$, deci $c=12$.
+- id: math-conics-07
+  lessonId: math-conics
+  type: trueFalse
+  difficulty: 2
+  points: 5
+  prompt: Hiperbola $\frac{x^2}4-\frac{y^2}9=1$ taie axa $Oy$ în punctele $(0,3)$ și $(0,-3)$.
+  answer: false
+  explanation: Pentru $x=0$ ai obține $y^2=-9$, fără soluții reale. Curba taie numai axa $Ox$, în $(\pm2,0)$.
+- id: math-conics-08
+  lessonId: math-conics
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Care sunt asimptotele hiperbolei $\frac{x^2}{16}-\frac{y^2}9=1$?
+  answer: $y=\pm\frac34x$
+  distractors:
+    - { text: '$y=\pm\frac43x$', feedback: 'Panta este $\frac ba$, nu $\frac ab$.' }
+    - { text: '$y=\pm\frac9{16}x$', feedback: 'Numitorii sunt pătratele semiaxelor.' }
+    - { text: '$y=\pm\frac54x$', feedback: 'Ai folosit abscisa focarului în locul semiaxei $b$.' }
+  explanation: Aici $a=4$ și $b=3$, iar asimptotele sunt $y=\pm\frac bax$.
+- id: math-conics-09
+  lessonId: math-conics
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Care este focarul parabolei $y^2=12x$?
+  answer: $(3,0)$
+  distractors:
+    - { text: '$(6,0)$', feedback: 'Ai găsit $p=6$, dar abscisa focarului este $\frac p2$.' }
+    - { text: '$(0,3)$', feedback: 'Focarul se află pe axa de simetrie, care este $Ox$.' }
+    - { text: '$(-3,0)$', feedback: 'Prin acest punct trece directoarea.' }
+  explanation: Din $2p=12$ obții $p=6$, deci focarul are abscisa $\frac p2=3$.
+- id: math-conics-10
+  lessonId: math-conics
+  type: multipleChoice
+  difficulty: 2
+  points: 5
+  prompt: Ce curbă este graficul funcției $f:[-3,3]\to\mathbb{R}$, $f(x)=\frac23\sqrt{9-x^2}$?
+  answer: Jumătate dintr-o elipsă cu semiaxele $3$ și $2$
+  distractors:
+    - { text: 'Jumătate dintr-un cerc cu raza $3$', feedback: 'Factorul $\frac23$ micșorează toate ordonatele, deci turtește cercul.' }
+    - { text: 'O elipsă întreagă, cu semiaxele $3$ și $2$', feedback: 'Radicalul nu ia valori negative, deci lipsește partea de sub axă.' }
+    - { text: 'Un arc de parabolă cu vârful în $(0,2)$', feedback: 'După ridicarea la pătrat, ambele variabile apar la puterea a doua.' }
+  explanation: Ridicând $y=f(x)$ la pătrat, obții $\frac{x^2}9+\frac{y^2}4=1$, cu condiția $y\ge0$.
+- id: math-conics-11
+  lessonId: math-conics
+  type: multipleChoice
+  difficulty: 3
+  points: 5
+  prompt: Un punct al elipsei $\frac{x^2}{36}+\frac{y^2}{20}=1$ se află la distanța $5$ de un focar. La ce distanță se află de celălalt focar?
+  answer: $7$
+  distractors:
+    - { text: '$1$', feedback: 'Suma distanțelor este $2a$, nu $a$.' }
+    - { text: '$3$', feedback: 'Ai scăzut din distanța dintre focare, care este $8$.' }
+    - { text: '$17$', feedback: 'Diferența distanțelor este constantă la hiperbolă; la elipsă este constantă suma.' }
+  explanation: Semiaxa mare este $6$, deci suma distanțelor la focare este $12$. Rămâne $12-5=7$.
+- id: math-conics-12
+  lessonId: math-conics
+  type: multipleChoice
+  difficulty: 3
+  points: 5
+  prompt: Care este mulțimea absciselor punctelor unghiulare ale graficului funcției $f:\mathbb{R}\to\mathbb{R}$, $f(x)=|x^3-2x^2|$?
+  answer: $\{2\}$
+  distractors:
+    - { text: '$\{0,2\}$', feedback: 'În zero, ambele derivate laterale sunt nule, deci funcția este derivabilă.' }
+    - { text: '$\{0\}$', feedback: 'Expresia din modul își schimbă semnul în $2$, nu în zero.' }
+    - { text: '$\left\{0,\frac43\right\}$', feedback: 'Acestea sunt zerourile derivatei, unde tangenta este orizontală.' }
+  explanation: Scrii $f(x)=x^2|x-2|$. Derivatele laterale în $2$ sunt $-4$ și $4$, iar în toate celelalte puncte funcția este derivabilă.

@@ -137,3 +137,11 @@
   lessonId: math-subgroups
   front: Cât este $x^N$ într-un grup cu $N$ elemente?
   back: Elementul neutru, oricare ar fi $x$.
+- id: math-subgroups-card-10
+  lessonId: math-subgroups
+  front: Ce condiții îndeplinește un morfism de inele?
+  back: Păstrează adunarea și înmulțirea și duce unitatea primului inel în unitatea celui de-al doilea.
+- id: math-subgroups-card-11
+  lessonId: math-subgroups
+  front: Care dintre injectivitate și surjectivitate este garantată pentru orice morfism de corpuri?
+  back: Injectivitatea.

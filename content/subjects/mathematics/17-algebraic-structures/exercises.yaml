@@ -604,3 +604,33 @@
     Avem $A^2=\begin{pmatrix}0&-1\\1&-1\end{pmatrix}$ și $A^3=-I_2$, deci $A^6=I_2$.
     Ordinul lui $A$ în grup divide $6$. Cum $A$, $A^2$ și $A^3$ sunt diferite de $I_2$, el este chiar $6$. Subgrupul generat de $A$ are $6$ elemente.
   explanation: Numărul elementelor subgrupului generat este ordinul elementului. După ce găsești o putere egală cu $I_2$, exclude divizorii mai mici ai exponentului.
+- id: math-subgroups-14
+  lessonId: math-subgroups
+  type: trueFalse
+  difficulty: 2
+  points: 5
+  prompt: Funcția $f:\mathbb{Z}\to\mathbb{Z}$, $f(x)=2x$, este morfism de inele, față de adunarea și înmulțirea obișnuite.
+  answer: false
+  explanation: Funcția păstrează adunarea, dar nu și înmulțirea, fiindcă $f(xy)=2xy$, iar $f(x)f(y)=4xy$. În plus, $f(1)\ne1$.
+- id: math-subgroups-15
+  lessonId: math-subgroups
+  type: multipleChoice
+  difficulty: 3
+  points: 5
+  prompt: Funcția $f:\mathbb{C}\to\mathbb{C}$ este morfism de corpuri. Cărei mulțimi îi aparține cu siguranță $f(i)$?
+  answer: $\{-i,i\}$
+  distractors:
+    - { text: '$\{-1,1\}$', feedback: 'Aceste numere au pătratul $1$, dar pătratul lui $f(i)$ este $-1$.' }
+    - { text: '$\{0,i\}$', feedback: 'Conjugarea este morfism de corpuri și îl duce pe $i$ în $-i$.' }
+    - { text: '$\{0,1\}$', feedback: 'Acestea sunt imaginile lui $0$ și $1$, iar morfismul este injectiv.' }
+  explanation: Morfismul păstrează produsul și opusul, deci $f(i)^2=f(-1)=-1$. Singurele numere complexe cu pătratul $-1$ sunt $i$ și $-i$.
+- id: math-subgroups-16
+  lessonId: math-subgroups
+  type: fillInBlank
+  difficulty: 3
+  points: 5
+  prompt: Mulțimea $\mathbb{R}$ este corp cu adunarea $x\ast y=x+y-5$ și cu înmulțirea $x\circ y=(x-5)(y-5)+5$. Funcția $f(x)=ax+b$ este izomorfism de la $(\mathbb{R},+,\cdot)$ la acest corp. Atunci $a$ este {{1}}, iar $b$ este {{2}}.
+  blanks:
+    - { kind: number, value: '1' }
+    - { kind: number, value: '5' }
+  explanation: Elementele neutre ale noilor operații sunt $5$ și $6$. Din $f(0)=5$ și $f(1)=6$ obții $f(x)=x+5$, care este bijectivă și păstrează ambele operații.
