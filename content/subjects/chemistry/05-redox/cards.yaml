@@ -70,3 +70,15 @@
   lessonId: chem-cells
   front: De ce rezistă aluminiul la coroziune în aer?
   back: Se acoperă cu un strat compact și aderent de oxid.
+- id: chem-redox-card-10
+  lessonId: chem-redox
+  front: Numește două utilizări ale clorului.
+  back: Dezinfectarea apei și înălbirea hârtiei. Este și materie primă pentru acid clorhidric și policlorură de vinil.
+- id: chem-redox-card-11
+  lessonId: chem-redox
+  front: Numește două utilizări ale sodiului metalic.
+  back: Lămpile cu lumină galbenă și răcirea unor reactoare nucleare.
+- id: chem-redox-card-12
+  lessonId: chem-redox
+  front: Numește două utilizări ale clorurii de sodiu.
+  back: Conservarea alimentelor și prepararea serului fiziologic. Este și materie primă pentru clor și hidroxid de sodiu.

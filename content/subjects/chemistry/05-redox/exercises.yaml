@@ -379,3 +379,35 @@
     $$\begin{aligned}&\mathrm{Pb + PbO_2 + 2H_2SO_4}\\&\quad\mathrm{{}\to  2PbSO_4 + 2H_2O}\end{aligned}$$
     Se oxidează $41{,}4/207=0{,}2$ mol de plumb. Se consumă 0,4 mol de acid, adică $0{,}4\cdot98=39{,}2$ g.
   explanation: Acidul se consumă la ambii electrozi, așa că lucrezi pe ecuația globală.
+- id: chem-redox-14
+  lessonId: chem-redox
+  type: matching
+  difficulty: 1
+  points: 3
+  prompt: Asociază sodiul, clorul și compusul lor cu câte o utilizare.
+  pairs:
+    - { left: sodiul metalic, right: răcirea unor reactoare nucleare }
+    - { left: clorul gazos, right: dezinfectarea apei potabile }
+    - { left: clorura de sodiu, right: prepararea serului fiziologic }
+  explanation: Sodiul topit conduce bine căldura, clorul distruge microbii prin oxidare, iar serul fiziologic este o soluție de sare de 0,9%.
+- id: chem-redox-15
+  lessonId: chem-redox
+  type: multipleChoice
+  difficulty: 2
+  points: 3
+  prompt: Clorul decolorează o țesătură umedă mult mai repede decât pe una uscată. Ce substanță, formată cu apa, oxidează colorantul?
+  answer: Acidul hipocloros
+  distractors:
+    - { text: Acidul clorhidric, feedback: 'Se formează și el, dar ionul clorură nu mai poate accepta electroni.' }
+    - { text: Hidrogenul molecular, feedback: 'Reacția clorului cu apa nu degajă hidrogen.' }
+    - { text: Hipocloritul de sodiu, feedback: 'Acesta se formează cu hidroxidul de sodiu, nu cu apa.' }
+  explanation: Clorul dă cu apa $\mathrm{HCl}$ și $\mathrm{HClO}$. În al doilea compus, clorul are N.O. $+1$ și se reduce ușor, oxidând colorantul.
+- id: chem-redox-16
+  lessonId: chem-redox
+  type: fillInBlank
+  difficulty: 2
+  points: 3
+  prompt: Printr-o soluție care conține 0,3 mol de bromură de sodiu trec 0,2 mol de clor. Ce masă de brom, în grame, se formează? Br = 80.
+  blanks:
+    - { kind: number, value: '24', unit: g }
+  explanation: Un mol de clor reacționează cu doi moli de bromură, deci clorul este în exces. Rezultă 0,15 mol de $\mathrm{Br_2}$, adică $0{,}15\cdot160=24$ g.

@@ -70,3 +70,11 @@
   lessonId: chem-saccharides
   front: Ce este hidroxilul glicozidic?
   back: Hidroxilul format din grupa carbonil la ciclizarea unei monozaharide.
+- id: chem-proteins-card-10
+  lessonId: chem-proteins
+  front: Ce culoare dă glicina cu ninhidrina, la cald?
+  back: Albastru-violet.
+- id: chem-proteins-card-11
+  lessonId: chem-proteins
+  front: Ce pune în evidență reacția biuretului?
+  back: Legăturile peptidice ale proteinelor, prin colorația violetă cu sulfat de cupru în mediu bazic.

@@ -378,3 +378,34 @@
     $$\begin{aligned}&\mathrm{(C_6H_{10}O_5)_{n} + n\,H_2O}\\&\quad\mathrm{{}\to  n\,C_6H_{12}O_6}\end{aligned}$$
     Amidonul cântărește $0{,}25\cdot162=40{,}5$ g, adică 75% din făină.
   explanation: Fiecare mol de glucoză provine din 162 g de amidon, oricare ar fi lungimea lanțurilor.
+- id: chem-proteins-14
+  lessonId: chem-proteins
+  type: multipleChoice
+  difficulty: 1
+  points: 3
+  prompt: Cu ce reactiv dă alanina, la cald, o colorație albastru-violet?
+  answer: Cu ninhidrina
+  distractors:
+    - { text: Cu soluția de iod, feedback: 'Iodul dă o culoare albastră cu amidonul.' }
+    - { text: Cu reactivul Tollens, feedback: 'Acesta identifică grupa aldehidă, prin oglinda de argint.' }
+    - { text: Cu apa de brom, feedback: 'Apa de brom este decolorată de compușii nesaturați.' }
+  explanation: Reacția cu ninhidrina este reacția obișnuită de identificare a aminoacizilor.
+- id: chem-proteins-15
+  lessonId: chem-proteins
+  type: trueFalse
+  difficulty: 2
+  points: 3
+  prompt: Amestecul obținut prin hidroliza totală a glicil-alanil-valinei dă colorația violetă a reacției biuretului.
+  answer: false
+  explanation: Reacția cere cel puțin două legături peptidice în moleculă. Tripeptida le are, dar după hidroliza totală rămân numai aminoacizi liberi.
+- id: chem-proteins-16
+  lessonId: chem-proteins
+  type: matching
+  difficulty: 2
+  points: 3
+  prompt: Asociază fiecare probă de identificare a aminoacizilor sau a proteinelor cu culoarea observată.
+  pairs:
+    - { left: glicină și ioni de cupru(II), right: albastru-intens }
+    - { left: 'albuș și sulfat de cupru, în mediu bazic', right: violet }
+    - { left: albuș și acid azotic concentrat, right: galben }
+  explanation: Glicina formează o combinație complexă cu cuprul. Proteinele din albuș dau reacția biuretului și reacția xantoproteică.

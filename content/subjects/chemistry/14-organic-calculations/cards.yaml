@@ -34,3 +34,19 @@
   lessonId: chem-applications
   front: La ce se folosește poliacetatul de vinil?
   back: La adezivi, lacuri și vopsele.
+- id: chem-applications-card-10
+  lessonId: chem-applications
+  front: Prin ce se deosebește un elastomer de un plastomer?
+  back: Elastomerul revine la forma inițială după întindere. Plastomerul se modelează la cald și își păstrează noua formă.
+- id: chem-applications-card-11
+  lessonId: chem-applications
+  front: Ce este copolimerizarea?
+  back: Polimerizarea împreună a doi sau mai mulți monomeri diferiți, de exemplu butadienă și stiren.
+- id: chem-applications-card-12
+  lessonId: chem-applications
+  front: Ce efect au freonii asupra atmosferei înalte?
+  back: Eliberează atomi de clor, care distrug stratul de ozon.
+- id: chem-applications-card-13
+  lessonId: chem-applications
+  front: Ce substanțe se fabrică din cumen?
+  back: Fenolul și acetona.

@@ -208,3 +208,68 @@
     $$\mathrm{2CH_4 \to  C_2H_2 + 3H_2}$$
     Rezultă 9 kmol de acetilenă, adică $9\cdot26=234$ kg.
   explanation: Împarte materia primă în partea transformată util, partea consumată în reacția secundară și partea nereacționată.
+- id: chem-applications-15
+  lessonId: chem-applications
+  type: multipleChoice
+  difficulty: 1
+  points: 3
+  prompt: Care dintre următorii polimeri este un elastomer?
+  answer: Polibutadiena
+  distractors:
+    - { text: Polistirenul, feedback: 'Este un plastomer rigid, folosit la ambalaje și izolații.' }
+    - { text: Policlorura de vinil, feedback: 'Este un plastomer, din care se fac țevi și tâmplărie.' }
+    - { text: Polietena, feedback: 'O folie de polietenă întinsă mult rămâne deformată.' }
+  explanation: Polibutadiena este un cauciuc sintetic. Se alungește mult și revine la forma inițială.
+- id: chem-applications-16
+  lessonId: chem-applications
+  type: trueFalse
+  difficulty: 2
+  points: 3
+  prompt: La fel ca polietena, cauciucul natural nevulcanizat are numai legături simple între atomii de carbon.
+  answer: false
+  explanation: Izoprenul are două legături duble, iar fiecare unitate din polimer păstrează una. De aceea cauciucul poate fi vulcanizat cu sulf.
+- id: chem-applications-17
+  lessonId: chem-applications
+  type: fillInBlank
+  difficulty: 3
+  points: 3
+  prompt: Un cauciuc sintetic se obține prin copolimerizarea butadienei, $\mathrm{C_4H_6}$, cu stirenul, $\mathrm{C_8H_8}$. La trei moli de butadienă se consumă un mol de stiren. Ce masă de stiren, în kilograme, intră în 1330 kg de copolimer? H = 1; C = 12.
+  blanks:
+    - { kind: number, value: '520', unit: kg }
+  explanation: Trei kilomoli de butadienă și unul de stiren dau $162+104=266$ kg de copolimer. Pentru 1330 kg sunt necesari 5 kmol de stiren, adică 520 kg.
+- id: chem-applications-18
+  lessonId: chem-applications
+  type: matching
+  difficulty: 1
+  points: 3
+  prompt: Asociază fiecare derivat halogenat sau produs de alchilare cu utilizarea lui.
+  pairs:
+    - { left: cloroetan, right: anestezie locală prin răcire }
+    - { left: tetrafluoroetenă, right: fabricarea teflonului }
+    - { left: cumen, right: fabricarea fenolului și a acetonei }
+    - { left: etilbenzen, right: fabricarea stirenului }
+  explanation: Cloroetanul se evaporă repede, tetrafluoroetena polimerizează, cumenul se oxidează, iar etilbenzenul se dehidrogenează.
+- id: chem-applications-19
+  lessonId: chem-applications
+  type: multipleChoice
+  difficulty: 2
+  points: 3
+  prompt: De ce a fost înlocuit freonul $\mathrm{CF_2Cl_2}$ din frigidere?
+  answer: Eliberează clor care descompune ozonul.
+  distractors:
+    - { text: Se aprinde ușor în contact cu aerul., feedback: 'Acest freon nu este inflamabil; tocmai de aceea a fost ales.' }
+    - { text: Formează oxizi de sulf și ploi acide., feedback: 'Molecula nu conține sulf.' }
+    - { text: Reacționează violent cu vaporii de apă din aer., feedback: 'Este atât de stabil încât ajunge neschimbat în stratosferă.' }
+  explanation: În stratosferă, radiațiile ultraviolete rup legăturile dintre carbon și clor. Atomii de clor eliberați distrug stratul de ozon.
+- id: chem-applications-20
+  lessonId: chem-applications
+  type: multipleChoice
+  difficulty: 3
+  points: 3
+  prompt: Un freon derivat de la metan conține numai carbon, fluor și clor și are masa molară de 137,5 g/mol. Ce formulă are? C = 12; F = 19; Cl = 35,5.
+  answer: $\mathrm{CFCl_3}$
+  distractors:
+    - { text: '$\mathrm{CF_3Cl}$', feedback: 'Ai inversat numerele atomilor de halogen; acest compus are 104,5 g/mol.' }
+    - { text: '$\mathrm{CF_2Cl_2}$', feedback: 'Acest freon are masa molară de 121 g/mol.' }
+    - { text: '$\mathrm{CFCl_2}$', feedback: 'Carbonul trebuie să formeze patru legături.' }
+  explanation: Cu $x$ atomi de clor, masa molară este $12+35{,}5x+19(4-x)$. Egalând-o cu 137,5, obții $x=3$.
