@@ -228,3 +228,185 @@
     }
     ```
   explanation: Verifici contorul înainte de împărțire și convertești suma la un tip real, ca să păstrezi zecimalele.
+- id: cs-characters-library-01
+  lessonId: cs-characters-library
+  type: matching
+  difficulty: 1
+  points: 4
+  prompt: Asociază fiecare element al unui program C++ cu rolul lui.
+  pairs:
+    - { left: '`typedef`', right: dă un nume nou unui tip }
+    - { left: '`const`', right: interzice modificarea unei valori }
+    - { left: '`//`', right: începe un comentariu }
+    - { left: '`#include`', right: adaugă un antet }
+  explanation: Antetele, constantele și tipurile se scriu de obicei înaintea funcției `main`. Comentariile sunt ignorate de compilator.
+- id: cs-characters-library-02
+  lessonId: cs-characters-library
+  type: multipleChoice
+  difficulty: 1
+  points: 4
+  prompt: Care definiție permite apoi declararea `real x;`, cu x de tip `double`?
+  answer: '`typedef double real;`'
+  distractors:
+    - { text: '`typedef real double;`', feedback: 'Tipul existent se scrie primul, iar numele nou, al doilea.' }
+    - { text: '`const double real = 0;`', feedback: 'Aceasta definește o constantă, nu un tip.' }
+    - { text: '`double real;`', feedback: 'Aceasta declară o variabilă cu numele real.' }
+  explanation: După `typedef` scrii tipul existent, apoi numele nou pe care i-l dai.
+- id: cs-characters-library-03
+  lessonId: cs-characters-library
+  type: multipleChoice
+  difficulty: 1
+  points: 4
+  prompt: |-
+    Ce afișează secvența, care conține două comentarii?
+
+    ```cpp
+    int x = 3; // x = x + 4;
+    x = x /* + 1 */ * 2;
+    cout << x;
+    ```
+  answer: '6'
+  distractors:
+    - { text: '14', feedback: 'Atribuirea de după `//` face parte din comentariu.' }
+    - { text: '5', feedback: 'Adunarea cu 1 se află într-un comentariu.' }
+    - { text: '3', feedback: 'Al doilea comentariu se încheie înaintea înmulțirii, care se execută.' }
+  explanation: După eliminarea comentariilor rămân inițializarea cu 3 și atribuirea `x = x * 2`.
+- id: cs-characters-library-04
+  lessonId: cs-characters-library
+  type: multipleChoice
+  difficulty: 2
+  points: 4
+  prompt: |-
+    Litera a are codul ASCII 97. Ce afișează secvența?
+
+    ```cpp
+    char c = 'b';
+    c++;
+    cout << c << ' ' << c + 1;
+    ```
+  answer: '`c 100`'
+  distractors:
+    - { text: '`c d`', feedback: 'Suma dintre un caracter și un întreg este de tip `int`.' }
+    - { text: '`99 100`', feedback: 'Variabila rămâne de tip `char` și se afișează ca literă.' }
+    - { text: '`b 99`', feedback: 'Incrementarea modifică variabila înainte de afișare.' }
+  explanation: Variabila ajunge la litera c, cu codul 99. Expresia `c + 1` este un întreg, deci se afișează 100.
+- id: cs-characters-library-05
+  lessonId: cs-characters-library
+  type: multipleChoice
+  difficulty: 2
+  points: 4
+  prompt: Variabila c, de tip `char`, memorează o literă mare a alfabetului englez. Care atribuire o transformă în litera mică corespunzătoare?
+  answer: "`c = c - 'A' + 'a';`"
+  distractors:
+    - { text: "`c = c - 'a' + 'A';`", feedback: 'Aceasta transformă o literă mică în literă mare.' }
+    - { text: "`c = c + 'a';`", feedback: 'Trebuie să aduni poziția literei în alfabet, nu întregul ei cod.' }
+    - { text: "`c = c + 'z' - 'a';`", feedback: 'Ai adunat distanța dintre prima și ultima literă mică.' }
+  explanation: Diferența față de litera A este poziția în alfabet. O aduni apoi la codul literei a.
+- id: cs-characters-library-06
+  lessonId: cs-characters-library
+  type: fillInBlank
+  difficulty: 2
+  points: 4
+  prompt: |-
+    Ce număr afișează secvența care prelucrează două caractere cifră?
+
+    ```cpp
+    char x = '8', y = '3';
+    int n = (y - '0') * 10;
+    cout << n + (x - y);
+    ```
+  blanks:
+    - { kind: number, value: '35' }
+  explanation: Variabila n primește valoarea 30. Cifrele au coduri consecutive, deci diferența celor două caractere este 5.
+- id: cs-characters-library-07
+  lessonId: cs-characters-library
+  type: multipleChoice
+  difficulty: 2
+  points: 4
+  prompt: Ce valoare are expresia `pow(2, 3) + floor(-sqrt(10))`?
+  answer: '4'
+  distractors:
+    - { text: '5', feedback: 'Funcția `floor` rotunjește în jos, nu spre zero.' }
+    - { text: '2', feedback: 'Apelul `pow(2, 3)` este o putere, nu un produs.' }
+    - { text: '11', feedback: 'Ai pierdut semnul minus din fața radicalului.' }
+  explanation: Puterea este 8. Opusul radicalului se află între -4 și -3, deci rotunjirea în jos dă -4.
+- id: cs-characters-library-08
+  lessonId: cs-characters-library
+  type: trueFalse
+  difficulty: 2
+  points: 4
+  prompt: După instrucțiunile `double x = 49; double y = sqrt(x);`, ambele variabile au valoarea 7.
+  answer: false
+  explanation: Funcția primește o copie a valorii lui x și returnează rezultatul. Variabila y devine 7, iar x rămâne 49.
+- id: cs-characters-library-09
+  lessonId: cs-characters-library
+  type: multipleChoice
+  difficulty: 2
+  points: 4
+  prompt: Variabila întreagă n memorează un număr natural de cel mult patru cifre. Care expresie are valoarea 1 exact când n este pătrat perfect?
+  answer: '`floor(sqrt(n)) == sqrt(n)`'
+  distractors:
+    - { text: '`sqrt(n) % 1 == 0`', feedback: 'Operatorul `%` nu acceptă un operand real, deci expresia nu se compilează.' }
+    - { text: '`sqrt(n * n) == n`', feedback: 'Egalitatea este adevărată pentru toate valorile permise.' }
+    - { text: '`floor(sqrt(n)) < ceil(sqrt(n))`', feedback: 'Aceasta este adevărată exact când radicalul nu este întreg.' }
+  explanation: Un număr este pătrat perfect când radicalul lui este întreg, adică nu se schimbă prin rotunjire în jos.
+- id: cs-characters-library-10
+  lessonId: cs-characters-library
+  type: multipleChoice
+  difficulty: 2
+  points: 4
+  prompt: |-
+    Ce afișează această instrucțiune `switch`?
+
+    ```cpp
+    int n = 14;
+    switch (n % 4) {
+      case 1: cout << 'A';
+      case 2: cout << 'B';
+      case 3: cout << 'C'; break;
+      default: cout << 'D';
+    }
+    ```
+  answer: '`BC`'
+  distractors:
+    - { text: '`B`', feedback: 'Cazul 2 nu se încheie cu `break`, deci execuția continuă.' }
+    - { text: '`BCD`', feedback: 'Instrucțiunea `break` oprește execuția înainte de `default`.' }
+    - { text: '`C`', feedback: 'Expresia dă restul 2, nu câtul 3.' }
+  explanation: Execuția începe la cazul 2 și continuă până la primul `break`.
+- id: cs-characters-library-11
+  lessonId: cs-characters-library
+  type: multipleChoice
+  difficulty: 2
+  points: 4
+  prompt: Variabilele x și y sunt reale. Care expresie C++ calculează $\sqrt{|x-y|^3}$?
+  answer: '`sqrt(pow(abs(x - y), 3))`'
+  distractors:
+    - { text: '`sqrt(pow(3, abs(x - y)))`', feedback: 'Primul parametru este baza, iar al doilea, exponentul.' }
+    - { text: '`abs(sqrt(pow(x - y, 3)))`', feedback: 'Modulul vine prea târziu, iar radicalul poate primi un număr negativ.' }
+    - { text: '`sqrt(abs(x - y) ^ 3)`', feedback: 'Semnul `^` nu înseamnă putere în C++.' }
+  explanation: Apelurile se evaluează din interior spre exterior, deci întâi modulul, apoi puterea și la sfârșit radicalul.
+- id: cs-characters-library-12
+  lessonId: cs-characters-library
+  type: multipleChoice
+  difficulty: 3
+  points: 4
+  prompt: |-
+    Ce afișează secvența care parcurge cinci litere?
+
+    ```cpp
+    int s = 0;
+    char c;
+    for (c = 'a'; c <= 'e'; c++)
+      switch (c) {
+        case 'a':
+        case 'e': s += 10; break;
+        default: s++;
+      }
+    cout << s;
+    ```
+  answer: '23'
+  distractors:
+    - { text: '10', feedback: 'Instrucțiunea `break` încheie numai `switch`, nu și repetarea.' }
+    - { text: '13', feedback: 'Și litera a ajunge la instrucțiunea care adună 10.' }
+    - { text: '25', feedback: 'Pentru cele două vocale nu se execută și ramura `default`.' }
+  explanation: Literele a și e adaugă câte 10, iar b, c și d adaugă câte 1.

@@ -1,4 +1,4 @@
 id: cs-chapter-digits-divisibility
-title: Cifre și divizibilitate
+title: Cifre, divizibilitate și șiruri recurente
 schoolYear: 9
 syllabusVariants: []

@@ -261,3 +261,208 @@
     }
     ```
   explanation: Într-un pătrat perfect toți exponenții sunt pari. Înmulțești, o singură dată, factorii primi cu exponent impar.
+- id: cs-recurrences-sums-01
+  lessonId: cs-recurrences-sums
+  type: multipleChoice
+  difficulty: 1
+  points: 4
+  prompt: Numerele 55 și 89 sunt termeni consecutivi ai șirului lui Fibonacci. Ce termen se află imediat înaintea lui 55?
+  answer: '34'
+  distractors:
+    - { text: '144', feedback: 'Suma dă termenul de după 89.' }
+    - { text: '21', feedback: 'Ai mers înapoi cu două poziții.' }
+    - { text: '54', feedback: 'Rangul scade cu 1, nu valoarea termenului.' }
+  explanation: Termenul căutat, adunat cu 55, dă 89. El este deci diferența celor două numere.
+- id: cs-recurrences-sums-02
+  lessonId: cs-recurrences-sums
+  type: matching
+  difficulty: 1
+  points: 4
+  prompt: Variabila t pornește de la 1, iar i ia valorile de la 1 la 4. Asociază instrucțiunea repetată cu valorile succesive pe care i le dă lui t.
+  pairs:
+    - { left: '`t = t * i;`', right: '1, 2, 6, 24' }
+    - { left: '`t = t * 2;`', right: '2, 4, 8, 16' }
+    - { left: '`t = t + i;`', right: '2, 4, 7, 11' }
+    - { left: '`t = i * i;`', right: '1, 4, 9, 16' }
+  explanation: Înmulțirea cu rangul dă factoriale, iar înmulțirea cu o constantă dă puteri. Pătratele se calculează direct din rang.
+- id: cs-recurrences-sums-03
+  lessonId: cs-recurrences-sums
+  type: multipleChoice
+  difficulty: 2
+  points: 4
+  prompt: Variabilele a și b memorează, în ordine, doi termeni Fibonacci consecutivi. Care secvență mută perechea cu o poziție înainte?
+  answer: '`b = a + b; a = b - a;`'
+  distractors:
+    - { text: '`a = b; b = a + b;`', feedback: 'Vechea valoare a lui a se pierde, iar b se dublează.' }
+    - { text: '`b = a + b; a = b;`', feedback: 'Ambele variabile ajung să memoreze termenul nou.' }
+    - { text: '`a = a + b; b = a + b;`', feedback: 'Perechea avansează cu două poziții.' }
+  explanation: După prima atribuire, b este termenul nou. Scăzând din el vechiul a, regăsești vechiul b. Din 3 și 5 obții 5 și 8.
+- id: cs-recurrences-sums-04
+  lessonId: cs-recurrences-sums
+  type: multipleChoice
+  difficulty: 2
+  points: 4
+  prompt: |-
+    Secvența ar trebui să adune inversele numerelor 1, 2 și 4. Ce afișează de fapt?
+
+    ```cpp
+    double s = 0;
+    for (int i = 1; i <= 4; i *= 2)
+      s += 1 / i;
+    cout << s;
+    ```
+  answer: '`1`'
+  distractors:
+    - { text: '`1.75`', feedback: 'Acest rezultat ar cere o împărțire reală, `1.0 / i`.' }
+    - { text: '`0`', feedback: 'Primul termen, `1 / 1`, este 1.' }
+    - { text: '`2`', feedback: 'Împărțirea întreagă elimină zecimalele, fără rotunjire.' }
+  explanation: Ambii operanzi sunt întregi, deci termenii sunt 1, 0 și 0. Tipul variabilei s nu schimbă împărțirea.
+- id: cs-recurrences-sums-05
+  lessonId: cs-recurrences-sums
+  type: fillInBlank
+  difficulty: 2
+  points: 4
+  prompt: |-
+    Ce valoare afișează secvența care calculează o sumă cu semne alternante?
+
+    ```cpp
+    int s = 0, semn = 1;
+    for (int i = 1; i <= 6; i++) {
+      s += semn * i * i;
+      semn = -semn;
+    }
+    cout << s;
+    ```
+  blanks:
+    - { kind: number, value: '-21' }
+  explanation: Se calculează $1-4+9-16+25-36$. Grupând termenii câte doi, obții $-3-7-11=-21$.
+- id: cs-recurrences-sums-06
+  lessonId: cs-recurrences-sums
+  type: multipleChoice
+  difficulty: 2
+  points: 4
+  prompt: Pentru suma $1\cdot3+3\cdot5+5\cdot7+\dots$, cu n termeni, contorul i merge de la 1 la n, cu pasul 1. Ce expresie aduni la fiecare pas?
+  answer: '`(2*i - 1) * (2*i + 1)`'
+  distractors:
+    - { text: '`(2*i + 1) * (2*i + 3)`', feedback: 'Această formulă ar fi potrivită dacă i ar porni de la 0.' }
+    - { text: '`i * (i + 2)`', feedback: 'Primul termen este corect, dar al doilea ar fi 8, nu 15.' }
+    - { text: '`2*i - 1 * 2*i + 1`', feedback: 'Fără paranteze, înmulțirile se fac înaintea scăderii și a adunării.' }
+  explanation: Al i-lea număr impar este $2i-1$, iar următorul este $2i+1$. Verifică formula pe primii doi termeni.
+- id: cs-recurrences-sums-07
+  lessonId: cs-recurrences-sums
+  type: multipleChoice
+  difficulty: 2
+  points: 4
+  prompt: |-
+    Ce pereche de termeni Fibonacci afișează secvența?
+
+    ```cpp
+    int x = 30, a = 1, b = 1;
+    while (b < x) {
+      int c = a + b;
+      a = b;
+      b = c;
+    }
+    cout << a << ' ' << b;
+    ```
+  answer: '`21 34`'
+  distractors:
+    - { text: '`13 21`', feedback: 'Când b este 21, condiția este încă adevărată.' }
+    - { text: '`34 55`', feedback: 'Condiția îl testează pe b, nu pe a.' }
+    - { text: '`34 34`', feedback: 'Variabila a primește valoarea lui b înainte ca acesta să se schimbe.' }
+  explanation: Repetarea se oprește la primul termen cel puțin egal cu 30. Acesta este 34, iar precedentul este 21.
+- id: cs-recurrences-sums-08
+  lessonId: cs-recurrences-sums
+  type: trueFalse
+  difficulty: 1
+  points: 4
+  prompt: Termenul de rang n al șirului lui Fibonacci se poate calcula cu un număr de variabile simple care nu depinde de n.
+  answer: true
+  explanation: Fiecare termen depinde numai de ultimii doi, așa că termenii mai vechi nu trebuie păstrați.
+- id: cs-recurrences-sums-09
+  lessonId: cs-recurrences-sums
+  type: multipleChoice
+  difficulty: 2
+  points: 4
+  prompt: |-
+    Ce sumă memorează s la sfârșit, pentru un număr natural n între 3 și 15?
+
+    ```cpp
+    int t = 1, s = 0;
+    for (int i = 1; i <= n; i++) {
+      s += t;
+      t *= 3;
+    }
+    ```
+  answer: $1+3+\dots+3^{n-1}$
+  distractors:
+    - { text: '$3+3^2+\dots+3^n$', feedback: 'Termenul este adunat înainte să fie înmulțit cu 3.' }
+    - { text: '$1+3+3^2+\dots+3^n$', feedback: 'Ultima putere este calculată, dar nu mai este adunată.' }
+    - { text: '$1^3+2^3+\dots+n^3$', feedback: 'Crește exponentul, iar baza rămâne 3.' }
+  explanation: Se adună n termeni. Primul este 1, iar fiecare dintre următorii este triplul precedentului.
+- id: cs-recurrences-sums-10
+  lessonId: cs-recurrences-sums
+  type: multipleChoice
+  difficulty: 3
+  points: 4
+  prompt: Un șir respectă relația $t_n=3t_{n-1}-t_{n-2}$. Variabilele a și b memorează, în ordine, doi termeni consecutivi. Ce expresie dă termenul dinaintea lui a?
+  answer: '`3 * a - b`'
+  distractors:
+    - { text: '`3 * b - a`', feedback: 'Acesta este termenul de după b.' }
+    - { text: '`b - 3 * a`', feedback: 'Termenul căutat apare cu minus în relație; ai obținut opusul lui.' }
+    - { text: '`(a + b) / 3`', feedback: 'Formula ar da un termen aflat între a și b.' }
+  explanation: Dacă x este termenul căutat, relația devine $b=3a-x$, deci $x=3a-b$.
+- id: cs-recurrences-sums-11
+  lessonId: cs-recurrences-sums
+  type: multipleChoice
+  difficulty: 3
+  points: 4
+  prompt: Șirul lui Fibonacci începe cu 1, 1, 2. Câți dintre primii 40 de termeni sunt pari?
+  answer: '13'
+  distractors:
+    - { text: '20', feedback: 'Termenii pari și cei impari nu alternează.' }
+    - { text: '14', feedback: 'Termenul de rang 40 începe o grupă nouă și este impar.' }
+    - { text: '27', feedback: 'Acesta este numărul termenilor impari.' }
+  explanation: Paritățile se repetă în grupe de trei, în ordinea impar, impar, par. Sunt pari termenii cu rangul divizibil cu 3, adică 13 termeni.
+- id: cs-recurrences-sums-12
+  lessonId: cs-recurrences-sums
+  type: structured
+  difficulty: 3
+  points: 10
+  prompt: Șirul 1, 4, 13, 40, … are $t_1=1$ și $t_n=3t_{n-1}+1$. Scrieți un program C++ care citește un număr natural x, cu $1\le x\le10^9$, și afișează descrescător termenii cel mult egali cu x. Folosiți un algoritm eficient ca timp și ca memorie și justificați eficiența lui. Pentru 50 se afișează `40 13 4 1`.
+  rubric:
+    - { requirement: 'Determină cel mai mare termen care nu îl depășește pe x, fără depășirea tipului de date.', maxPoints: 3 }
+    - { requirement: 'Afișează descrescător toți termenii ceruți, inversând recurența, fără tablou.', maxPoints: 4 }
+    - { requirement: 'Declară variabilele, citește numărul și scrie un program corect în ansamblu.', maxPoints: 1 }
+    - { requirement: 'Descrie algoritmul și îi justifică eficiența.', maxPoints: 2 }
+  modelAnswer: |-
+    ```cpp
+    #include <iostream>
+    using namespace std;
+    int main() {
+      long long x, t = 1;
+      cin >> x;
+      while (3 * t + 1 <= x)
+        t = 3 * t + 1;
+      while (t > 0) {
+        cout << t << ' ';
+        t = (t - 1) / 3;
+      }
+      return 0;
+    }
+    ```
+
+    Înaintăm până la ultimul termen care nu îl depășește pe x, apoi revenim prin relația inversă. Timpul este liniar în numărul termenilor afișați, iar în memorie sunt numai două variabile simple.
+  explanation: Termenul precedent se obține scăzând 1 și împărțind la 3, deci șirul nu trebuie memorat.
+- id: cs-recurrences-sums-13
+  lessonId: cs-recurrences-sums
+  type: multipleChoice
+  difficulty: 3
+  points: 4
+  prompt: Vrei ultima cifră a termenului Fibonacci de rang 1000, folosind variabile de tip `int`. Ce valoare îi dai lui c la fiecare pas, înainte de `a = b; b = c;`?
+  answer: '`(a + b) % 10`'
+  distractors:
+    - { text: '`(a + b) / 10`', feedback: 'Câtul elimină tocmai cifra de care ai nevoie.' }
+    - { text: '`(a * b) % 10`', feedback: 'Termenii șirului se adună, nu se înmulțesc.' }
+    - { text: '`a + b`', feedback: 'Termenii întregi depășesc tipul `int` cu mult înainte de rangul cerut.' }
+  explanation: Ultima cifră a sumei depinde numai de ultimele cifre ale termenilor, așa că este suficient să le păstrezi pe acestea.

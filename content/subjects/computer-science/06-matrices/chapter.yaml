@@ -1,4 +1,4 @@
 id: cs-chapter-matrices
 title: Tablouri bidimensionale
 schoolYear: 10
-syllabusVariants: [mate-info]
+syllabusVariants: []

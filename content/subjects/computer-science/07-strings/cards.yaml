@@ -7,3 +7,11 @@
 - { id: cs-strings-card-07, lessonId: cs-strings, front: 'Ce desemnează `s + k`, pentru un șir de caractere s?', back: Șirul care începe la indicele k. }
 - { id: cs-strings-card-08, lessonId: cs-strings, front: 'Ce prim argument primește `strtok` ca să continue în același text?', back: '`NULL`' }
 - { id: cs-strings-card-09, lessonId: cs-strings, front: 'Cum obții valoarea numerică a caracterului cifră c?', back: '`c - ''0''`' }
+- id: cs-strings-card-10
+  lessonId: cs-strings
+  front: Ce returnează apelul `atoi(s)`?
+  back: Numărul întreg scris la începutul șirului s sau 0, dacă acolo nu se află un număr.
+- id: cs-strings-card-11
+  lessonId: cs-strings
+  front: Cum scrii cifrele numărului întreg n în șirul de caractere s?
+  back: Cu apelul `sprintf(s, "%d", n)`.

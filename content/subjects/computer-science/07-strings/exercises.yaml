@@ -265,3 +265,44 @@
     }
     ```
   explanation: Copierea punctului la indicele 3 pune după el și terminatorul, deci scurtează cuvântul. La sfârșit copiezi rezultatul în șirul inițial.
+- id: cs-strings-15
+  lessonId: cs-strings
+  type: multipleChoice
+  difficulty: 2
+  points: 4
+  prompt: Ce valoare are expresia `atoi("12ab3") + atoi("x5")`?
+  answer: '12'
+  distractors:
+    - { text: '128', feedback: 'Funcția nu sare peste litere ca să strângă toate cifrele.' }
+    - { text: '17', feedback: 'Al doilea șir începe cu o literă, deci dă 0.' }
+    - { text: '0', feedback: 'Literele de după număr nu anulează conversia cifrelor de la început.' }
+  explanation: Prima conversie se oprește la litera a și dă 12. A doua nu găsește niciun număr la începutul șirului și dă 0.
+- id: cs-strings-16
+  lessonId: cs-strings
+  type: fillInBlank
+  difficulty: 3
+  points: 4
+  prompt: |-
+    Ce număr se afișează după cele două conversii?
+
+    ```cpp
+    char s[21];
+    sprintf(s, "%d", 25 * 21);
+    strcat(s, "4");
+    cout << atoi(s + 1) + 1;
+    ```
+  blanks:
+    - { kind: number, value: '255' }
+  explanation: Șirul devine „525”, apoi „5254”. De la indicele 1 începe numărul 254, la care se adună 1.
+- id: cs-strings-17
+  lessonId: cs-strings
+  type: multipleChoice
+  difficulty: 2
+  points: 4
+  prompt: Șirul s are cel mult nouă caractere, toate cifre, și este parcurs de la stânga la dreapta. Dacă n pornește de la 0, ce valoare îi atribui la fiecare pas ca să obții numărul scris în s?
+  answer: "`n * 10 + (s[i] - '0')`"
+  distractors:
+    - { text: '`n * 10 + s[i]`', feedback: 'Aduni codul caracterului, nu valoarea cifrei.' }
+    - { text: "`n + (s[i] - '0')`", feedback: 'Așa obții suma cifrelor.' }
+    - { text: "`n + (s[i] - '0') * 10`", feedback: 'Cu 10 se înmulțește numărul deja format, nu cifra nouă.' }
+  explanation: Transformi caracterul în cifră, apoi lipești cifra la dreapta numărului deja format.
