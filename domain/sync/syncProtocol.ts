@@ -15,7 +15,7 @@ export const headSchema = z.object({ revision: z.int() });
 export const syncMetadataSchema = z.object({
   id: z.string(),
   revision: z.int(),
-  /** Identifies the device that wrote this version. */
+  /** Identifies the run of the app that wrote this version. */
   writerId: z.string(),
 });
 

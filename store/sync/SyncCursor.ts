@@ -8,7 +8,6 @@ import { getCursorKey } from '@/store/persistence/storageKeys';
 
 const cursorStateSchema = z.object({
   revision: z.int(),
-  writerId: z.string(),
   /** The collections that `revision` covers. A release that adds one must pull from the start. */
   collections: z.array(z.string()),
 });
@@ -19,6 +18,8 @@ type TaskQueue = { enqueueTask<Result>(runTask: () => Promise<Result>): Promise<
 
 /** The last server revision whose records are all stored on this device. */
 export class SyncCursor {
+  /** Marks this store's uploads. Not stored, because a backup would copy it to a second device. */
+  writerId = nanoid();
   private state: CursorState | undefined;
   private readonly key: string;
   private readonly incompleteCollections = new Set<string>();
@@ -41,8 +42,7 @@ export class SyncCursor {
         this.state = storedState;
         return storedState;
       }
-      const writerId = storedState?.writerId ?? nanoid();
-      return this.saveState({ revision: 0, writerId, collections });
+      return this.saveState({ revision: 0, collections });
     });
   }
 
@@ -68,6 +68,7 @@ export class SyncCursor {
    */
   async resetState(): Promise<void> {
     this.state = undefined;
+    this.writerId = nanoid();
     await this.keyValueStore.removeMany([this.key]);
   }
 

@@ -78,6 +78,18 @@ it('keeps a copy of an edit that loses against a delete', async () => {
   expect(await phone.loadDraftTexts()).toEqual({ drafts: [], copies: ['Second'] });
 });
 
+it('keeps both texts when one device was restored from a backup of the other', async () => {
+  await phone.runSync();
+  await tablet.services.keyValueStore.setMany([...phone.services.keyValueStore.values]);
+  await tablet.restart();
+  phone.saveDraft('Earlier');
+  tablet.saveDraft('Later');
+
+  await syncInOrder(phone, tablet);
+
+  expect(await tablet.loadDraftTexts()).toEqual({ drafts: ['Later'], copies: ['Earlier'] });
+});
+
 it('makes no copy when one device continues the text of another', async () => {
   phone.saveDraft('First');
   await syncInOrder(phone, tablet);

@@ -8,7 +8,7 @@ import { storeVersions } from './localVersions';
 
 export type IncomingRecord = {
   record: BaseRecord;
-  /** This device uploaded `record`, so a later local version descends from it. */
+  /** This store uploaded `record`, so a later local version descends from it. */
   isOwnUpload: boolean;
 };
 

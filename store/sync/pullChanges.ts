@@ -30,7 +30,7 @@ function mergeDocuments(
   documents: RemoteDocument[],
 ): AppThunk<Promise<RecordBatch>> {
   return async (dispatch, _getState, { syncCursor, crashReporter }) => {
-    const { writerId } = await syncCursor.loadState();
+    const { writerId } = syncCursor;
     const incoming: IncomingRecord[] = [];
     for (const document of documents) {
       const record = COLLECTIONS[collection].schema.safeParse({ ...document, isDirty: false }).data;

@@ -49,7 +49,7 @@ function commitEntries(entries: OutboxEntry[]): AppThunk<Promise<PushResult | 'r
     const revision = cursor.revision + 1;
     const writes = entries.map(({ collection, record }) => ({
       path: getRecordPath(ownerId, collection, record.id),
-      fields: getRemoteFields(record, cursor.writerId),
+      fields: getRemoteFields(record, syncCursor.writerId),
     }));
 
     const commit = remoteStore.commitRevision({ headPath: getHeadPath(ownerId), revision, writes });
