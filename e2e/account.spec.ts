@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Page, test } from '@playwright/test';
 
 import { EMULATOR_ENVIRONMENT, EMULATOR_PROJECT_ID } from '@/dev/emulatorConfig';
+import { saveRecord } from '@/store/records/recordThunks';
 import { adminServices, createTestUser, createUniqueEmail } from '@/test/emulator/testUsers';
 
 import {
@@ -21,11 +22,12 @@ import {
 } from './support/appActions';
 import { pressDevMenuControl } from './support/devMenu';
 import { inspectScreen } from './support/inspectScreen';
+import { seedRecords } from './support/seedRecords';
 
 async function openSignInPage(page: Page) {
   await page.goto('/');
   await pressButton(page, 'Am deja cont');
-  await expect(page.getByRole('heading', { name: 'Bine ai revenit!' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Intră în cont' })).toBeVisible();
 }
 
 async function startSignedIn(page: Page) {
@@ -34,6 +36,14 @@ async function startSignedIn(page: Page) {
   await signInFromProfile(page, user);
   await expect(page.getByText('Sincronizat', { exact: true })).toBeVisible();
   return user;
+}
+
+/** Delays the page's Firestore requests until the returned function is called. */
+async function pauseFirestore(page: Page) {
+  let resumeRequests = () => {};
+  const whenResumed = new Promise<void>((resolve) => (resumeRequests = resolve));
+  await page.route('**/databases/**', (route) => whenResumed.then(() => route.fallback()));
+  return resumeRequests;
 }
 
 test('a guest creates an account, signs out and gets the same subjects back', async ({ page }) => {
@@ -53,6 +63,8 @@ test('a guest creates an account, signs out and gets the same subjects back', as
   await inspectScreen(page, 'account-signed-in');
 
   await pressButton(page, /Ieși din cont/);
+  await expect(page.getByRole('heading', { name: 'Ieși din cont?' })).toBeVisible();
+  await inspectScreen(page, 'account-sign-out');
   await page.getByRole('button', { name: 'Ieși', exact: true }).click();
   await expect(page.getByText('Ai ieșit din cont.')).toBeVisible();
   await inspectScreen(page, 'account-onboarding');
@@ -74,7 +86,12 @@ test('the student stays signed in after a restart without a connection', async (
 });
 
 test('a new account chooses its subjects after signing in from onboarding', async ({ page }) => {
+  const resumeFirestore = await pauseFirestore(page);
   await signInFromOnboarding(page, await createTestUser());
+  await expect(page.getByText('Îți aducem progresul…')).toBeVisible();
+  await inspectScreen(page, 'account-first-sync');
+
+  resumeFirestore();
 
   await expect(page.getByText('Contul nu are încă materii')).toBeVisible();
   await inspectScreen(page, 'account-onboarding-signed-in');
@@ -88,12 +105,29 @@ test('the sign-in page names each mistake and keeps the typed address', async ({
 
   await pressButton(page, 'Intră în cont');
   await expect(page.getByLabel('E-mail')).toHaveAccessibleDescription(/Scrie o adresă/);
+  await inspectScreen(page, 'account-page-field-errors');
   await fillCredentials(page, { email, password: 'wrong password' });
   await pressButton(page, 'Intră în cont');
 
   await expect(page.getByRole('alert')).toContainText('E-mailul sau parola nu se potrivesc');
   await expect(page.getByLabel('E-mail')).toHaveValue(email);
   await inspectScreen(page, 'account-page-error');
+});
+
+test('the sign-in page’s selected segment has the app’s colour', async ({ page }) => {
+  await completeOnboarding(page, ['Istorie']);
+  await openTab(page, 'Profil');
+  await page.getByRole('radio', { name: 'Închisă' }).click();
+  const expectedColor = await page
+    .getByRole('radio', { name: 'Închisă', checked: true })
+    .evaluate((segment) => getComputedStyle(segment).backgroundColor);
+
+  await pressButton(page, 'Intră în cont');
+
+  await expect(page.getByRole('button', { name: 'Am cont' })).toHaveCSS(
+    'background-color',
+    expectedColor,
+  );
 });
 
 test('the sign-in page sends a password reset link', async ({ page, request }) => {
@@ -128,14 +162,33 @@ test('a cancelled sign-in returns to the same screen, in the same language', asy
   await inspectScreen(page, 'account-cancelled');
 });
 
-test('sign-out warns about a change made offline', async ({ page }) => {
-  await startSignedIn(page);
+test('a sign-in without a connection offers a retry', async ({ page }) => {
+  await completeOnboarding(page, ['Istorie']);
+  await openTab(page, 'Profil');
+  await goOffline(page);
+
+  await pressButton(page, 'Intră în cont');
+
+  await expect(page.getByRole('heading', { name: 'Nu ne putem conecta' })).toBeVisible();
+  await inspectScreen(page, 'account-unreachable');
+});
+
+test('sign-out warns about an offline change and an unsent question', async ({ page }) => {
+  const tutorDraft = { id: 'correction', text: 'De ce?', unansweredQuestion: null };
+  await seedRecords(page, {
+    subjects: [{ id: 'history', syllabusVariants: [] }],
+    seedStore: (dispatch) => dispatch(saveRecord('tutorDrafts', tutorDraft)),
+  });
+  await page.goto('/');
+  await signInFromProfile(page, await createTestUser());
+  await expect(page.getByText('Sincronizat', { exact: true })).toBeVisible();
   await pressDevMenuControl(page, 'switch', 'Offline');
   await page.getByRole('radio', { name: '10', exact: true }).click();
 
   await pressButton(page, /Ieși din cont/);
 
   await expect(page.getByText('O modificare nu a ajuns încă în cont')).toBeVisible();
+  await expect(page.getByText('întrebările netrimise tutorelui')).toBeVisible();
   await inspectScreen(page, 'account-sign-out-warning');
 });
 
@@ -160,11 +213,31 @@ test('deleting the account removes the Auth user and the remote data', async ({ 
   await inspectScreen(page, 'account-deletion');
 
   await pressButton(page, 'Șterge contul meu');
+  await inspectScreen(page, 'account-deletion-dialog');
   await pressButton(page, 'Da, șterge');
 
   await expect(page.getByRole('button', { name: 'Am deja cont' })).toBeVisible();
   expect((await adminServices.auth.getUsers([{ uid }])).users).toEqual([]);
   expect(await adminServices.firestore.doc(`users/${uid}`).listCollections()).toEqual([]);
+});
+
+test('a deletion without a connection says that it needs one', async ({ page }) => {
+  await startSignedIn(page);
+  await pressButton(page, /Șterge contul/);
+  await pressButton(page, 'Șterge contul meu');
+  await goOffline(page);
+
+  await pressButton(page, 'Da, șterge');
+
+  await expect(page.getByText('Ai nevoie de internet ca să ștergi contul')).toBeVisible();
+  await inspectScreen(page, 'account-deletion-offline');
+});
+
+test('the deletion link asks a guest to sign in', async ({ page }) => {
+  await page.goto('/delete-account');
+
+  await expect(page.getByRole('button', { name: 'Intră în cont' })).toBeVisible();
+  await inspectScreen(page, 'account-deletion-guest');
 });
 
 test('the privacy page opens from a link before onboarding', async ({ page }) => {

@@ -186,7 +186,7 @@ a:active {
 }
 
 .segments [aria-pressed='true'] {
-  background: var(--surface);
+  background: var(--surfaceRaised);
   color: var(--primaryText);
 }
 

@@ -3,8 +3,8 @@ import { MIN_PASSWORD_LENGTH } from '@/domain/account/credentials';
 export const signInPage = {
   modes: {
     signIn: {
-      title: 'Welcome back!',
-      message: 'Sign in and pick up where you left off, on any device.',
+      title: 'Sign in',
+      message: 'Study on any device. First time here? Choose “New account”.',
       submit: 'Sign in',
     },
     createAccount: {

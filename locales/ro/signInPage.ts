@@ -3,8 +3,8 @@ import { MIN_PASSWORD_LENGTH } from '@/domain/account/credentials';
 export const signInPage = {
   modes: {
     signIn: {
-      title: 'Bine ai revenit!',
-      message: 'Intră în cont și continuă de unde ai rămas, pe orice dispozitiv.',
+      title: 'Intră în cont',
+      message: 'Învață pe orice dispozitiv. Ești aici prima dată? Alege „Cont nou”.',
       submit: 'Intră în cont',
     },
     createAccount: {
@@ -32,7 +32,7 @@ export const signInPage = {
   hidePassword: 'Ascunde',
   forgotPassword: 'Am uitat parola',
   backToSignIn: 'Înapoi la conectare',
-  resetSent: 'Dacă există un cont cu această adresă, ți-am trimis linkul. Uită-te și în Spam.',
+  resetSent: 'Dacă există un cont cu această adresă, ți-am trimis linkul. Caută și în Spam.',
   returnToApp: 'Înapoi în aplicație',
   cancel: 'Renunță',
   privacy: 'Folosim adresa ta doar pentru cont. Nu o arătăm altor elevi și nu trimitem reclame.',

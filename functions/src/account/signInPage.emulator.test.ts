@@ -16,7 +16,7 @@ async function fetchPage(parameters) {
 it('renders in the requested language and theme', async () => {
   const response = await fetchPage({ ...REQUEST, language: 'en', themePreference: 'dark' });
 
-  expect(await response.text()).toMatch(/<html lang="en" data-theme="dark">.*Welcome back!/s);
+  expect(await response.text()).toMatch(/<html lang="en" data-theme="dark">.*>Sign in<\/h1>/s);
 });
 
 it('lets the browser load resources only from the page’s origin', async () => {
