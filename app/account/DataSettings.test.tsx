@@ -10,6 +10,8 @@ import { TEST_ACCOUNT } from '@/test/signInActions';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
+jest.useFakeTimers();
+
 const SUBJECTS = [{ id: 'history', syllabusVariants: [] }];
 
 function renderSignedInProfile({ isOnline = true } = {}) {
