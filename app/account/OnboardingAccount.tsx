@@ -3,6 +3,7 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -35,10 +36,13 @@ export function OnboardingAccount(): ReactElement {
   return (
     <Card>
       <ListRow
-        title={account.email}
-        subtitle={t(syncOutcome === 'synced' ? 'firstSync.empty' : 'firstSync.failed')}
+        title={t('signedIn.title')}
+        subtitle={account.email}
         leading={<IconTile icon={UserRoundCheck} gradient={GRADIENTS.green} />}
       />
+      <AppText color="textSecondary">
+        {t(syncOutcome === 'synced' ? 'firstSync.empty' : 'firstSync.failed')}
+      </AppText>
       <SignOutRow />
     </Card>
   );

@@ -23,21 +23,25 @@ export function StudySettings(): ReactElement {
   const chosenSubjects = useAppSelector(selectChosenSubjects);
 
   return (
-    <Card>
-      <ListRow
-        title={t('subjects')}
-        subtitle={chosenSubjects.map(({ id }) => t(`common:subjects.${id}`)).join(', ')}
-        leading={<IconTile icon={Library} />}
-        onPress={() => navigation.navigate('SubjectChoice')}
-      />
-      <ProgressRow />
-      <MinutesPerDayField />
-      <SettingField
-        label={t('newCardsPerDay')}
-        options={NEW_CARD_OPTIONS}
-        selectedValue={profile.newCardsPerDay}
-        onSelect={(newCardsPerDay) => dispatch(updateProfile({ newCardsPerDay }))}
-      />
-    </Card>
+    <>
+      <Card>
+        <ListRow
+          title={t('subjects')}
+          subtitle={chosenSubjects.map(({ id }) => t(`common:subjects.${id}`)).join(', ')}
+          leading={<IconTile icon={Library} />}
+          onPress={() => navigation.navigate('SubjectChoice')}
+        />
+        <ProgressRow />
+      </Card>
+      <Card>
+        <MinutesPerDayField />
+        <SettingField
+          label={t('newCardsPerDay')}
+          options={NEW_CARD_OPTIONS}
+          selectedValue={profile.newCardsPerDay}
+          onSelect={(newCardsPerDay) => dispatch(updateProfile({ newCardsPerDay }))}
+        />
+      </Card>
+    </>
   );
 }

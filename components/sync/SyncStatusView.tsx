@@ -14,7 +14,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useTheme } from '@/components/ui/theme';
-import { type Gradient, GRADIENTS } from '@/constants/theme';
+import { type Gradient, GRADIENTS, MIN_TOUCH_TARGET } from '@/constants/theme';
 import type { SyncStatus } from '@/domain/sync/syncStatus';
 
 type DisplayStatus = Exclude<SyncStatus, 'idle'> | 'pending';
@@ -76,5 +76,5 @@ export function SyncStatusView({ status, pendingCount, onRetry, onSignIn }: Prop
 }
 
 const styles = StyleSheet.create({
-  spinner: { width: 44, height: 44 },
+  spinner: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET },
 });

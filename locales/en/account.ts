@@ -101,7 +101,8 @@ export const account = {
     guestMessage: 'To delete an account, sign in to it first.',
     action: 'Delete my account',
     question: 'Delete the account for good?',
-    warning: 'You cannot undo this step.',
+    warning:
+      'You cannot undo this. If you have Premium, cancel it separately in the App Store or Google Play.',
     confirm: 'Yes, delete',
     failureTitle: 'The deletion was not confirmed',
     offline: 'You need a connection to delete your account. Connect and try again.',

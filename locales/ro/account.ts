@@ -57,8 +57,7 @@ export const account = {
     title: 'Ieși din cont',
     subtitle: 'Ce e sincronizat rămâne în cont',
     question: 'Ieși din cont?',
-    message:
-      'Datele contului se șterg de pe acest dispozitiv. Le găsești la loc când intri din nou.',
+    message: 'Datele contului se șterg de pe acest dispozitiv. Le regăsești când intri din nou.',
     confirm: 'Ieși',
     pendingQuestion: 'Ai modificări netrimise',
     pendingMessage_one:
@@ -98,7 +97,8 @@ export const account = {
     guestMessage: 'Ca să ștergi un cont, intră mai întâi în el.',
     action: 'Șterge contul meu',
     question: 'Ștergi contul definitiv?',
-    warning: 'Nu poți anula acest pas.',
+    warning:
+      'Nu te mai poți răzgândi. Dacă ai Premium, anulează-l separat din App Store sau Google Play.',
     confirm: 'Da, șterge',
     failureTitle: 'Ștergerea nu a fost confirmată',
     offline: 'Ai nevoie de internet ca să ștergi contul. Conectează-te și încearcă din nou.',

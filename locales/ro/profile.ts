@@ -18,7 +18,7 @@ export const profile = {
     },
     content: {
       title: 'Cum a fost făcut conținutul',
-      body: 'Lecțiile, exercițiile și cardurile au fost scrise de un model de inteligență artificială, după programele de examen. Nu au fost revizuite de profesori, așa că pot conține greșeli. Când ceva nu se potrivește cu manualul, întreabă-ți profesorul.',
+      body: 'Lecțiile, exercițiile și cardurile au fost scrise de un model de inteligență artificială, după programele de examen. Nu au fost revizuite de profesori, așa că pot conține greșeli. Când ceva nu se potrivește cu manualul, întreabă un profesor.',
     },
     credits: {
       title: 'Surse și mulțumiri',
