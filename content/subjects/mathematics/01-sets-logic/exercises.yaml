@@ -278,7 +278,7 @@
     - { text: '$\forall x\in\mathbb{R},\ x^2\ge x$', feedback: 'Numărul $\frac12$ este un contraexemplu.' }
     - { text: '$\exists x\in\mathbb{Z},\ 2x=5$', feedback: 'Soluția ecuației nu este număr întreg.' }
     - { text: '$\forall x\in\mathbb{R},\ |x|>0$', feedback: 'Inegalitatea strictă este falsă pentru zero.' }
-  explanation: Pentru „există” ajunge un exemplu, iar $\frac14<\frac12$. O propoziție cu „oricare” este falsă dacă are măcar un contraexemplu.
+  explanation: Pentru „există” ajunge un exemplu, iar $x=\frac12$ dă $\frac14<\frac12$. O propoziție cu „oricare” este falsă dacă are măcar un contraexemplu.
 - id: math-sets-logic-21
   lessonId: math-sets-logic
   type: matching

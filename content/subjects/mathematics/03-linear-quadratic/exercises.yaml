@@ -354,7 +354,7 @@
     - { text: '$[0,+\infty)$', feedback: 'Valorile nu depășesc $4$, dar scad oricât de mult.' }
     - { text: '$(-\infty,0]$', feedback: 'Valorile sunt cel puțin $4$, dar cresc oricât de mult.' }
     - { text: '$\mathbb{Z}$', feedback: 'Și pentru argumente întregi valorile pot fi oricât de mari sau de mici.' }
-  explanation: O funcție mărginită are și o margine de jos, și una de sus. Pe $(-5,2)$, toate valorile se află între $-2$ și $19$.
+  explanation: Funcția trebuie să fie mărginită atât inferior, cât și superior. Pe $(-5,2)$, toate valorile se află între $-2$ și $19$.
 - id: math-linear-17
   lessonId: math-linear
   type: fillInBlank

@@ -476,4 +476,4 @@
     Scădem dublul primei ecuații din a doua și triplul ei din a treia. Obținem $y+3z=8$ și $y+5z=14$.
 
     Diferența lor este $2z=6$, deci $z=3$. Rezultă $y=-1$ și, din prima ecuație, $x=2$.
-  explanation: Prima ecuație îl elimină pe $x$, iar noua ecuație a doua îl elimină pe $y$. Aplică fiecare operație și termenilor liberi.
+  explanation: Îl elimini pe $x$ cu ajutorul primei ecuații, apoi pe $y$, scăzând între ele ecuațiile obținute. Aplică fiecare operație și termenilor liberi.
