@@ -22,7 +22,7 @@
 - id: cs-recurrences-sums-card-04
   lessonId: cs-recurrences-sums
   front: Cum verifici dacă un număr natural nenul x este termen Fibonacci?
-  back: Generezi termeni cât timp sunt mai mici decât x, apoi îl compari pe ultimul cu x.
+  back: Generezi termeni până la primul care este cel puțin egal cu x, apoi verifici dacă acesta este chiar x.
 - id: cs-recurrences-sums-card-05
   lessonId: cs-recurrences-sums
   front: Cum afișezi descrescător termenii unui șir recurent crescător, fără tablou?

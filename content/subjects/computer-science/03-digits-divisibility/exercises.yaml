@@ -464,5 +464,5 @@
   distractors:
     - { text: '`(a + b) / 10`', feedback: 'Câtul elimină tocmai cifra de care ai nevoie.' }
     - { text: '`(a * b) % 10`', feedback: 'Termenii șirului se adună, nu se înmulțesc.' }
-    - { text: '`a + b`', feedback: 'Termenii întregi depășesc tipul `int` cu mult înainte de rangul cerut.' }
+    - { text: '`a + b`', feedback: 'Termenii depășesc limita tipului `int` cu mult înainte de rangul cerut.' }
   explanation: Ultima cifră a sumei depinde numai de ultimele cifre ale termenilor, așa că este suficient să le păstrezi pe acestea.
