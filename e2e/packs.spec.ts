@@ -55,6 +55,32 @@ test('acceptance 11: a valid Anki file becomes a pack and a corrupt one shows th
   await inspectScreen(page, 'packs-cards');
 });
 
+test('a deck of images gives the reason for having no cards', async ({ page }) => {
+  const bytes = await buildAnkiPackage({ notes: [['<img src="a.png">', 'hartă']] });
+  await openFlashcards(page);
+  await pressButton(page, 'Importă din Anki');
+
+  await pickFile(page, bytes);
+
+  await expect(page.getByText('Fără text pe una dintre fețe: 1')).toBeVisible();
+  await inspectScreen(page, 'packs-import-no-cards');
+});
+
+test('a slow import can be cancelled', async ({ page }) => {
+  await page.addInitScript(() => {
+    File.prototype.arrayBuffer = () => new Promise(() => {});
+  });
+  await openFlashcards(page);
+  await pressButton(page, 'Importă din Anki');
+  await pickFile(page, await buildAnkiPackage());
+  await expect(page.getByText('Citim pachetul…')).toBeVisible();
+  await inspectScreen(page, 'packs-import-progress');
+
+  await pressButton(page, /^Renunță$/);
+
+  await expect(page.getByText('Adu-ți cardurile din Anki')).toBeVisible();
+});
+
 test('a student creates a pack and adds cards without leaving the keyboard', async ({ page }) => {
   await openFlashcards(page);
   await expect(page.getByText('Niciun pachet încă — creează unul')).toBeVisible();
@@ -96,6 +122,7 @@ test('a renamed pack is deleted and restored', async ({ page }) => {
   await pressButton(page, 'Opțiunile pachetului');
   await page.getByRole('menuitem', { name: 'Redenumește' }).click();
   await page.getByRole('textbox', { name: 'Numele pachetului' }).fill('Derivate');
+  await inspectScreen(page, 'packs-rename');
   await pressButton(page, 'Salvează');
 
   await pressButton(page, 'Opțiunile pachetului');
@@ -155,4 +182,24 @@ test('a missed exercise becomes a card', async ({ page }) => {
   await pressButton(page, 'Salvează');
 
   await expect(page.getByText('Am salvat 1 card în „Greșelile mele”')).toBeVisible();
+});
+
+test('a pack lists excerpts with typeset formulas, and a row opens its card', async ({ page }) => {
+  const cards = [
+    ['Soluțiile ecuației \\(ax^2+bx+c=0\\)', '\\[x_{1,2}=\\frac{-b\\pm\\sqrt{\\Delta}}{2a}\\]'],
+    ['Ce este fotosinteza?', 'Sinteza substanțelor organice cu ajutorul luminii. '.repeat(4)],
+  ].map(([front, back]) => ({ front, back, textFormat: 'plain' }));
+  const seedStore = (dispatch) => dispatch(addCards({ title: 'Teză', source: 'user' }, cards));
+  await seedRecords(page, { subjects, seedStore });
+  await page.goto('/flashcards');
+
+  await pressButton(page, 'Teză, 2 carduri');
+  await expect(
+    page.getByRole('button', { name: /^Soluțiile/ }).getByRole('img', { name: /x/ }),
+  ).toHaveCount(2);
+  await inspectScreen(page, 'packs-formulas');
+
+  await pressButton(page, /^Soluțiile/);
+  await expect(page.getByRole('textbox', { name: 'Față' })).toHaveValue(cards[0].front);
+  await inspectScreen(page, 'packs-edit-card');
 });

@@ -49,6 +49,21 @@ test('finds a work, reads it and opens its exercises', async ({ page }) => {
   await expect(page.getByRole('button', { name: /^A, / })).toBeVisible();
 });
 
+test('reads the essay plan and the model essay of a protected work', async ({ page }) => {
+  await page.goto(RECORDED_WORK_PATH);
+  await page.getByText(/protejată de drepturi de autor/).scrollIntoViewIfNeeded();
+  await inspectScreen(page, 'works-protected');
+
+  await pressButton(page, 'Planul eseului');
+  await expect(page.getByRole('heading', { name: 'Introducere' })).toBeVisible();
+  await inspectScreen(page, 'works-essay-plan');
+
+  await pressButton(page, 'Înapoi');
+  await pressButton(page, 'Eseu model');
+  await expect(page.getByText(/^\d+ (de )?cuvinte$/)).toBeVisible();
+  await inspectScreen(page, 'works-model-essay');
+});
+
 test('streams the sample recording, seeks, and resumes after a reload', async ({ page }) => {
   await page.goto(`${RECORDED_WORK_PATH}/audio`);
   await pressButton(page, 'Viteza');
