@@ -13,7 +13,7 @@ import { shuffleOptions } from '../domain/exercises/shuffleOptions';
 import { completeOnboarding, pressButton } from './support/appActions';
 import { inspectScreen } from './support/inspectScreen';
 
-type Inspect = (state: string) => Promise<void>;
+type InspectState = (state: string) => Promise<void>;
 
 /** Returns the exercises of each lesson. */
 function readLessonExercises(subjectId: string) {
@@ -58,41 +58,55 @@ async function openQuestion(page: Page) {
   return exercise;
 }
 
-async function answerMatching(page: Page, { pairs }: MatchingExercise, inspect: Inspect) {
+async function answerBlanks(page: Page, inspectState: InspectState) {
+  await inspectState('blank-open');
+  await page.getByRole('textbox').first().fill('1001/');
+  await pressButton(page, 'Verifică');
+  await inspectState('blank-hint');
+  await pressButton(page, 'Nu știu');
+}
+
+async function answerMatching(page: Page, { pairs }: MatchingExercise, inspectState: InspectState) {
   for (const letter of 'ABCDE'.slice(0, pairs.length)) {
     await pressButton(page, new RegExp(`^${letter}, `));
-    await inspect('matching-open');
+    await inspectState('matching-open');
   }
   await pressButton(page, 'Verifică');
 }
 
-async function answerStructured(page: Page, { rubric }: StructuredExercise, inspect: Inspect) {
-  await page.getByRole('textbox', { name: 'Răspunsul tău' }).fill('Aplic definiția din lecție.');
-  await inspect('writing');
+async function answerStructured(
+  page: Page,
+  { rubric }: StructuredExercise,
+  inspectState: InspectState,
+) {
   await pressButton(page, 'Verifică');
-  await inspect('model-answer');
+  await inspectState('writing-empty');
+  await page.getByRole('textbox', { name: 'Răspunsul tău' }).fill('Aplic definiția din lecție.');
+  await inspectState('writing');
+  await pressButton(page, 'Verifică');
+  await inspectState('model-answer');
   await expect(page.getByRole('radiogroup')).toHaveCount(
     rubric.filter(({ minWordCount }) => !minWordCount).length,
   );
   for (const group of await page.getByRole('radiogroup').all()) {
     await group.getByRole('radio').first().click();
   }
-  await inspect('assessment');
+  await inspectState('assessment');
   await pressButton(page, /^Confirmă/);
 }
 
-function answerExercise(page: Page, exercise: Exercise, inspect: Inspect) {
+function answerExercise(page: Page, exercise: Exercise, inspectState: InspectState) {
   switch (exercise.type) {
     case 'multipleChoice':
       return getOption(page, exercise, exercise.difficulty > 1).click();
     case 'trueFalse':
       return pressButton(page, exercise.answer ? 'Adevărat' : 'Fals');
     case 'fillInBlank':
-      return inspect('blank-open').then(() => pressButton(page, 'Nu știu'));
+      return answerBlanks(page, inspectState);
     case 'matching':
-      return answerMatching(page, exercise, inspect);
+      return answerMatching(page, exercise, inspectState);
     case 'structured':
-      return answerStructured(page, exercise, inspect);
+      return answerStructured(page, exercise, inspectState);
   }
 }
 
@@ -137,7 +151,7 @@ test('a lesson plays through every exercise type to its summary', async ({ page 
     (first, second) => countTypes(second) - countTypes(first),
   )[0]!;
   const inspectedStates = new Set<string>();
-  const inspectStateOnce: Inspect = async (state) => {
+  const inspectStateOnce: InspectState = async (state) => {
     if (!inspectedStates.has(state)) await inspectScreen(page, `exercises-${state}`);
     inspectedStates.add(state);
   };

@@ -46,6 +46,7 @@ export function BlanksQuestion(props: QuestionProps<FillInBlankExercise>): React
     <QuestionFrame
       {...props}
       answerRef={firstMistakeRef}
+      feedbackTitle={result?.answerText === '' ? t('blanks.revealed') : undefined}
       actions={
         <QuestionActions hint={hasHint ? t('checkFields') : undefined}>
           <Button variant="secondary" label={t('blanks.reveal')} onPress={revealAnswer} />
@@ -58,6 +59,7 @@ export function BlanksQuestion(props: QuestionProps<FillInBlankExercise>): React
           key={index}
           ref={index === firstMistakeIndex ? firstMistakeRef : undefined}
           label={blanks.length === 1 ? t('yourAnswer') : t('blanks.label', { number: index + 1 })}
+          keyTitle={blanks.length === 1 ? undefined : t('blanks.keyTitle', { number: index + 1 })}
           answer={blank}
           value={inputs[index] ?? ''}
           check={checks[index]}

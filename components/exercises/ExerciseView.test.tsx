@@ -100,6 +100,15 @@ describe('blanks', () => {
     expect(screen.getByText('rație')).toBeOnTheScreen();
   });
 
+  it('shows the key in place of a blank that was left empty', async () => {
+    await renderExercise(FILL_IN_BLANK);
+
+    await pressAfterGuard('Nu știu');
+
+    expect(screen.getByText('Răspunsul pentru spațiul 1')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Spațiul 1')).not.toBeOnTheScreen();
+  });
+
   it('counts asking for the key as a miss', async () => {
     const { onResult } = await renderExercise(FILL_IN_BLANK);
 

@@ -24,6 +24,8 @@ const VERDICT_BADGES = {
 
 type Props = {
   label: string;
+  /** The title of the key where it replaces a field that was left empty. */
+  keyTitle?: string;
   answer: TextAnswer | MathAnswer;
   value: string;
   /** The latest check of `value`. Until `isGraded`, only its hint is shown. */
@@ -34,9 +36,20 @@ type Props = {
   ref?: Ref<View>;
 };
 
+function AnswerKey({ title, answer }: Pick<Props, 'answer'> & { title: string }): ReactElement {
+  const source =
+    answer.kind === 'text' ? answer.value : `\\(\\displaystyle ${formatMathAnswer(answer)}\\)`;
+  return (
+    <Notice tone="success" icon={Check} title={title}>
+      <Markdown textFormat="plain" source={source} />
+    </Notice>
+  );
+}
+
 /** A text or mathematical field with its hint, its verdict and, after a miss, its key. */
 export function TypedAnswerField({
   label,
+  keyTitle,
   answer,
   value,
   check,
@@ -50,6 +63,14 @@ export function TypedAnswerField({
   const verdict = check?.status === 'correct' ? 'correct' : 'incorrect';
   const badge = VERDICT_BADGES[verdict];
   const hasHint = !isGraded && check?.status === 'unparseable';
+
+  if (isGraded && value.trim() === '') {
+    return (
+      <View ref={ref} collapsable={false}>
+        <AnswerKey title={keyTitle ?? t('correctAnswer')} answer={answer} />
+      </View>
+    );
+  }
 
   return (
     <View ref={ref} collapsable={false} style={styles.field}>
@@ -87,16 +108,7 @@ export function TypedAnswerField({
         />
       )}
       {isGraded && verdict === 'incorrect' && (
-        <Notice tone="success" icon={Check} title={t('correctAnswer')}>
-          <Markdown
-            textFormat="plain"
-            source={
-              answer.kind === 'text'
-                ? answer.value
-                : `\\(\\displaystyle ${formatMathAnswer(answer)}\\)`
-            }
-          />
-        </Notice>
+        <AnswerKey title={t('correctAnswer')} answer={answer} />
       )}
     </View>
   );

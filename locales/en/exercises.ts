@@ -15,11 +15,13 @@ export const exercises = {
   trueFalse: { true: 'True', false: 'False' },
   blanks: {
     label: 'Blank {{number}}',
+    keyTitle: 'Answer for blank {{number}}',
     empty: 'Type an answer first.',
     spellingTested: 'Diacritics and hyphens count here.',
     reveal: 'I don’t know',
+    revealed: 'Take note',
   },
-  matching: { choose: 'Choose the match', usedAt: 'at {{number}}' },
+  matching: { choose: 'Choose the match', usedAt: 'used in {{number}}' },
   structured: {
     placeholder: 'Write here. Your draft is saved automatically.',
     onPaper: 'I worked on paper',

@@ -15,11 +15,13 @@ export const exercises = {
   trueFalse: { true: 'Adevărat', false: 'Fals' },
   blanks: {
     label: 'Spațiul {{number}}',
+    keyTitle: 'Răspunsul pentru spațiul {{number}}',
     empty: 'Scrie mai întâi un răspuns.',
     spellingTested: 'Aici contează diacriticele și cratima.',
     reveal: 'Nu știu',
+    revealed: 'De reținut',
   },
-  matching: { choose: 'Alege perechea', usedAt: 'la {{number}}' },
+  matching: { choose: 'Alege perechea', usedAt: 'ales la {{number}}' },
   structured: {
     placeholder: 'Scrie aici. Ciorna se salvează automat.',
     onPaper: 'Am lucrat pe hârtie',

@@ -64,7 +64,6 @@ export function AssessmentStep(props: StructuredStepProps): ReactElement {
         modelAnswer={exercise.modelAnswer}
         figuresByPath={figuresByPath}
       />
-      {!result && props.correctionOffer}
       <SectionHeader title={t('structured.assessment')} />
       <RubricAssessment
         rubric={exercise.rubric}
@@ -76,6 +75,7 @@ export function AssessmentStep(props: StructuredStepProps): ReactElement {
           onSelectionChange?.();
         }}
       />
+      {!result && props.correctionOffer}
     </QuestionFrame>
   );
 }
