@@ -1,5 +1,7 @@
 import { expect, test } from '@playwright/test';
 
+import { MAX_NOTE_HTML_LENGTH } from '@/domain/records/noteSchema';
+
 import { completeOnboarding, pressButton } from './support/appActions';
 import { inspectScreen } from './support/inspectScreen';
 
@@ -30,6 +32,20 @@ test('a formatted note becomes a card and survives a restart', async ({ page }) 
   await pressButton(page, 'Funcția de gradul al II-lea');
 
   await expect(editor.locator('strong')).toHaveText('maxim');
+});
+
+test('leaving a note that is too long to save asks first', async ({ page }) => {
+  await page.goto('/notes/math-quadratic');
+  const editor = page.getByRole('textbox', { name: 'Textul notiței' });
+  await expect(editor).toBeVisible();
+  await inspectScreen(page, 'notes-editor-empty');
+  await editor.fill(''.padEnd(MAX_NOTE_HTML_LENGTH, 'parabolă '));
+  await inspectScreen(page, 'notes-too-long');
+
+  await pressButton(page, 'Înapoi');
+
+  await expect(page.getByRole('button', { name: 'Ies oricum' })).toBeVisible();
+  await inspectScreen(page, 'notes-too-long-dialog');
 });
 
 test('a display formula opens full screen', async ({ page }) => {

@@ -14,7 +14,6 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useTheme } from '@/components/ui/theme';
 import { SPACING } from '@/constants/theme';
 import type { LessonOutline } from '@/domain/content/contentTypes';
 import { convertHtmlToText } from '@/domain/text/convertHtmlToText';
@@ -31,7 +30,6 @@ function LessonNote({
   lesson,
 }: Pick<Props, 'navigation'> & { lesson: LessonOutline }): ReactElement {
   const { t } = useTranslation('notes');
-  const { isDark } = useTheme();
   const lessonId = lesson.id;
   const { savedHtml, editorRevision, isTooLong, saveHtml } = useNote(lessonId);
   const { dialogProps } = useDiscardGuard(isTooLong);
@@ -73,12 +71,7 @@ function LessonNote({
             message={t('tooLong.message')}
           />
         )}
-        {/* On a phone, the editor's colours are also fixed when it mounts. */}
-        <NoteEditor
-          key={`${editorRevision}-${isDark}`}
-          initialHtml={savedHtml}
-          onChange={saveHtml}
-        />
+        <NoteEditor key={editorRevision} initialHtml={savedHtml} onChange={saveHtml} />
       </View>
       <ConfirmDialog
         {...dialogProps}

@@ -87,10 +87,18 @@ function WebViewEditor({ initialHtml, onChange, onProcessExit }: WebViewEditorPr
   );
 }
 
-/** Remounts the editor when the system ends its WebView's process, as it may in the background. */
+/**
+ * Remounts the editor when the theme changes, because the page reads its CSS once, and when the
+ * system ends the WebView's process, as it may in the background.
+ */
 export function NoteEditor(props: NoteEditorProps): ReactElement {
+  const { isDark } = useTheme();
   const [exitCount, setExitCount] = useState(0);
   return (
-    <WebViewEditor key={exitCount} {...props} onProcessExit={() => setExitCount(exitCount + 1)} />
+    <WebViewEditor
+      key={`${isDark}-${exitCount}`}
+      {...props}
+      onProcessExit={() => setExitCount(exitCount + 1)}
+    />
   );
 }

@@ -22,7 +22,7 @@ export const notes = {
   card: {
     title: 'Make a card',
     lines: 'From the note',
-    linesHint: 'Tap a line to add it to the answer',
+    linesHint: 'Tap a line to add it to the back',
     choosePack: 'Choose the pack',
     packTitle: 'From my notes',
   },

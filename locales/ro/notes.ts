@@ -22,7 +22,7 @@ export const notes = {
   card: {
     title: 'Fă un card',
     lines: 'Din notiță',
-    linesHint: 'Atinge un rând ca să-l pui în răspuns',
+    linesHint: 'Atinge un rând ca să-l pui pe verso',
     choosePack: 'Alege pachetul',
     packTitle: 'Din notițele mele',
   },
