@@ -6,6 +6,10 @@ import { inspectScreen } from './support/inspectScreen';
 test('a guest downloads Philosophy once and then reads it offline', async ({ page, context }) => {
   await completeOnboarding(page, ['Filosofie']);
   await goOffline(page);
+  await pressButton(page, /Filosofie · lecție/);
+  await expect(page.getByText('Disponibil online')).toBeVisible();
+  await inspectScreen(page, 'lesson-available-online');
+  await pressButton(page, 'Înapoi');
   await openTab(page, 'Materii');
   await expect(page.getByText('Disponibil online')).toBeVisible();
   await inspectScreen(page, 'subjects-available-online');

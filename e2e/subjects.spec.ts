@@ -62,6 +62,8 @@ test('a lesson draws its formulas', async ({ page }) => {
 
   await expect(page.getByRole('img', { name: /Δ/ }).first()).toBeVisible();
   await inspectScreen(page, 'lesson');
+  await page.getByText('Lecția următoare').scrollIntoViewIfNeeded();
+  await inspectScreen(page, 'lesson-end');
 });
 
 test('a chapter opens its summary', async ({ page }) => {

@@ -1,6 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { StackScreenProps } from '@/app/navigation/routeTypes';
 import { RevisionLink } from '@/app/revision/RevisionLink';
@@ -81,7 +82,10 @@ export function ChapterScreen({ navigation, route }: StackScreenProps<'Chapter'>
         onOpenSummary={() => navigation.navigate('Summary', { chapterId })}
         onOpenCards={() => navigation.navigate('Review', { packId: chapterId })}
       />
-      <RevisionLink scopeId={chapterId} />
+      {/* The wrapper keeps the card from growing to the height of a tall screen. */}
+      <View>
+        <RevisionLink scopeId={chapterId} />
+      </View>
     </Screen>
   );
 }

@@ -25,11 +25,13 @@ export function CoverageCard({ subjectId, title, badgeLabels, coverage }: Props)
   return (
     <SummaryCard gradient={SUBJECT_THEMES[subjectId].cardGradient} style={styles.card}>
       <View style={styles.texts}>
-        <View style={styles.badges}>
-          {badgeLabels.map((label) => (
-            <Badge key={label} label={label} tone="onGradient" />
-          ))}
-        </View>
+        {badgeLabels.length > 0 && (
+          <View style={styles.badges}>
+            {badgeLabels.map((label) => (
+              <Badge key={label} label={label} tone="onGradient" />
+            ))}
+          </View>
+        )}
         <AppText variant="heading" color="onPrimary">
           {title}
         </AppText>
