@@ -98,7 +98,7 @@ export const account = {
     action: 'Șterge contul meu',
     question: 'Ștergi contul definitiv?',
     warning:
-      'Nu te mai poți răzgândi. Dacă ai Premium, anulează-l separat din App Store sau Google Play.',
+      'Nu îl vei mai putea recupera. Dacă ai Premium, anulează-l separat din App Store sau Google Play.',
     confirm: 'Da, șterge',
     failureTitle: 'Ștergerea nu a fost confirmată',
     offline: 'Ai nevoie de internet ca să ștergi contul. Conectează-te și încearcă din nou.',
