@@ -12,6 +12,9 @@ import { seedRecords } from './support/seedRecords';
 
 const subjects = [{ id: 'biology' as const, syllabusVariants: [] }];
 
+/** Longer than the 5 s after which a tab that does not respond loses the data. */
+const SLOW_WRITE_DURATION_MS = 7_000;
+
 /** `page` is the first device. */
 const test = baseTest.extend<{ secondDevice: Page }>({
   secondDevice: async ({ browser }, runTest) => {
@@ -46,6 +49,22 @@ async function syncFromProfile(page: Page) {
   await openTab(page, 'Profil');
   await pressButton(page, 'Sincronizează acum');
   await expect(page.getByText('Progresul tău e salvat în cont')).toBeVisible();
+}
+
+/** Holds a transaction open on idb-keyval's store. Resolves to a function that ends it. */
+async function blockStorage(page: Page) {
+  const blocker = await page.evaluateHandle(async () => {
+    const state = { isBlocking: true };
+    const request = indexedDB.open('keyval-store');
+    await new Promise((resolve) => request.addEventListener('success', resolve));
+    const store = request.result.transaction('keyval', 'readwrite').objectStore('keyval');
+    const extendTransaction = () => {
+      if (state.isBlocking) store.count().addEventListener('success', extendTransaction);
+    };
+    extendTransaction();
+    return state;
+  });
+  return () => blocker.evaluate((state) => (state.isBlocking = false));
 }
 
 test('acceptance 9: a guest’s 3 packs are present after signing in on a second device', async ({
@@ -169,4 +188,20 @@ test('two tabs take turns and keep each other’s work', async ({ page, context 
 
   await expectPackCount(page, 3);
   await expect(secondTab.getByText('Înveți deja în altă filă')).toBeVisible();
+});
+
+test('a tab that takes over waits for the other tab’s slow write', async ({ page, context }) => {
+  await startAsGuest(page);
+  await openTab(page, 'Profil');
+  const secondTab = await context.newPage();
+  await secondTab.goto('/profile');
+  const unblockStorage = await blockStorage(page);
+  await page.getByRole('radio', { name: 'Închisă' }).click();
+
+  await pressButton(secondTab, 'Continuă aici');
+  await secondTab.waitForTimeout(SLOW_WRITE_DURATION_MS);
+
+  await expect(secondTab.getByText('Înveți deja în altă filă')).toBeVisible();
+  await unblockStorage();
+  await expect(secondTab.getByRole('radio', { name: 'Închisă' })).toBeChecked();
 });
