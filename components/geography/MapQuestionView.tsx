@@ -46,6 +46,15 @@ export function MapQuestionView({
   // Most of Europe's features are too small to recognise on the whole map.
   const isZoomedAtStart = isNameMode && MAP_LAYERS[question.layerId].regionId === 'europe';
 
+  function getPrompt(): string {
+    // București is not a county, so asking for a county would rule it out.
+    const isCapitalOffered = options.some(
+      ({ kind, id }) => kind === 'county' && id === 'bucuresti',
+    );
+    if (isNameMode && isCapitalOffered) return t('layers.counties.nameWithCapital');
+    return t(`layers.${question.layerId}.${question.mode}`, { name: target.name });
+  }
+
   function getHighlights(): HighlightsById {
     const markedFeature = chosenFeature ?? (isNameMode ? target : undefined);
     if (!markedFeature) return {};
@@ -100,7 +109,7 @@ export function MapQuestionView({
       explanation={explanation}
     >
       <AppText role="heading" variant="heading">
-        {t(`layers.${question.layerId}.${question.mode}`, { name: target.name })}
+        {getPrompt()}
       </AppText>
       <MapCard
         layerId={question.layerId}
