@@ -4,8 +4,9 @@ import { LAYER_IDS, type LayerId } from '@/domain/geography/mapLayers';
 import { getFeature } from '@/domain/geography/mapQuestions';
 import { getFitScale } from '@/domain/geography/viewport';
 import { geography } from '@/locales/ro/geography';
-import { getMapScene } from '@/services/geography/maps';
+import { getMapScene, listMapQuestions } from '@/services/geography/maps';
 import { recordAttempt } from '@/store/exercises/attempts';
+import { saveRecord } from '@/store/records/recordThunks';
 import { TEST_NOW_MS } from '@/test/createTestServices';
 
 import { goOffline, openTab, pressButton } from './support/appActions';
@@ -58,6 +59,17 @@ test('explores every map layer offline', async ({ page }) => {
   }
 });
 
+test('leaves no empty cell among the tools on a tablet', async ({ page }) => {
+  await page.setViewportSize({ width: 1024, height: 844 });
+  await seedRecords(page, { subjects });
+  await page.goto('/subjects');
+
+  const dailyTestBox = (await page.getByRole('button', { name: /^Testul zilei/ }).boundingBox())!;
+  const revisionBox = (await page.getByRole('button', { name: /^Recapitulare/ }).boundingBox())!;
+
+  expect(revisionBox.y).toBe(dailyTestBox.y);
+});
+
 test('pans a zoomed map', async ({ page }) => {
   await seedRecords(page, { subjects });
   await page.goto('/maps/counties');
@@ -72,6 +84,30 @@ test('pans a zoomed map', async ({ page }) => {
   await page.mouse.up();
 
   await expect(map.getByText('Tulcea').last()).toBeInViewport();
+});
+
+test('keeps the zoom buttons below the map', async ({ page }) => {
+  await seedRecords(page, { subjects });
+  await page.goto('/maps/counties');
+
+  const mapBox = (await page.getByRole('img', { name: /^Hartă/ }).boundingBox())!;
+  const buttonBox = (await page.getByRole('button', { name: 'Mărește harta' }).boundingBox())!;
+
+  expect(buttonBox.y).toBeGreaterThanOrEqual(mapBox.y + mapBox.height);
+});
+
+test('offers a list of locations instead of a tap', async ({ page }) => {
+  await seedMiss(page, 'map:rivers:bega:locate');
+  await page.goto('/maps/rivers/locate');
+  await pressButton(page, 'Verifică');
+  await inspectScreen(page, 'geography-locate-hint');
+
+  await pressButton(page, 'Vezi lista');
+  await inspectScreen(page, 'geography-locate-list');
+  await pressButton(page, /În vest,/);
+
+  await expect(page.getByText('Corect!')).toBeVisible();
+  await inspectScreen(page, 'geography-locate-correct');
 });
 
 test('names both counties after a wrong tap', async ({ page }) => {
@@ -109,6 +145,9 @@ test('calculates the annual range of a station', async ({ page }) => {
   await inspectScreen(page, 'geography-station');
   await pressButton(page, 'Exersează pe această stație');
 
+  await page.getByRole('textbox').fill('mare');
+  await pressButton(page, 'Verifică');
+  await inspectScreen(page, 'geography-reading-invalid');
   await page.getByRole('textbox').fill('17 °C');
   await inspectScreen(page, 'geography-reading');
   await pressButton(page, 'Verifică');
@@ -150,4 +189,33 @@ test('opens the daily test at 06:00', async ({ page }) => {
   await pressButton(page, /Testul zilei/);
 
   await expect(page.getByText('1 / 10')).toBeVisible();
+});
+
+test('resumes the daily test and shows its score on Home', async ({ page }) => {
+  const exerciseIds = listMapQuestions('counties', 'name')
+    .slice(0, 10)
+    .map(({ id }) => id);
+  const outcomesById = Object.fromEntries(
+    exerciseIds.slice(0, 9).map((id) => [id, 'correct'] as const),
+  );
+  const session = { id: '2027-02-15', startedAt: TEST_NOW_MS, exerciseIds, outcomesById };
+  await page.clock.install({ time: TEST_NOW_MS });
+  await seedRecords(page, {
+    subjects,
+    seedStore: (dispatch) => dispatch(saveRecord('dailyTestSessions', session)),
+  });
+  await page.goto('/');
+  await page.getByText('Ai răspuns la 9 din 10').scrollIntoViewIfNeeded();
+  await inspectScreen(page, 'geography-banner-in-progress');
+
+  await pressButton(page, /Testul zilei/);
+  await expect(page.getByText('10 / 10')).toBeVisible();
+  await inspectScreen(page, 'geography-daily-question');
+  await pressButton(page, /București/);
+  await pressButton(page, 'Continuă');
+  await inspectScreen(page, 'geography-daily-summary');
+  await pressButton(page, 'Gata');
+
+  await expect(page.getByText('Scor: 10 din 10')).toBeVisible();
+  await inspectScreen(page, 'geography-banner-finished');
 });

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
 
+import { MAP_TOOLBAR_HEIGHT } from '@/components/geography/MapToolbar';
 import { getFeature } from '@/domain/geography/mapQuestions';
 import { getMapScene } from '@/services/geography/maps';
 import { recordAttempt } from '@/store/exercises/attempts';
@@ -16,9 +17,9 @@ const DAY_MS = 86_400_000;
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-/** Opens a round whose first question is about Satu Mare, with one pixel per map unit. */
-async function renderQuiz(mode) {
-  const exerciseId = `map:counties:satu-mare:${mode}`;
+/** Opens a round whose first question is about `featureId`, with one pixel per map unit. */
+async function renderQuiz(mode, featureId = 'satu-mare') {
+  const exerciseId = `map:counties:${featureId}:${mode}`;
   const services = await renderApp({
     subjects: SUBJECTS,
     seedStore: (dispatch) =>
@@ -26,7 +27,8 @@ async function renderQuiz(mode) {
     path: `maps/counties/${mode}`,
   });
   const map = await screen.findByTestId('map');
-  act(() => map.props.onLayout({ nativeEvent: { layout: SCENE.size } }));
+  const layout = { ...SCENE.size, height: SCENE.size.height + MAP_TOOLBAR_HEIGHT };
+  act(() => map.props.onLayout({ nativeEvent: { layout } }));
   return services;
 }
 
@@ -93,6 +95,12 @@ it('describes the highlighted county to a screen reader', async () => {
   await renderQuiz('name');
 
   expect(screen.getByLabelText(/Locul marcat pe hartă. În nord-vest/)).toBeOnTheScreen();
+});
+
+it('does not call București a county', async () => {
+  await renderQuiz('name', 'bucuresti');
+
+  expect(screen.getByText('Ce județ sau municipiu este marcat?')).toBeOnTheScreen();
 });
 
 it('counts a right answer in the mastery of the layer', async () => {

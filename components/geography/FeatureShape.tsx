@@ -3,11 +3,11 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import { useTheme } from '@/components/ui/theme';
 import { getMapColors } from '@/constants/theme/mapColors';
+import { MARKER_HALO_RADIUS_PX } from '@/domain/geography/layoutLabels';
 import type { MapFeature } from '@/domain/geography/mapTypes';
 
 const PLAIN_SIZES_PX = { marker: 3.5, river: 1.5, border: 0.7 };
 const HIGHLIGHTED_SIZES_PX = { marker: 6, river: 4, border: 1.5 };
-const MARKER_HALO_RADIUS_PX = 13;
 
 export type Highlight = 'selected' | 'correct' | 'incorrect';
 

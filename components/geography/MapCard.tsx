@@ -2,18 +2,18 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { useTheme } from '@/components/ui/theme';
-import { MAX_CHROME_FONT_SCALE, RADII, SPACING } from '@/constants/theme';
+import { RADII } from '@/constants/theme';
 import { getMapColors } from '@/constants/theme/mapColors';
 import { type LayerId, MAP_LAYERS } from '@/domain/geography/mapLayers';
 import type { Size } from '@/domain/geography/mapTypes';
 
+import { MAP_TOOLBAR_HEIGHT } from './MapToolbar';
 import { ZoomableMap, type ZoomableMapProps } from './ZoomableMap';
 
-const MIN_WINDOW_HEIGHT_RATIO = 0.35;
+const MIN_WINDOW_HEIGHT_RATIO = 0.4;
 
-type Props = Omit<ZoomableMapProps, 'viewSize' | 'accessibilityLabel'> & {
+type Props = Omit<ZoomableMapProps, 'viewSize' | 'accessibilityLabel' | 'caption'> & {
   layerId: LayerId;
   /** Defaults to the layer's title. */
   accessibilityLabel?: string;
@@ -28,7 +28,7 @@ export function MapCard({ layerId, accessibilityLabel, ...mapProps }: Props): Re
 
   function updateViewSize({ width, height }: Size): void {
     // The web reports an empty layout for a covered screen.
-    if (width > 0 && height > 0) setViewSize({ width, height });
+    if (width > 0 && height > 0) setViewSize({ width, height: height - MAP_TOOLBAR_HEIGHT });
   }
 
   return (
@@ -47,27 +47,17 @@ export function MapCard({ layerId, accessibilityLabel, ...mapProps }: Props): Re
           <ZoomableMap
             {...mapProps}
             viewSize={viewSize}
+            caption={t(MAP_LAYERS[layerId].isSchematic ? 'maps.schematic' : 'maps.zoomHint')}
             accessibilityLabel={
               accessibilityLabel ?? t('maps.label', { layer: t(`layers.${layerId}.title`) })
             }
           />
         )}
       </View>
-      {MAP_LAYERS[layerId].isSchematic && (
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-          style={styles.note}
-        >
-          {t('maps.schematic')}
-        </AppText>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, borderRadius: RADII.card, borderWidth: 1, overflow: 'hidden' },
-  note: { position: 'absolute', left: SPACING.md, bottom: SPACING.sm, pointerEvents: 'none' },
 });

@@ -1,14 +1,10 @@
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { IconButton } from '@/components/ui/IconButton';
 import { useTheme } from '@/components/ui/theme';
-import { SPACING } from '@/constants/theme';
 import { getMapColors } from '@/constants/theme/mapColors';
 import { isInBox } from '@/domain/geography/geometry';
 import { layoutLabels } from '@/domain/geography/layoutLabels';
@@ -19,20 +15,20 @@ import {
   getFitScale,
   getFocusViewport,
   getPixel,
-  MAX_ZOOM,
   zoomViewport,
 } from '@/domain/geography/viewport';
 
 import { type HighlightsById, MapDrawing } from './MapDrawing';
 import { MapLabels } from './MapLabels';
+import { MapToolbar } from './MapToolbar';
 import { useMapViewport } from './useMapViewport';
-
-const BUTTON_ZOOM_FACTOR = 2;
 
 export type ZoomableMapProps = {
   scene: MapScene;
+  /** The size of the map above its toolbar. */
   viewSize: Size;
   accessibilityLabel: string;
+  caption: string;
   highlightsById: HighlightsById;
   labeledFeatures: readonly MapFeature[];
   /** The map moves to this feature whenever it changes. */
@@ -48,6 +44,7 @@ export function ZoomableMap({
   scene,
   viewSize,
   accessibilityLabel,
+  caption,
   highlightsById,
   labeledFeatures,
   focusedFeature,
@@ -109,7 +106,7 @@ export function ZoomableMap({
           role="img"
           aria-label={accessibilityLabel}
           collapsable={false}
-          style={StyleSheet.absoluteFill}
+          style={styles.view}
         >
           <Animated.View style={[StyleSheet.absoluteFill, styles.drawing, animatedStyle]}>
             <MapDrawing {...drawingProps} viewport={FULL_VIEWPORT} />
@@ -120,33 +117,20 @@ export function ZoomableMap({
                 </View>
               )}
               <MapLabels
-                labels={layoutLabels(labeledFeatures, Object.keys(highlightsById), viewport, frame)}
+                layout={layoutLabels(labeledFeatures, Object.keys(highlightsById), viewport, frame)}
+                highlightsById={highlightsById}
                 viewSize={viewSize}
               />
             </View>
           </Animated.View>
         </View>
       </GestureDetector>
-      <View style={styles.buttons}>
-        <IconButton
-          icon={Plus}
-          accessibilityLabel={t('maps.zoomIn')}
-          isDisabled={viewport.zoom >= MAX_ZOOM}
-          onPress={() => changeZoom(BUTTON_ZOOM_FACTOR)}
-        />
-        {viewport.zoom > 1 && (
-          <IconButton
-            icon={Minus}
-            accessibilityLabel={t('maps.zoomOut')}
-            onPress={() => changeZoom(1 / BUTTON_ZOOM_FACTOR)}
-          />
-        )}
-      </View>
+      <MapToolbar caption={caption} zoom={viewport.zoom} onZoom={changeZoom} />
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
+  view: { flex: 1, overflow: 'hidden' },
   drawing: { pointerEvents: 'none' },
-  buttons: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, gap: SPACING.xs },
 });

@@ -1,5 +1,5 @@
 import { clampValue } from '../numbers/clampValue';
-import type { Box, MapGeometry, Point } from './mapTypes';
+import type { Box, MapGeometry, Point, Size } from './mapTypes';
 
 export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first[0] - second[0], first[1] - second[1]);
@@ -31,6 +31,23 @@ export function getBox(points: readonly Point[]): Box {
   const xValues = points.map((point) => point[0]);
   const yValues = points.map((point) => point[1]);
   return [Math.min(...xValues), Math.min(...yValues), Math.max(...xValues), Math.max(...yValues)];
+}
+
+/** Returns the box of a size around a centre. */
+export function createBox([x, y]: Point, { width, height }: Size): Box {
+  return [x - width / 2, y - height / 2, x + width / 2, y + height / 2];
+}
+
+/** Returns the minimum and the maximum corner. */
+export function listCorners([left, top, right, bottom]: Box): Point[] {
+  return [
+    [left, top],
+    [right, bottom],
+  ];
+}
+
+export function getBoxCenter([left, top, right, bottom]: Box): Point {
+  return [(left + right) / 2, (top + bottom) / 2];
 }
 
 export function areBoxesOverlapping(first: Box, second: Box): boolean {

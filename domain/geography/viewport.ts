@@ -8,7 +8,7 @@ export type Viewport = { x: number; y: number; zoom: number };
 export type MapFrame = { viewSize: Size; mapSize: Size };
 
 export const FULL_VIEWPORT: Viewport = { x: 0, y: 0, zoom: 1 };
-export const MAX_ZOOM = 8;
+export const MAX_ZOOM = 12;
 
 /** A focused feature fills at most this share of the view. */
 const FOCUS_FILL_RATIO = 0.55;

@@ -3,6 +3,7 @@ import polylabel from 'polylabel';
 import {
   findNearestPoint,
   getBox,
+  getBoxCenter,
   getDistance,
   getDistanceToGeometry,
   listLines,
@@ -41,8 +42,7 @@ function findAnchor({ geometry, anchor }: FeatureDraft): Point {
     const polygon = findLargestPolygon(clipToBox(geometry.coordinates, ANCHOR_BOX));
     return polylabel(polygon, ANCHOR_PRECISION_DEGREES).slice(0, 2) as Point;
   }
-  const [west, south, east, north] = getBox(listLines(geometry).flat());
-  return findNearestPoint([(west + east) / 2, (south + north) / 2], geometry);
+  return findNearestPoint(getBoxCenter(getBox(listLines(geometry).flat())), geometry);
 }
 
 /** All features that touch get the same gap, so that their anchors decide their order. */
