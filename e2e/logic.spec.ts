@@ -25,6 +25,17 @@ test('acceptance 10: AAA-1 is valid with a Venn diagram, and AAA-2 has an undist
   await inspectScreen(page, 'logic-rules');
 });
 
+test('a changed conclusion is checked at once', async ({ page }) => {
+  await inspectScreen(page, 'logic-tools');
+  await pressButton(page, 'Verifică un silogism');
+  await pressButton(page, /^Concluzia/);
+  await inspectScreen(page, 'logic-line-picker');
+
+  await page.getByRole('radio', { name: 'SiP' }).click();
+
+  await expect(page.getByText('Valid · aai-1, Barbari')).toBeVisible();
+});
+
 test('a mood chosen by name shows its existence assumption', async ({ page }) => {
   await pressButton(page, 'Verifică un silogism');
   await pressButton(page, 'Cele 24 de moduri valide');
@@ -58,6 +69,29 @@ test('an unparsed sentence leads through the builder to the obverse of its conve
   await page.getByRole('textbox', { name: 'S, la plural' }).fill('elevi');
   await expect(page.getByText('Po~S · Unele persoane harnice nu sunt non-elevi')).toBeVisible();
   await inspectScreen(page, 'logic-conversion');
+});
+
+test('SoP has no converse', async ({ page }) => {
+  await pressButton(page, /^Conversiune și obversiune/);
+  await page.getByRole('textbox').fill('Unii elevi nu sunt sportivi');
+
+  await pressButton(page, /^Conversiune$/);
+
+  await expect(page.getByText('SoP nu are conversă')).toBeVisible();
+  await inspectScreen(page, 'logic-no-converse');
+});
+
+test('an appended step scrolls into view', async ({ page }) => {
+  await pressButton(page, /^Conversiune și obversiune/);
+  await page.getByRole('textbox').fill('SaP');
+
+  await pressButton(page, /^Obversiune$/);
+  await pressButton(page, /^Conversiune$/);
+  await pressButton(page, /^Obversiune$/);
+  await pressButton(page, /^Conversiune$/);
+
+  await expect(page.getByText(/^~Si~P/)).toBeInViewport();
+  await inspectScreen(page, 'logic-conversion-chain');
 });
 
 test('the square infers the other three truth values', async ({ page }) => {

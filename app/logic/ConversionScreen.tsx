@@ -1,9 +1,10 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Contrast from 'lucide-react-native/icons/contrast';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { StackScreenProps } from '@/app/navigation/routeTypes';
 import { InferenceChain } from '@/components/logic/InferenceChain';
@@ -19,6 +20,8 @@ import { applyOperations, type Operation } from '@/domain/logic/immediateInferen
 import { parseProposition } from '@/domain/logic/parseProposition';
 
 const EXAMPLE_SENTENCE = 'Unii elevi sunt sportivi';
+/** Keeps the previous step in view above an appended one. */
+const STEP_SCROLL_MARGIN = 180;
 
 const NAMED_CHAINS = [
   { name: 'obverseOfConverse', operations: ['conversion', 'obversion'] },
@@ -33,6 +36,8 @@ export function ConversionScreen({
   const { t } = useTranslation(['logic', 'common']);
   const [text, setText] = useState(route.params?.sentence ?? '');
   const [operations, setOperations] = useState<readonly Operation[]>([]);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const appendedStepIndexRef = useRef<number>(undefined);
   const result = parseProposition(text);
   const steps = result.status === 'parsed' ? applyOperations(result.proposition, operations) : [];
   const canContinue = text.trim() !== '' && steps.every((step) => step.result);
@@ -47,6 +52,17 @@ export function ConversionScreen({
     }
   }
 
+  function appendOperation(operation: Operation): void {
+    appendedStepIndexRef.current = operations.length;
+    submitOperations([...operations, operation]);
+  }
+
+  function scrollToAppendedStep(stepIndex: number, top: number): void {
+    if (stepIndex !== appendedStepIndexRef.current) return;
+    appendedStepIndexRef.current = undefined;
+    scrollViewRef.current?.scrollTo({ y: top - STEP_SCROLL_MARGIN });
+  }
+
   const undoButton = (
     <IconButton
       icon={Undo2}
@@ -58,6 +74,7 @@ export function ConversionScreen({
 
   return (
     <Screen
+      scrollViewProps={{ ref: scrollViewRef }}
       header={
         <ScreenHeader
           title={t('inference.title')}
@@ -73,14 +90,14 @@ export function ConversionScreen({
             icon={ArrowLeftRight}
             label={t('inference.conversion')}
             isDisabled={!canContinue}
-            onPress={() => submitOperations([...operations, 'conversion'])}
+            onPress={() => appendOperation('conversion')}
           />
           <Button
             size="compact"
             icon={Contrast}
             label={t('inference.obversion')}
             isDisabled={!canContinue}
-            onPress={() => submitOperations([...operations, 'obversion'])}
+            onPress={() => appendOperation('obversion')}
           />
         </ButtonRow>
       }
@@ -109,7 +126,12 @@ export function ConversionScreen({
               submitOperations(NAMED_CHAINS.find((chain) => chain.name === name)?.operations ?? [])
             }
           />
-          <InferenceChain key={JSON.stringify(result.vocabulary)} source={result} steps={steps} />
+          <InferenceChain
+            key={JSON.stringify(result.vocabulary)}
+            source={result}
+            steps={steps}
+            onStepLayout={scrollToAppendedStep}
+          />
         </>
       ) : (
         <StateView

@@ -43,10 +43,14 @@ function InferenceStepCard({
   );
 }
 
-type Props = { source: ParsedProposition; steps: InferenceStep[] };
+type Props = {
+  source: ParsedProposition;
+  steps: InferenceStep[];
+  onStepLayout: (stepIndex: number, top: number) => void;
+};
 
 /** The proposition and its steps, then questions about any word that the steps need. */
-export function InferenceChain({ source, steps }: Props): ReactElement {
+export function InferenceChain({ source, steps, onStepLayout }: Props): ReactElement {
   const [vocabulary, setVocabulary] = useState(source.vocabulary);
   const propositions = [source.proposition, ...steps.flatMap(({ result }) => result ?? [])];
 
@@ -54,7 +58,10 @@ export function InferenceChain({ source, steps }: Props): ReactElement {
     <>
       <PropositionCard proposition={source.proposition} vocabulary={vocabulary} />
       {steps.map((step, index) => (
-        <SlideInView key={index}>
+        <SlideInView
+          key={index}
+          onLayout={(event) => onStepLayout(index, event.nativeEvent.layout.y)}
+        >
           <InferenceStepCard step={step} vocabulary={vocabulary} />
         </SlideInView>
       ))}

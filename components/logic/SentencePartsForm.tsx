@@ -7,6 +7,8 @@ import { TextField } from '@/components/ui/TextField';
 import { isUniversal, type PropositionType } from '@/domain/logic/proposition';
 import { type Gender, GENDERS, SENTENCE_PATTERNS } from '@/domain/logic/sentence';
 
+import { LabeledControl } from './LabeledControl';
+
 export type SentenceParts = {
   type: PropositionType;
   gender: Gender;
@@ -36,29 +38,33 @@ export function SentencePartsForm({ parts, onChange }: Props): ReactElement {
 
   return (
     <Card>
-      <ChipGroup
-        layout="wrap"
-        accessibilityLabel={t('builder.quantifier')}
-        options={QUANTIFIER_OPTIONS}
-        selectedValue={quantifiers[parts.gender]}
-        onSelect={selectQuantifier}
-      />
+      <LabeledControl label={t('builder.quantifier')}>
+        <ChipGroup
+          layout="wrap"
+          accessibilityLabel={t('builder.quantifier')}
+          options={QUANTIFIER_OPTIONS}
+          selectedValue={quantifiers[parts.gender]}
+          onSelect={selectQuantifier}
+        />
+      </LabeledControl>
       <TextField
         label={t(`vocabulary.${subjectForm}`, { symbol: t('builder.subject') })}
         autoCapitalize="none"
         value={parts.subjectNoun}
         onChangeText={(subjectNoun) => onChange({ ...parts, subjectNoun })}
       />
-      <ChipGroup
-        layout="wrap"
-        accessibilityLabel={t('builder.copula')}
-        options={copulaTypes.map((type) => ({
-          value: type,
-          label: SENTENCE_PATTERNS[type].copula,
-        }))}
-        selectedValue={parts.type}
-        onSelect={(type) => onChange({ ...parts, type })}
-      />
+      <LabeledControl label={t('builder.copula')}>
+        <ChipGroup
+          layout="wrap"
+          accessibilityLabel={t('builder.copula')}
+          options={copulaTypes.map((type) => ({
+            value: type,
+            label: SENTENCE_PATTERNS[type].copula,
+          }))}
+          selectedValue={parts.type}
+          onSelect={(type) => onChange({ ...parts, type })}
+        />
+      </LabeledControl>
       <TextField
         label={t(`vocabulary.${predicateForm}`, { symbol: t('builder.predicate') })}
         autoCapitalize="none"

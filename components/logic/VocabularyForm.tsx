@@ -14,6 +14,8 @@ import {
   type WordRequest,
 } from '@/domain/logic/sentence';
 
+import { LabeledControl } from './LabeledControl';
+
 const NOUN_FORMS = ['singular', 'plural', 'definitePlural'] as const;
 const GENDER_FIELDS = ['singularGender', 'pluralGender'] as const;
 
@@ -57,13 +59,14 @@ function TermForm({ symbol, fields, words, onChange }: TermFormProps): ReactElem
         />
       ))}
       {GENDER_FIELDS.filter((field) => fields.includes(field)).map((field) => (
-        <SegmentedControl
-          key={field}
-          accessibilityLabel={t(`vocabulary.${field}`, { symbol })}
-          options={listGenderOptions(field, words)}
-          selectedValue={words[field]}
-          onSelect={(gender) => onChange({ ...words, [field]: gender })}
-        />
+        <LabeledControl key={field} label={t(`vocabulary.${field}`, { symbol })}>
+          <SegmentedControl
+            accessibilityLabel={t(`vocabulary.${field}`, { symbol })}
+            options={listGenderOptions(field, words)}
+            selectedValue={words[field]}
+            onSelect={(gender) => onChange({ ...words, [field]: gender })}
+          />
+        </LabeledControl>
       ))}
     </Card>
   );

@@ -154,7 +154,7 @@ export const logic = {
   builder: {
     title: 'Sentence builder',
     subtitle: 'Its type, distribution and diagram',
-    unparsed: 'The sentence was not understood. Build it here',
+    unparsed: 'We did not understand the sentence',
     quantifier: 'Quantifier',
     subject: 'Subject',
     copula: 'Copula',

@@ -155,7 +155,7 @@ export const logic = {
   builder: {
     title: 'Construiește o propoziție',
     subtitle: 'Tipul, distribuirea și diagrama ei',
-    unparsed: 'Nu am înțeles propoziția. Construiește-o aici',
+    unparsed: 'Nu am înțeles propoziția',
     quantifier: 'Cuantorul',
     subject: 'Subiectul',
     copula: 'Copula',
