@@ -4,6 +4,8 @@ import { goOffline, pressButton } from './support/appActions';
 import { inspectScreen } from './support/inspectScreen';
 import { seedRecords } from './support/seedRecords';
 
+const KEYBOARD_HEIGHT = 340;
+
 test('search finds works and cards offline, without diacritics', async ({ page }) => {
   await seedRecords(page, { subjects: [{ id: 'romanian', syllabusVariants: [] }] });
   await page.goto('/subjects');
@@ -34,4 +36,14 @@ test('search leaves out an online subject that is not downloaded', async ({ page
   await expect(page.getByText('Încă nu putem căuta în Economie')).toBeVisible();
   await expect(page.getByText('Nu am găsit nimic')).toBeVisible();
   await inspectScreen(page, 'search-empty');
+});
+
+test('the empty state of a search ends above a phone keyboard', async ({ page }) => {
+  await seedRecords(page, { subjects: [{ id: 'history', syllabusVariants: [] }] });
+  await page.goto('/search');
+
+  await page.getByRole('textbox').fill('xilofon');
+
+  const { y, height } = await page.getByRole('button', { name: 'Șterge căutarea' }).boundingBox();
+  expect(y + height).toBeLessThan(page.viewportSize().height - KEYBOARD_HEIGHT);
 });

@@ -61,13 +61,13 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>): ReactE
     if (!index) return <Skeleton layout="list" />;
     return (
       <>
-        <MissingSubjectNotice subjectIds={index.missingSubjectIds} />
         <SearchResults
           entries={index.entries}
           query={deferredQuery}
           onOpen={openDocument}
           onClear={clearQuery}
         />
+        <MissingSubjectNotice subjectIds={index.missingSubjectIds} />
       </>
     );
   }

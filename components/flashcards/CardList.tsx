@@ -90,6 +90,7 @@ export function CardList({ cards, header, onOpenCard }: Props): ReactElement {
           }
           ListEmptyComponent={
             <StateView
+              isAboveKeyboard
               icon={SearchX}
               title={t('search.emptyTitle')}
               message={t('search.emptyMessage')}

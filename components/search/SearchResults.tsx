@@ -40,11 +40,19 @@ export const SearchResults = memo(function SearchResults({
   const documents = useMemo(() => searchDocuments(entries, words), [entries, words]);
 
   if (words.length === 0) {
-    return <StateView icon={Search} title={t('start.title')} message={t('start.message')} />;
+    return (
+      <StateView
+        isAboveKeyboard
+        icon={Search}
+        title={t('start.title')}
+        message={t('start.message')}
+      />
+    );
   }
   if (documents.length === 0) {
     return (
       <StateView
+        isAboveKeyboard
         icon={SearchX}
         title={t('empty.title')}
         message={t('empty.message')}

@@ -14,6 +14,8 @@ type Props = Omit<ComponentProps<typeof StateIllustration>, 'isCompact'> & {
   title: string;
   message: string;
   action?: ComponentProps<typeof Button>;
+  /** Keeps the state compact and at the top, where an open keyboard does not cover it. */
+  isAboveKeyboard?: boolean;
   /** Shown between the message and the action. */
   children?: ReactNode;
 };
@@ -23,14 +25,21 @@ export function StateView({
   title,
   message,
   action,
+  isAboveKeyboard = false,
   children,
   ...illustrationProps
 }: Props): ReactElement {
   const { height, fontScale } = useWindowDimensions();
-  const isCompact = height < REGULAR_LAYOUT_MIN_HEIGHT * fontScale;
+  const isCompact = isAboveKeyboard || height < REGULAR_LAYOUT_MIN_HEIGHT * fontScale;
 
   return (
-    <View style={[styles.container, isCompact && styles.compactContainer]}>
+    <View
+      style={[
+        styles.container,
+        isCompact && styles.compactContainer,
+        isAboveKeyboard && styles.topContainer,
+      ]}
+    >
       <StateIllustration {...illustrationProps} isCompact={isCompact} />
       <AppText role="heading" variant="heading" align="center" style={styles.title}>
         {title}
@@ -55,6 +64,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
   },
   compactContainer: { gap: SPACING.sm, paddingVertical: SPACING.xs },
+  topContainer: { flexGrow: 0, paddingTop: SPACING.lg },
   title: { marginTop: SPACING.md, paddingHorizontal: SPACING.lg },
   message: { paddingHorizontal: SPACING.lg },
   action: { alignSelf: 'center', marginTop: SPACING.sm, paddingHorizontal: SPACING.xxl },
