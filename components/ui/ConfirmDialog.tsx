@@ -74,6 +74,7 @@ export function ConfirmDialog({
               size="compact"
               label={cancelLabel ?? t('cancel')}
               onPress={onCancel}
+              style={styles.button}
             />
             <Button
               variant={isDestructive ? 'danger' : 'primary'}
@@ -81,6 +82,7 @@ export function ConfirmDialog({
               label={confirmLabel}
               isLoading={isConfirming}
               onPress={onConfirm}
+              style={styles.button}
             />
           </ButtonRow>
         </ScrollView>
@@ -99,5 +101,6 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADII.sheet,
   },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xl },
+  button: { flexGrow: 1 },
   icon: { alignItems: 'center' },
 }));

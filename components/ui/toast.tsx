@@ -11,7 +11,7 @@ import { MIN_TOUCH_TARGET, RADII, SHADOWS, SPACING, TONES } from '@/constants/th
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { createStyleHook } from './theme';
+import { createStyleHook, DARK_THEME, LIGHT_THEME, ThemeContext, useTheme } from './theme';
 
 const TOAST_DURATION_MS = 3500;
 const ACTION_TOAST_DURATION_MS = 8000;
@@ -58,9 +58,15 @@ const TOAST_CONFIG: ToastConfig = {
   message: ({ isVisible, props }) => isVisible && <ToastMessage {...props} />,
 };
 
+/** Uses the opposite theme, so that a toast stands out from the cards that it covers. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast type="message" config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
+  const { isDark } = useTheme();
+  return (
+    <ThemeContext value={isDark ? LIGHT_THEME : DARK_THEME}>
+      <Toast type="message" config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />
+    </ThemeContext>
+  );
 }
 
 const useStyles = createStyleHook((colors) => ({
@@ -75,7 +81,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.xs,
     backgroundColor: colors.surfaceRaised,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     borderRadius: RADII.medium,
     borderWidth: 1,
     boxShadow: SHADOWS.raised,
