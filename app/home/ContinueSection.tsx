@@ -31,6 +31,7 @@ export function ContinueSection(): ReactElement | null {
   const { subject, chapter } = location;
   const lesson = chapter.lessons.find(({ id }) => id === nextActivity.lessonId);
   const coverage = calculateCoverage(lesson ? [lesson] : chapter.lessons, studiedIds);
+  const hasStarted = position !== undefined || studiedIds.coveredLessonIds.size > 0;
   const subjectName = t(`common:subjects.${subject.id}`);
   const subtitle =
     lesson && nextActivity.activity === 'lesson'
@@ -51,7 +52,7 @@ export function ContinueSection(): ReactElement | null {
 
   return (
     <>
-      <SectionHeader title={position ? t('continue.title') : t('continue.startTitle')} />
+      <SectionHeader title={hasStarted ? t('continue.title') : t('continue.startTitle')} />
       <Card onPress={() => openActivity(nextActivity)}>
         <ListRow
           title={(lesson ?? chapter).title}

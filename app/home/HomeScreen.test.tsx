@@ -1,20 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { getSubjectOutline } from '@/services/content/contentIndex';
-import { saveRecords } from '@/store/records/recordThunks';
 import { saveStudyPosition } from '@/store/subjects/studyPosition';
+import { BIOLOGY, CHAPTERS, coverLessons, LESSONS } from '@/test/progressFixtures';
 import { pressButton, renderApp } from '@/test/renderApp';
 
-const BIOLOGY = { id: 'biology', syllabusVariants: ['plant-animal'] };
-const { chapters } = getSubjectOutline('biology');
+jest.useFakeTimers();
 
-function coverPlantAnimalLessons(dispatch) {
-  const lessons = chapters
-    .flatMap((chapter) => chapter.lessons)
-    .filter((lesson) => lesson.syllabusVariants.includes('plant-animal'));
-  const records = lessons.map(({ id }) => ({ id, isCovered: true }));
-  dispatch(saveRecords('lessonProgress', records));
-}
+const coverPlantAnimalLessons = (dispatch) => dispatch(coverLessons(LESSONS));
 
 it('shows a score of 0 on the first day', async () => {
   await renderApp({ subjects: [BIOLOGY] });
@@ -61,7 +53,7 @@ it('shows the state for after the exam', async () => {
 });
 
 it('offers to continue the last opened lesson', async () => {
-  const chapter = chapters[2];
+  const chapter = CHAPTERS[2];
   const [lesson] = chapter.lessons;
   const position = { activity: 'lesson', chapterId: chapter.id, lessonId: lesson.id };
 
@@ -71,4 +63,10 @@ it('offers to continue the last opened lesson', async () => {
   });
 
   expect(await screen.findByText(lesson.title)).toBeOnTheScreen();
+});
+
+it('says "Continuă" when lessons are covered but no position is stored', async () => {
+  await renderApp({ subjects: [BIOLOGY], seedStore: coverPlantAnimalLessons });
+
+  expect(await screen.findByRole('heading', { name: 'Continuă' })).toBeOnTheScreen();
 });

@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { MAX_CHROME_FONT_SCALE, SPACING } from '@/constants/theme';
+import { MAX_CHROME_FONT_SCALE, NARROW_LAYOUT_MAX_WIDTH, SPACING } from '@/constants/theme';
 import type { ExamPaper } from '@/domain/progress/examCalendar';
 import { formatDate } from '@/locales/formatDate';
 
 import { ExamCountdown } from './ExamCountdown';
-
-/** In a narrower window, a greeting of `title` size wraps beside the countdown. */
-const LARGE_GREETING_MIN_WIDTH = 360;
 
 type Props = { todayStartMs: number; papers: ExamPaper[] };
 
@@ -29,7 +26,7 @@ export function HomeHeader({ todayStartMs, papers }: Props): ReactElement {
         </AppText>
         <AppText
           role="heading"
-          variant={width < LARGE_GREETING_MIN_WIDTH ? 'heading' : 'title'}
+          variant={width < NARROW_LAYOUT_MAX_WIDTH ? 'heading' : 'title'}
           maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
         >
           {t('greeting')}

@@ -10,7 +10,7 @@ import { ProgressRing } from '@/components/ui/ProgressRing';
 import { SummaryCard } from '@/components/ui/SummaryCard';
 import { useTheme } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
-import { MAX_CHROME_FONT_SCALE, SPACING } from '@/constants/theme';
+import { MAX_CHROME_FONT_SCALE, NARROW_LAYOUT_MAX_WIDTH, SPACING } from '@/constants/theme';
 import {
   calculatePreparationScore,
   SCORE_PART_NAMES,
@@ -20,11 +20,14 @@ import {
 import { ScoreExplanationSheet } from './ScoreExplanationSheet';
 
 const MIN_PARTS_WIDTH = 130;
+const RING_SIZE = 108;
+/** Leaves one line for the title at 320 wide. */
+const NARROW_RING_SIZE = 94;
 
 export function ScoreCard({ parts }: { parts: ScoreParts }): ReactElement {
   const { t } = useTranslation('home');
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const [isExplanationVisible, setIsExplanationVisible] = useState(false);
   const score = calculatePreparationScore(parts);
 
@@ -34,7 +37,7 @@ export function ScoreCard({ parts }: { parts: ScoreParts }): ReactElement {
         <View accessible role="img" aria-label={t('score.label', { score })}>
           <ProgressRing
             progress={score / 100}
-            size={108}
+            size={width < NARROW_LAYOUT_MAX_WIDTH ? NARROW_RING_SIZE : RING_SIZE}
             strokeWidth={11}
             color={colors.accent}
             trackColor={colors.onPrimaryOverlay}

@@ -13,6 +13,9 @@ export const MIN_TOUCH_TARGET = 44;
 export const MAX_READING_WIDTH = 720;
 export const MAX_GRID_WIDTH = 1040;
 
+/** Below this window width, large titles and rings shrink so that the text beside them fits. */
+export const NARROW_LAYOUT_MAX_WIDTH = 360;
+
 /** From this window width, a side rail replaces the tab bar and lists become grids. */
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
 

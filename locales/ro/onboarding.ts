@@ -1,7 +1,7 @@
 export const onboarding = {
   welcome: {
     title: 'Bacul din 2027,',
-    titleAccent: 'pas cu pas',
+    titleAccent: 'pas\u00A0cu\u00A0pas',
     message: 'Lecții clare, exerciții explicate și carduri, doar pentru materiile tale.',
     offline: 'Offline',
     noAccount: 'Fără cont',

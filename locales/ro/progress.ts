@@ -32,7 +32,7 @@ export const progress = {
     },
   },
   weak: {
-    title: 'Merită exersate',
+    title: 'Capitole de exersat',
     accuracy: 'Corecte: {{correctCount}} din {{gradedCount}} încercate',
   },
   mastery: {
