@@ -6,9 +6,11 @@ import { renderApp } from '@/test/renderApp';
 
 import { TAB_ROUTES } from './navigation/tabRoutes';
 
+jest.useFakeTimers();
+
 const PATHS = [...TAB_ROUTES.map(({ path }) => path), 'about', 'lesson/bio-cell'];
 
-it.each(PATHS)('acceptance 12: the screen at /%s renders no advertisement', async (path) => {
+it.each(PATHS)('renders no advertisement at /%s', async (path) => {
   await renderApp({ subjects: [{ id: 'biology', syllabusVariants: [] }], path });
   await screen.findAllByRole('heading');
 

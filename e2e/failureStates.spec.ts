@@ -64,3 +64,24 @@ test('a failed write shows an alert', async ({ page }) => {
   await expect(page.getByText('Ultimele modificări nu sunt salvate')).toBeVisible();
   await inspectScreen(page, 'failure-save');
 });
+
+test('a failed read offers a retry', async ({ page }) => {
+  await page.addInitScript(() => {
+    IDBObjectStore.prototype.get = () => {
+      throw new DOMException('Storage is unreadable', 'UnknownError');
+    };
+  });
+
+  await page.goto('/');
+
+  await expect(page.getByRole('button', { name: 'Încearcă din nou' })).toBeVisible();
+  await inspectScreen(page, 'failure-load');
+});
+
+test("a state's action is visible without scrolling at 320x640", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await page.goto('/simulations');
+
+  await expect(page.getByRole('button', { name: 'Alege materiile' })).toBeInViewport({ ratio: 1 });
+});

@@ -32,3 +32,16 @@ test('About states that the app is unofficial', async ({ page }) => {
   await expect(page.getByText('Aplicație neoficială', { exact: true })).toBeVisible();
   await inspectScreen(page, 'profile-about');
 });
+
+test('Profile changes the chosen subjects', async ({ page }) => {
+  await completeOnboarding(page, ['Istorie']);
+  await openTab(page, 'Profil');
+
+  await pressButton(page, 'Materiile mele');
+  await page.getByRole('checkbox', { name: 'Logică' }).waitFor();
+  await inspectScreen(page, 'onboarding-subject-choice');
+  await page.getByRole('checkbox', { name: 'Logică' }).click();
+  await pressButton(page, 'Salvează');
+
+  await expect(page.getByText('Istorie, Logică')).toBeVisible();
+});

@@ -97,3 +97,14 @@ test('the progress screen links a weak chapter to practice', async ({ page }) =>
 
   await expect(page.getByText('1 / 10')).toBeVisible();
 });
+
+test('the progress screen has no study day before any work', async ({ page }) => {
+  await page.clock.setSystemTime(TEST_NOW_MS);
+  await seedRecords(page, { subjects: [ROMANIAN, BIOLOGY] });
+
+  await page.goto('/progress');
+
+  await expect(page.getByText('Februarie 2027')).toBeVisible();
+  await expect(page.getByRole('img', { name: /ai învățat/ })).toHaveCount(0);
+  await inspectScreen(page, 'progress-empty');
+});

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { MINUTES_PER_EXERCISE } from '@/domain/progress/studySteps';
 import { loadSubjectContent } from '@/services/content/loadSubjectContent';
+import { updateProfile } from '@/store/profile/profile';
 import { BIOLOGY, LESSONS } from '@/test/progressFixtures';
 import { pressButton, renderApp } from '@/test/renderApp';
 
@@ -26,6 +28,16 @@ it('opens the planned lesson', async () => {
   await pressButton(/lecție nouă|lecții noi/);
 
   expect(await screen.findByRole('heading', { name: LESSONS[0].title })).toBeOnTheScreen();
+});
+
+it("opens only the part of a lesson's exercises that fits the day", async () => {
+  const seedStore = (dispatch) => dispatch(updateProfile({ minutesPerDay: 15 }));
+  await renderApp({ subjects: [BIOLOGY], seedStore });
+  const expectedCount = Math.floor((15 - LESSONS[0].readingMinutes) / MINUTES_PER_EXERCISE);
+
+  await pressButton(/exerciții noi/);
+
+  expect(await screen.findByText(`1 / ${expectedCount}`)).toBeOnTheScreen();
 });
 
 it.each([

@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, renderApp, restartApp } from '@/test/renderApp';
 
+jest.useFakeTimers();
+
 it('lists the 13 subjects', async () => {
   await renderApp();
 
