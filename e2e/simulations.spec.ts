@@ -11,10 +11,9 @@ import { gradeAnswers, PAPER_DURATION_MS, ROMANIAN_PAPER } from '@/test/simulati
 import { submitSignInPage } from './support/accountActions';
 import { completeOnboarding, openTab, pressButton } from './support/appActions';
 import { pressDevMenuControl } from './support/devMenu';
+import { FUNCTION_WAIT_OPTIONS } from './support/functionWait';
 import { inspectScreen } from './support/inspectScreen';
 
-/** Each emulated function starts its own process on the first call. */
-const FUNCTION_WAIT_OPTIONS = { timeout: 60_000 };
 const FIVE_MINUTES_SECONDS = 300;
 
 const MATH_ITEMS = listPaperItems(PAPERS.find(({ id }) => id === 'm1-01')!.sections);
@@ -167,7 +166,7 @@ test('a paper that the student left is graded when its time ends', async ({ page
   await pressButton(page, 'Toate exercițiile');
   await pressButton(page, 'Ieși din simulare');
   await inspectScreen(page, 'simulations-leave');
-  await pressButton(page, /^Ies$/);
+  await pressButton(page, 'Vreau să ies');
   await inspectScreen(page, 'simulations-archive-running');
 
   await pressDevMenuControl(page, 'radio', '+3 h');

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttemptRow } from '@/components/simulations/AttemptRow';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
@@ -13,6 +14,9 @@ import { hasFinalScore } from '@/domain/simulations/scorePaper';
 
 import { createLazyScreen } from '../navigation/createLazyScreen';
 
+/** A longer history would push the papers below it off the screen. */
+const COLLAPSED_ATTEMPT_COUNT = 2;
+
 const LazyScoreHistoryChart = createLazyScreen(
   async () => (await import('@/components/simulations/ScoreHistoryChart')).ScoreHistoryChart,
 );
@@ -21,6 +25,8 @@ const LazyScoreHistoryChart = createLazyScreen(
 export function AttemptHistory({ attempts }: { attempts: SimulationAttempt[] }): ReactElement {
   const { t } = useTranslation('simulations');
   const navigation = useNavigation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleAttempts = isExpanded ? attempts : attempts.slice(0, COLLAPSED_ATTEMPT_COUNT);
   const finalAttempts = attempts.filter(hasFinalScore);
 
   return (
@@ -35,13 +41,21 @@ export function AttemptHistory({ attempts }: { attempts: SimulationAttempt[] }):
             leading={<IconTile icon={ChartLine} />}
           />
         )}
-        {attempts.map((attempt) => (
+        {visibleAttempts.map((attempt) => (
           <AttemptRow
             key={attempt.id}
             attempt={attempt}
             onPress={() => navigation.navigate('Simulation', { attemptId: attempt.id })}
           />
         ))}
+        {visibleAttempts.length < attempts.length && (
+          <Button
+            variant="text"
+            size="compact"
+            label={t('archive.olderAttempts')}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </Card>
     </>
   );

@@ -12,7 +12,6 @@ import { ItemSolution } from '@/components/simulations/ItemSolution';
 import { PassageButton } from '@/components/simulations/PassageButton';
 import { PointsBadge } from '@/components/simulations/PointsBadge';
 import { RubricScores } from '@/components/simulations/RubricScores';
-import { usePaperTitle } from '@/components/simulations/usePaperTitle';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
@@ -45,7 +44,6 @@ export function ItemReview({
   const { t } = useTranslation('simulations');
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const paperTitle = usePaperTitle(attempt);
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const isScrollPendingRef = useRef(false);
 
@@ -81,7 +79,7 @@ export function ItemReview({
       header={
         <ScreenHeader
           title={t('itemTitle', { label: item.label })}
-          subtitle={paperTitle}
+          subtitle={t('paperName', { paperNumber: attempt.paperNumber })}
           trailing={<PointsBadge {...score} maxPoints={item.points} />}
           onBack={navigation.goBack}
         />

@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { createTestServices } from '@/test/createTestServices';
 import { FakeSimulationServer } from '@/test/fakeSimulationServer';
 import { pressButton, renderApp } from '@/test/renderApp';
-import { mockSignInPage } from '@/test/signInActions';
+import { mockSignInPage, TEST_ACCOUNT } from '@/test/signInActions';
 import { ATTEMPT_PATH, renderSignedInApp } from '@/test/simulationActions';
-import { MATH_PAPER } from '@/test/simulationFixtures';
+import { gradeAnswers, MATH_PAPER } from '@/test/simulationFixtures';
 
 const START_LABEL = 'Începe: Simularea 1 · M1';
 
@@ -31,6 +31,28 @@ it('says that no simulation was taken', async () => {
   await openArchiveAsGuest();
 
   expect(await screen.findByText('Nicio simulare susținută')).toBeOnTheScreen();
+});
+
+it('lists older attempts only on request', async () => {
+  const services = createTestServices();
+  const { attempt } = gradeAnswers(MATH_PAPER, []);
+  for (const [index, scaleScore] of [40, 50, 60].entries()) {
+    const id = `attempt-${index}`;
+    const path = `users/${TEST_ACCOUNT.uid}/simulationAttempts/${id}`;
+    services.remoteStore.documentsByPath.set(path, {
+      ...attempt,
+      id,
+      startedAt: index,
+      scaleScore,
+    });
+  }
+  await renderSignedInApp(services, 'simulations?track=m1');
+  await screen.findByText('60 / 100');
+  expect(screen.queryByText('40 / 100')).toBeNull();
+
+  await pressButton('Arată simulările mai vechi');
+
+  expect(screen.getByText('40 / 100')).toBeOnTheScreen();
 });
 
 it('prefers the published catalogue', async () => {
