@@ -5,17 +5,16 @@ import { expect, type Page, test } from '@playwright/test';
 import samplePage from '@/dev/functions/samplePage.json';
 import type { SubjectContent } from '@/domain/content/contentTypes';
 import { saveRecord } from '@/store/records/recordThunks';
-import { createTestUser } from '@/test/emulator/testUsers';
+import { buildCorrection } from '@/test/correctionFixtures';
+import { adminServices, createTestUser } from '@/test/emulator/testUsers';
 
 import { signInFromProfile } from './support/accountActions';
 import { openTab, pressButton } from './support/appActions';
 import { pressDevMenuControl } from './support/devMenu';
+import { FUNCTION_WAIT_OPTIONS } from './support/functionWait';
 import { inspectScreen } from './support/inspectScreen';
 import { seedRecords } from './support/seedRecords';
 import { buyPremium } from './support/subscriptionActions';
-
-/** Each emulated function starts its own process on the first call. */
-const FUNCTION_WAIT = { timeout: 90_000 };
 
 const logic: SubjectContent = JSON.parse(readFileSync('generated/content/logic.json', 'utf8'));
 const structuredExercise = Object.values(logic.exercisesById).find(
@@ -34,7 +33,9 @@ async function signInStudent(page: Page, { isPremium }: { isPremium: boolean }) 
     seedStore: (dispatch) => dispatch(saveRecord('exerciseSessions', session)),
   });
   await page.goto('/');
-  await signInFromProfile(page, await createTestUser({ isPremium }));
+  const user = await createTestUser({ isPremium });
+  await signInFromProfile(page, user);
+  return user;
 }
 
 async function addPhotos(page: Page, fileNames: string[]) {
@@ -64,7 +65,7 @@ test('acceptance 7: a free user meets the paywall, and the correction runs after
   await pressButton(page, 'Corectează');
   await buyPremium(page);
 
-  await expect(page.getByText(/^Corectare automată/)).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByText(/^Corectare automată/)).toBeVisible(FUNCTION_WAIT_OPTIONS);
   await expect(getPointsBadges(page)).toHaveCount(structuredExercise.rubric.length + 1);
   await inspectScreen(page, 'corrections-typed-result');
 });
@@ -74,7 +75,7 @@ test('acceptance 8: two photos give a transcript, requirement points and a tutor
 }) => {
   await signInStudent(page, { isPremium: true });
   await page.goto('/exercises/workEssay/work-moara-cu-noroc');
-  await expect(page.getByText(/^Puncte pe cerințe/)).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByText(/^Puncte pe cerințe/)).toBeVisible(FUNCTION_WAIT_OPTIONS);
   await pressButton(page, 'Fotografii');
   await expect(page.getByText('0 din 8 pagini')).toBeVisible();
   await inspectScreen(page, 'corrections-no-pages');
@@ -82,18 +83,20 @@ test('acceptance 8: two photos give a transcript, requirement points and a tutor
   await addPhotos(page, ['page-1.jpg', 'page-2.jpg']);
   await expect(page.getByLabel('Transcrierea paginii 2')).toHaveValue(
     /Transcriere de probă/,
-    FUNCTION_WAIT,
+    FUNCTION_WAIT_OPTIONS,
   );
   await inspectScreen(page, 'corrections-transcripts');
 
   await pressButton(page, 'Corectează');
-  await expect(page.getByRole('button', { name: /Vezi transcrierea/ })).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByRole('button', { name: /Vezi transcrierea/ })).toBeVisible(
+    FUNCTION_WAIT_OPTIONS,
+  );
   expect(await getPointsBadges(page).count()).toBeGreaterThan(1);
   await inspectScreen(page, 'corrections-result');
 
   await page.getByRole('textbox', { name: 'Scrie o întrebare' }).fill('Cum comentez o secvență?');
   await pressButton(page, 'Trimite întrebarea');
-  await expect(page.getByText(/întrebarea nu a fost citită/)).toBeInViewport(FUNCTION_WAIT);
+  await expect(page.getByText(/întrebarea nu a fost citită/)).toBeInViewport(FUNCTION_WAIT_OPTIONS);
   await inspectScreen(page, 'corrections-tutor');
 
   await pressButton(page, /Vezi transcrierea/);
@@ -110,7 +113,7 @@ test('a photo survives a failed upload and a reload, and its correction is liste
   await inspectScreen(page, 'corrections-empty-list');
 
   await page.goto(`/exercises/lesson/${structuredExercise.lessonId}`);
-  await expect(page.getByText(/^Puncte pe cerințe/)).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByText(/^Puncte pe cerințe/)).toBeVisible(FUNCTION_WAIT_OPTIONS);
   await pressButton(page, 'Fotografii');
   await pressDevMenuControl(page, 'switch', 'Upload failure');
   await addPhotos(page, ['page.jpg']);
@@ -118,31 +121,57 @@ test('a photo survives a failed upload and a reload, and its correction is liste
   await page.reload();
   await expect(page.getByText('Pagina nu a fost citită')).toBeVisible();
   await inspectScreen(page, 'corrections-upload-failure');
+  await pressButton(page, 'Opțiuni pentru pagina 1');
+  await page.getByRole('menuitem', { name: 'Șterge pagina' }).click();
+  await inspectScreen(page, 'corrections-page-removal');
+  await pressButton(page, 'Renunță');
 
   await pressButton(page, 'Încearcă din nou');
-  await expect(page.getByLabel('Transcrierea paginii 1')).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByLabel('Transcrierea paginii 1')).toBeVisible(FUNCTION_WAIT_OPTIONS);
   await page.route('**/correctAnswer', async (route) => {
     await inspectScreen(page, 'corrections-grading');
     await route.continue();
   });
   await pressButton(page, 'Corectează');
-  await expect(page.getByText(/^Corectare automată/)).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByText(/^Corectare automată/)).toBeVisible(FUNCTION_WAIT_OPTIONS);
 
   await page.goto('/corrections');
   await expect(getPointsBadges(page)).toHaveCount(1);
   await inspectScreen(page, 'corrections-list');
 });
 
+test('a failed correction and a failed question can be retried', async ({ page }) => {
+  const { uid } = await signInStudent(page, { isPremium: true });
+  const correction = buildCorrection({ exerciseId: structuredExercise.id, status: 'failed' });
+  await adminServices.firestore.doc(`users/${uid}/corrections/${correction.id}`).set(correction);
+  await expect(page.getByText('Premium este activ')).toBeVisible(FUNCTION_WAIT_OPTIONS);
+  await pressButton(page, /Corectările mele/);
+  await pressButton(page, /De reluat/);
+  await expect(page.getByText('Corectarea nu a reușit')).toBeVisible();
+  await inspectScreen(page, 'corrections-failed');
+
+  await pressButton(page, 'Încearcă din nou');
+  await expect(page.getByText(/^Corectare automată/)).toBeVisible(FUNCTION_WAIT_OPTIONS);
+  await pressDevMenuControl(page, 'switch', 'Offline');
+  await pressButton(page, 'De ce am pierdut puncte?');
+  await expect(page.getByText('Tutorele nu a răspuns')).toBeInViewport();
+  await inspectScreen(page, 'corrections-tutor-offline');
+
+  await pressDevMenuControl(page, 'switch', 'Offline');
+  await pressButton(page, 'Încearcă din nou');
+  await expect(page.getByText(/întrebarea nu a fost citită/)).toBeVisible(FUNCTION_WAIT_OPTIONS);
+});
+
 test('pasted notes become a pack of the accepted cards', async ({ page }) => {
   await signInStudent(page, { isPremium: true });
-  await expect(page.getByText('Premium este activ')).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByText('Premium este activ')).toBeVisible(FUNCTION_WAIT_OPTIONS);
   await openTab(page, 'Carduri');
   await pressButton(page, 'Carduri din notițe');
   await page.getByRole('textbox', { name: 'Notițele tale' }).fill('Mitocondria produce energie.');
   await inspectScreen(page, 'generation-notes');
 
   await pressButton(page, 'Generează carduri');
-  await page.getByRole('button', { name: 'Elimină cardul 3' }).click(FUNCTION_WAIT);
+  await page.getByRole('button', { name: 'Elimină cardul 3' }).click(FUNCTION_WAIT_OPTIONS);
   await pressButton(page, 'Editează cardul 1');
   await inspectScreen(page, 'generation-drafts');
   await pressButton(page, 'Păstrează 2 carduri');
@@ -155,19 +184,20 @@ test("a correction replaces a simulation's self-assessment", async ({ page }) =>
   await signInStudent(page, { isPremium: true });
   await openTab(page, 'Simulări');
   await pressButton(page, /^Începe: Simularea 1 /);
-  await page.getByLabel('Răspunsul tău').fill('Textul prezintă o amintire.', FUNCTION_WAIT);
+  await page.getByLabel('Răspunsul tău').fill('Textul prezintă o amintire.', FUNCTION_WAIT_OPTIONS);
   await pressButton(page, 'Predă lucrarea');
   await pressButton(page, 'Predă acum');
-  await expect(page.getByText(/^Provizoriu · nota/)).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByText(/^Provizoriu · nota/)).toBeVisible(FUNCTION_WAIT_OPTIONS);
   await inspectScreen(page, 'corrections-simulation-link');
 
   await pressButton(page, /Corectează răspunsurile scrise/);
   await pressButton(page, /^Corectează$/);
-  await expect(page.getByText(/^Corectare automată/)).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByText(/^Corectare automată/)).toBeVisible(FUNCTION_WAIT_OPTIONS);
   await pressButton(page, 'Înapoi');
   await expect(page.getByText('Ultima corectare')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'La barem' })).toBeHidden(FUNCTION_WAIT_OPTIONS);
   await inspectScreen(page, 'corrections-simulation-item');
   await pressButton(page, 'Înapoi');
 
-  await expect(page.getByText(/^Nota .* după barem$/)).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByText(/^Nota .* după barem$/)).toBeVisible(FUNCTION_WAIT_OPTIONS);
 });

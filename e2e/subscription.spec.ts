@@ -5,16 +5,12 @@ import { createTestUser } from '@/test/emulator/testUsers';
 import { signInFromProfile, submitSignInPage } from './support/accountActions';
 import { completeOnboarding, openTab, pressButton } from './support/appActions';
 import { pressDevMenuControl } from './support/devMenu';
+import { FUNCTION_WAIT_OPTIONS } from './support/functionWait';
 import { inspectScreen } from './support/inspectScreen';
 import { buyPremium } from './support/subscriptionActions';
 
-/** Each emulated function starts its own process on the first call. */
-const FUNCTION_TIMEOUT_MS = 90_000;
-
 async function waitForText(page: Page, text: string | RegExp) {
-  await expect(page.getByText(text).filter({ visible: true })).toBeVisible({
-    timeout: FUNCTION_TIMEOUT_MS,
-  });
+  await expect(page.getByText(text).filter({ visible: true })).toBeVisible(FUNCTION_WAIT_OPTIONS);
 }
 
 async function openPaywall(page: Page) {
