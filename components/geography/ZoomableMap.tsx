@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -50,7 +49,6 @@ export function ZoomableMap({
   focusedFeature,
   onFeaturePress,
 }: ZoomableMapProps): ReactElement {
-  const { t } = useTranslation('geography');
   const mapColors = getMapColors(useTheme().isDark);
   const frame = { viewSize, mapSize: scene.size };
 
