@@ -26,7 +26,7 @@ export const simulations = {
     emptyTitle: 'No simulations taken',
     emptyMessage: 'After your first simulation, your scores and their trend appear here.',
     noTrackTitle: 'Simulations for Romanian and Mathematics',
-    noTrackMessage: 'Add one to get started.',
+    noTrackMessage: 'Add one of these subjects to get started.',
     chooseSubjects: 'Choose subjects',
     chartTitle: 'Your scores over time',
     chartLabel: 'Your scores over time: {{scores}}',

@@ -26,7 +26,7 @@ export const simulations = {
     emptyTitle: 'Nicio simulare susținută',
     emptyMessage: 'După prima simulare vezi aici punctajele și cum evoluează.',
     noTrackTitle: 'Simulări la Română și Matematică',
-    noTrackMessage: 'Adaugă una ca să începi.',
+    noTrackMessage: 'Adaugă una dintre aceste materii ca să începi.',
     chooseSubjects: 'Alege materiile',
     chartTitle: 'Punctajele tale în timp',
     chartLabel: 'Punctajele tale în timp: {{scores}}',
