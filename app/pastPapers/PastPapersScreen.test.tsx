@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createTestServices } from '@/test/createTestServices';
 import { pressControl, renderApp } from '@/test/renderApp';
 
+jest.useFakeTimers();
+
 const openURL = jest.spyOn(jest.requireMock('expo-linking'), 'openURL').mockResolvedValue(true);
 
 const PAGE_URL = 'https://subiecte.edu.ro/2030/';
