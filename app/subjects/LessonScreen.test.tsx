@@ -12,6 +12,16 @@ const LESSON_TEXT = /mitocondri/i;
 
 const findCoveredToggle = () => screen.findByRole('checkbox', { name: 'Am parcurs' });
 
+async function scrollLesson(progress: number) {
+  fireEvent.scroll(await screen.findByText('Lecția următoare'), {
+    nativeEvent: {
+      contentOffset: { y: 2000 * progress },
+      contentSize: { height: 2600 },
+      layoutMeasurement: { height: 600 },
+    },
+  });
+}
+
 it('acceptance 1: a fresh offline install shows a Biology lesson', async () => {
   const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('offline'));
   const services = await renderApp();
@@ -62,13 +72,7 @@ it('saves the opened lesson as the study position', async () => {
 it('shows the scrolled share as reading progress', async () => {
   await renderApp({ subjects, path });
 
-  fireEvent.scroll(await screen.findByText('Lecția următoare'), {
-    nativeEvent: {
-      contentOffset: { y: 1000 },
-      contentSize: { height: 2600 },
-      layoutMeasurement: { height: 600 },
-    },
-  });
+  await scrollLesson(0.5);
 
   expect(screen.getByLabelText('Cât ai citit din lecție')).toHaveAccessibilityValue({ now: 50 });
 });
@@ -89,6 +93,29 @@ it('opens the next lesson', async () => {
 
   const name = findLesson('bio-cell-division').lesson.title;
   expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+});
+
+it.each(['Exersează', /Lecția următoare/])(
+  'marks a lesson covered when %s is pressed at its end',
+  async (buttonName) => {
+    const services = await renderApp({ subjects, path });
+    await scrollLesson(1);
+
+    await pressButton(buttonName);
+    await restartApp(services, path);
+
+    expect(await findCoveredToggle()).toBeChecked();
+  },
+);
+
+it('leaves a half-read lesson uncovered when its exercises open', async () => {
+  const services = await renderApp({ subjects, path });
+  await scrollLesson(0.5);
+
+  await pressButton('Exersează');
+  await restartApp(services, path);
+
+  expect(await findCoveredToggle()).not.toBeChecked();
 });
 
 it('shows a skeleton while the subject loads', async () => {

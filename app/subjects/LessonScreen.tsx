@@ -23,6 +23,9 @@ import { selectSyllabusLessons } from '@/store/subjects/syllabus';
 
 import { SubjectArticle } from './SubjectArticle';
 
+/** The `progress` from which the end of the text is in view. */
+const MIN_READ_PROGRESS = 0.9;
+
 type Props = StackScreenProps<'Lesson'>;
 
 type ReaderProps = Pick<Props, 'navigation'> & { location: LessonLocation };
@@ -36,12 +39,26 @@ function LessonReader({ navigation, location }: ReaderProps): ReactElement {
   const subjectName = t(`common:subjects.${subject.id}`);
   const duration = t('common:minuteCount', { count: lesson.readingMinutes });
 
+  function markCoveredIfRead(): void {
+    if (!isCovered && progress >= MIN_READ_PROGRESS) toggleCovered();
+  }
+
+  function openExercises(): void {
+    markCoveredIfRead();
+    navigation.navigate('ExercisePlayer', { scope: 'lesson', scopeId: lesson.id });
+  }
+
+  function openLesson(lessonId: string): void {
+    markCoveredIfRead();
+    navigation.replace('Lesson', { lessonId });
+  }
+
   const nextLessonCard = nextLesson && (
     <LinkCard
       title={t('lesson.next')}
       subtitle={nextLesson.title}
       leading={<IconTile icon={BookOpen} gradient={SUBJECT_THEMES[subject.id].iconGradient} />}
-      onPress={() => navigation.replace('Lesson', { lessonId: nextLesson.id })}
+      onPress={() => openLesson(nextLesson.id)}
     />
   );
 
@@ -74,9 +91,7 @@ function LessonReader({ navigation, location }: ReaderProps): ReactElement {
         <LessonActions
           isCovered={isCovered}
           onToggleCovered={toggleCovered}
-          onPractice={() =>
-            navigation.navigate('ExercisePlayer', { scope: 'lesson', scopeId: lesson.id })
-          }
+          onPractice={openExercises}
         />
       }
     >
