@@ -152,6 +152,11 @@ describe('numbers', () => {
   );
   describeMathAnswer({ kind, value: '2*e-1' }, { correct: ['2e-1', '2e - 1'], incorrect: ['0,2'] });
   describeMathAnswer({ kind, value: '0.005' }, { correct: ['5E-3'], ambiguousExponent: ['5e-3'] });
+  describeMathAnswer(
+    { kind, value: '10' },
+    { ambiguousAbbreviation: ['10 e', '10e'], incorrect: ['8 e'] },
+  );
+  describeMathAnswer({ kind, value: '10*e' }, { correct: ['10 e'], incorrect: ['10'] });
   describeMathAnswer({ kind, value: '5e-3' }, { invalidKey: ['0,005'] });
   describeMathAnswer(
     { kind, value: '3.14', tolerance: 0.01 },

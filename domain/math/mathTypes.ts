@@ -23,6 +23,7 @@ export type MathInputReason =
   | 'ambiguousThousands'
   | 'ambiguousGrouping'
   | 'ambiguousExponent'
+  | 'ambiguousAbbreviation'
   | 'ambiguousOrder'
   | 'differentUnit'
   | 'notSimplified'

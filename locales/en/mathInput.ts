@@ -32,6 +32,8 @@ export const mathInput = {
       'This can be read in two ways. Put the denominator, exponent or argument in brackets.',
     ambiguousExponent:
       'The letter e can be read in two ways. Type *10^ for a power of ten, or *e for the number e.',
+    ambiguousAbbreviation:
+      'We read the letter e as the number e. If it is an abbreviation, delete it.',
     ambiguousOrder: 'Type only the values, without names, in the order asked.',
     differentUnit: 'Give the result in the unit asked for.',
     notSimplified: 'There is still work to do. Give the result in its simplest form.',

@@ -30,6 +30,7 @@ export const mathInput = {
       'Se poate citi în două feluri. Pune între paranteze numitorul, exponentul sau argumentul.',
     ambiguousExponent:
       'Litera e se poate citi în două feluri. Scrie *10^ pentru o putere a lui 10 sau *e pentru numărul e.',
+    ambiguousAbbreviation: 'Am citit litera e ca numărul e. Dacă este o prescurtare, șterge-o.',
     ambiguousOrder: 'Scrie doar valorile, fără nume, în ordinea cerută în enunț.',
     differentUnit: 'Scrie rezultatul în unitatea de măsură cerută.',
     notSimplified: 'Mai ai de calculat. Scrie rezultatul în forma cea mai simplă.',
