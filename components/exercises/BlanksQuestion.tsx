@@ -12,7 +12,7 @@ import type { QuestionProps } from './questionProps';
 import { TypedAnswerField } from './TypedAnswerField';
 
 export function BlanksQuestion(props: QuestionProps<FillInBlankExercise>): ReactElement {
-  const { exercise, initialInputs = [], result, onInputsChange, onResult } = props;
+  const { exercise, initialInputs = [], hasPlainNumbers, result, onInputsChange, onResult } = props;
   const { blanks } = exercise;
   const { t } = useTranslation('exercises');
   const [inputs, setInputs] = useState(() =>
@@ -61,6 +61,7 @@ export function BlanksQuestion(props: QuestionProps<FillInBlankExercise>): React
           label={blanks.length === 1 ? t('yourAnswer') : t('blanks.label', { number: index + 1 })}
           keyTitle={blanks.length === 1 ? undefined : t('blanks.keyTitle', { number: index + 1 })}
           answer={blank}
+          hasPlainNumbers={hasPlainNumbers}
           value={inputs[index] ?? ''}
           check={checks[index]}
           isGraded={result !== undefined}

@@ -4,17 +4,15 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Markdown } from '@/components/markdown/Markdown';
 import { Badge } from '@/components/ui/Badge';
-import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { useTheme } from '@/components/ui/theme';
 import { SPACING, TONES } from '@/constants/theme';
 import type { MathAnswer, TextAnswer } from '@/domain/exercises/answerKeySchemas';
 import type { InputCheck } from '@/domain/exercises/gradeExercise';
-import { formatMathAnswer } from '@/domain/math/formatMathAnswer';
 import { getMatrixSize } from '@/domain/math/matrixText';
 
+import { AnswerKey } from './AnswerKey';
 import { MathAnswerField } from './math/MathAnswerField';
 
 const VERDICT_BADGES = {
@@ -35,16 +33,6 @@ type Props = {
   onSubmit?: () => void;
   ref?: Ref<View>;
 };
-
-function AnswerKey({ title, answer }: Pick<Props, 'answer'> & { title: string }): ReactElement {
-  const source =
-    answer.kind === 'text' ? answer.value : `\\(\\displaystyle ${formatMathAnswer(answer)}\\)`;
-  return (
-    <Notice tone="success" icon={Check} title={title}>
-      <Markdown textFormat="plain" source={source} />
-    </Notice>
-  );
-}
 
 /** A text or mathematical field with its hint, its verdict and, after a miss, its key. */
 export function TypedAnswerField({
@@ -67,7 +55,7 @@ export function TypedAnswerField({
   if (isGraded && value.trim() === '') {
     return (
       <View ref={ref} collapsable={false}>
-        <AnswerKey title={keyTitle ?? t('correctAnswer')} answer={answer} />
+        <AnswerKey title={keyTitle} answer={answer} />
       </View>
     );
   }
@@ -107,9 +95,7 @@ export function TypedAnswerField({
           onSubmit={onSubmit}
         />
       )}
-      {isGraded && verdict === 'incorrect' && (
-        <AnswerKey title={t('correctAnswer')} answer={answer} />
-      )}
+      {isGraded && verdict === 'incorrect' && <AnswerKey answer={answer} />}
     </View>
   );
 }

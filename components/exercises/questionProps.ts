@@ -12,6 +12,8 @@ export type ExerciseViewProps<Type extends Exercise = Exercise> = {
   /** The text of each blank, or the right side of each pair, from an earlier showing. */
   initialInputs?: readonly string[];
   onInputsChange?: (inputs: readonly string[]) => void;
+  /** When true, a blank for a whole number has a numeric keypad and no symbol row. */
+  hasPlainNumbers?: boolean;
   initialDraft?: StructuredDraft;
   /** Shown above a structured answer while the student writes it. */
   draftNotice?: ReactNode;

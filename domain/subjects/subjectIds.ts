@@ -16,3 +16,12 @@ export const SUBJECT_IDS = [
 ] as const;
 
 export type SubjectId = (typeof SUBJECT_IDS)[number];
+
+/** The subjects whose numeric answers are years and counts, which need no mathematical notation. */
+export const HUMANITIES_SUBJECT_IDS: readonly SubjectId[] = [
+  'romanian',
+  'history',
+  'psychology',
+  'sociology',
+  'philosophy',
+];
