@@ -11,9 +11,11 @@ import { SharedHeaderLayout } from '@/components/exercises/SharedHeaderLayout';
 import { ProgressHeader } from '@/components/ui/ProgressHeader';
 import type { ExerciseResult } from '@/domain/exercises/gradeExercise';
 import type { ExerciseOutcome, OutcomesById } from '@/domain/records/exerciseSessionSchema';
+import { HUMANITIES_SUBJECT_IDS } from '@/domain/subjects/subjectIds';
 import { useExerciseAttempt } from '@/hooks/exercises/useExerciseAttempt';
 import type { RunnerItem } from '@/hooks/exercises/useExerciseItems';
 import { playSelectionHaptic } from '@/hooks/haptics';
+import { findLesson } from '@/services/content/contentIndex';
 
 import { SavedTextProvider } from './SavedTextProvider';
 
@@ -34,11 +36,13 @@ type Props = {
 
 function RecordedExercise(props: ComponentProps<typeof ExerciseView>): ReactElement {
   const attempt = useExerciseAttempt(props.exercise.id);
+  const subject = findLesson(props.exercise.lessonId)?.subject;
   return (
     <SavedTextProvider exerciseId={props.exercise.id}>
       <ExerciseView
         {...props}
         {...attempt}
+        hasPlainNumbers={subject && HUMANITIES_SUBJECT_IDS.includes(subject.id)}
         draftNotice={<RecordConflicts collection="drafts" recordId={props.exercise.id} />}
         correctionOffer={<ExerciseCorrectionOffer exerciseId={props.exercise.id} />}
         onSelectionChange={playSelectionHaptic}

@@ -15,6 +15,8 @@ import { getMatrixSize } from '@/domain/math/matrixText';
 import { AnswerKey } from './AnswerKey';
 import { MathAnswerField } from './math/MathAnswerField';
 
+const WHOLE_NUMBER_PATTERN = /^\d+$/;
+
 const VERDICT_BADGES = {
   correct: { tone: 'success', icon: Check },
   incorrect: { tone: 'error', icon: X },
@@ -25,6 +27,8 @@ type Props = {
   /** The title of the key where it replaces a field that was left empty. */
   keyTitle?: string;
   answer: TextAnswer | MathAnswer;
+  /** When true, a whole number without a unit is typed in a text field with a numeric keypad. */
+  hasPlainNumbers?: boolean;
   value: string;
   /** The latest check of `value`. Until `isGraded`, only its hint is shown. */
   check: InputCheck | undefined;
@@ -34,11 +38,16 @@ type Props = {
   ref?: Ref<View>;
 };
 
+function isWholeNumber(answer: Props['answer']): boolean {
+  return answer.kind === 'number' && !answer.unit && WHOLE_NUMBER_PATTERN.test(answer.value);
+}
+
 /** A text or mathematical field with its hint, its verdict and, after a miss, its key. */
 export function TypedAnswerField({
   label,
   keyTitle,
   answer,
+  hasPlainNumbers = false,
   value,
   check,
   isGraded,
@@ -51,6 +60,9 @@ export function TypedAnswerField({
   const verdict = check?.status === 'correct' ? 'correct' : 'incorrect';
   const badge = VERDICT_BADGES[verdict];
   const hasHint = !isGraded && check?.status === 'unparseable';
+  const isPlainNumber = hasPlainNumbers && isWholeNumber(answer);
+  const isSpellingTested = answer.kind === 'text' && answer.isSpellingTested;
+  const textHint = isPlainNumber ? t('blanks.digitsOnly') : t('blanks.empty');
 
   if (isGraded && value.trim() === '') {
     return (
@@ -62,20 +74,21 @@ export function TypedAnswerField({
 
   return (
     <View ref={ref} collapsable={false} style={styles.field}>
-      {answer.kind === 'text' ? (
+      {answer.kind === 'text' || isPlainNumber ? (
         <>
           <TextField
             label={label}
             value={value}
             editable={!isGraded}
+            inputMode={isPlainNumber ? 'numeric' : 'text'}
             autoCapitalize="none"
             autoComplete="off"
             autoCorrect={false}
             spellCheck={false}
             returnKeyType="done"
             outlineColor={isGraded ? colors[TONES[badge.tone].text] : undefined}
-            helperText={answer.isSpellingTested ? t('blanks.spellingTested') : undefined}
-            errorText={hasHint ? t('blanks.empty') : undefined}
+            helperText={isSpellingTested ? t('blanks.spellingTested') : undefined}
+            errorText={hasHint ? textHint : undefined}
             onChangeText={onChangeText}
             onSubmitEditing={onSubmit}
           />

@@ -17,6 +17,7 @@ export const exercises = {
     label: 'Blank {{number}}',
     keyTitle: 'Answer for blank {{number}}',
     empty: 'Type an answer first.',
+    digitsOnly: 'Type only the number, in digits.',
     spellingTested: 'Diacritics and hyphens count here.',
     reveal: 'I don’t know',
     revealed: 'Take note',

@@ -17,6 +17,7 @@ export const exercises = {
     label: 'Spațiul {{number}}',
     keyTitle: 'Răspunsul pentru spațiul {{number}}',
     empty: 'Scrie mai întâi un răspuns.',
+    digitsOnly: 'Scrie doar numărul, cu cifre.',
     spellingTested: 'Aici contează diacriticele și cratima.',
     reveal: 'Nu știu',
     revealed: 'De reținut',
