@@ -4,11 +4,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Markdown } from '@/components/markdown/Markdown';
+import { AnswerKey } from '@/components/exercises/AnswerKey';
+import { AnswerFormula } from '@/components/exercises/math/AnswerFormula';
 import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import type { MathAnswer } from '@/domain/exercises/answerKeySchemas';
-import { formatMathAnswer } from '@/domain/math/formatMathAnswer';
 import { formatMathInput } from '@/domain/math/formatMathInput';
 
 const APPEARANCES = {
@@ -19,13 +19,9 @@ const APPEARANCES = {
 
 type Props = { input: string; answerKey: MathAnswer; verdict: keyof typeof APPEARANCES };
 
-function Formula({ tex }: { tex: string }): ReactElement {
-  return <Markdown textFormat="plain" source={`\\(\\displaystyle ${tex}\\)`} />;
-}
-
 /** The student's final answer as the checker read it and, unless it is correct, the key. */
 export function FinalAnswerVerdict({ input, answerKey, verdict }: Props): ReactElement {
-  const { t } = useTranslation(['simulations', 'exercises']);
+  const { t } = useTranslation('simulations');
   const inputTex = formatMathInput(input, answerKey.kind, answerKey.unit);
 
   return (
@@ -40,14 +36,10 @@ export function FinalAnswerVerdict({ input, answerKey, verdict }: Props): ReactE
             {input}
           </AppText>
         ) : (
-          <Formula tex={inputTex} />
+          <AnswerFormula tex={inputTex} />
         )}
       </Notice>
-      {verdict !== 'correct' && (
-        <Notice tone="success" icon={Check} title={t('exercises:correctAnswer')}>
-          <Formula tex={formatMathAnswer(answerKey)} />
-        </Notice>
-      )}
+      {verdict !== 'correct' && <AnswerKey answer={answerKey} />}
     </>
   );
 }

@@ -2,13 +2,13 @@ import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Markdown } from '@/components/markdown/Markdown';
 import { AppText } from '@/components/ui/AppText';
 import { SPACING } from '@/constants/theme';
 import { formatMathValue } from '@/domain/math/formatMathValue';
 import type { MathAnswerKind } from '@/domain/math/mathTypes';
 import { parseMathInput } from '@/domain/math/parseMathInput';
 
+import { AnswerFormula } from './AnswerFormula';
 import { MathHint } from './MathHint';
 
 type Props = { input: string; kind: MathAnswerKind; unit?: string; isHintShown: boolean };
@@ -30,10 +30,7 @@ export function MathPreview({ input, kind, unit, isHintShown }: Props): ReactEle
         {t('preview')}
       </AppText>
       <View style={styles.formula}>
-        <Markdown
-          source={`\\(\\displaystyle ${formatMathValue(result.value)}\\)`}
-          textFormat="plain"
-        />
+        <AnswerFormula tex={formatMathValue(result.value)} />
       </View>
     </View>
   );
