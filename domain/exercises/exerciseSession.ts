@@ -8,17 +8,20 @@ type Candidate = { id: string; lastAnsweredAt?: number };
 
 /**
  * Starts with the unattempted exercises. When the previous session skipped all of those, the rest
- * follow them, so that a postponed exercise cannot block repeating the set.
+ * follow them, so that a postponed exercise cannot block repeating the set. Skipped exercises come
+ * last among the attempted ones, so that they cannot fill every shortened session.
  */
 export function startSession(
   candidates: readonly Candidate[],
   startedAt: number,
   previousOutcomesById: OutcomesById = {},
 ): SessionState {
+  const wasSkipped = ({ id }: Candidate): boolean => previousOutcomesById[id] === 'skipped';
   const unattempted = candidates.filter(({ lastAnsweredAt }) => lastAnsweredAt === undefined);
-  const attempted = candidates.filter(({ lastAnsweredAt }) => lastAnsweredAt !== undefined);
-  const hasUnseenExercise = unattempted.some(({ id }) => previousOutcomesById[id] !== 'skipped');
-  const exercises = hasUnseenExercise ? unattempted : [...unattempted, ...attempted];
+  const attempted = candidates
+    .filter(({ lastAnsweredAt }) => lastAnsweredAt !== undefined)
+    .sort((first, second) => Number(wasSkipped(first)) - Number(wasSkipped(second)));
+  const exercises = unattempted.every(wasSkipped) ? [...unattempted, ...attempted] : unattempted;
   return { startedAt, exerciseIds: exercises.map(({ id }) => id), outcomesById: {} };
 }
 
