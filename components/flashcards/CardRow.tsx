@@ -8,15 +8,15 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SPACING } from '@/constants/theme';
 import { getExcerpt } from '@/domain/flashcards/getExcerpt';
-import { parseCardText } from '@/domain/flashcards/parseCardText';
+import { parseText } from '@/domain/markdown/parseText';
 import type { CardContent } from '@/domain/records/cardSchema';
 
 type Props = { card: CardContent; onPress: () => void };
 
 /** Shows an excerpt of each side, which bounds the formulas that a row typesets during a scroll. */
 export function CardRow({ card, onPress }: Props): ReactElement {
-  const frontNodes = getExcerpt(parseCardText(card.front, card.textFormat));
-  const backNodes = getExcerpt(parseCardText(card.back, card.textFormat));
+  const frontNodes = getExcerpt(parseText(card.front, card.textFormat));
+  const backNodes = getExcerpt(parseText(card.back, card.textFormat));
 
   return (
     <Card onPress={onPress} style={styles.row}>

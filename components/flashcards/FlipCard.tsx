@@ -5,9 +5,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStyleHook } from '@/components/ui/theme';
 import { DURATIONS_MS, RADII, SPACING } from '@/constants/theme';
-import { parseCardText } from '@/domain/flashcards/parseCardText';
 import type { ReviewStep } from '@/domain/flashcards/reviewSession';
 import { getPlainText } from '@/domain/markdown/getPlainText';
+import { parseText } from '@/domain/markdown/parseText';
 
 import { CardFace } from './CardFace';
 
@@ -36,7 +36,7 @@ export function FlipCard({ step, isRevealed, hasNextCard, onReveal }: Props): Re
   }, [isRevealed, rotationDegrees]);
 
   useEffect(() => {
-    const blocks = parseCardText(visibleText, textFormat);
+    const blocks = parseText(visibleText, textFormat);
     AccessibilityInfo.announceForAccessibility(getPlainText(blocks));
   }, [visibleText, textFormat]);
 

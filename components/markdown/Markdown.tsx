@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { parseMarkdown } from '@/domain/markdown/parseMarkdown';
-import { parsePlainText } from '@/domain/markdown/parsePlainText';
+import { parseText } from '@/domain/markdown/parseText';
 
 import { BlockList } from './Block';
 import type { MarkdownOptions } from './markdownContext';
@@ -14,10 +13,7 @@ type Props = Partial<MarkdownOptions> & {
 };
 
 export function Markdown({ source, textFormat = 'markdown', ...options }: Props): ReactElement {
-  const blocks = useMemo(
-    () => (textFormat === 'plain' ? parsePlainText(source) : parseMarkdown(source)),
-    [source, textFormat],
-  );
+  const blocks = useMemo(() => parseText(source, textFormat), [source, textFormat]);
 
   return (
     <MarkdownProvider blocks={blocks} {...options}>

@@ -1,6 +1,5 @@
 import { getPlainText } from '../markdown/getPlainText';
-import { parseMarkdown } from '../markdown/parseMarkdown';
-import { parsePlainText } from '../markdown/parsePlainText';
+import { parseText } from '../markdown/parseText';
 import { getWordSource } from '../text/matchWords';
 import { removeHiddenWords, type SearchDocument } from './searchIndex';
 
@@ -63,8 +62,7 @@ function findBestParagraph({ body, textFormat }: SearchDocument, words: readonly
 }
 
 function removeMarkup(source: string, textFormat: SearchDocument['textFormat']): string {
-  const parseText = textFormat === 'plain' ? parsePlainText : parseMarkdown;
-  return getPlainText(parseText(source)).replace(/\s+/g, ' ').trim();
+  return getPlainText(parseText(source, textFormat)).replace(/\s+/g, ' ').trim();
 }
 
 /** Returns a result's title and an excerpt of its body, with the matches of `words` marked. */
