@@ -7,8 +7,9 @@ const LINE_BREAK_PATTERN = /(?:<br ?\/?>|<\/?div>) ?(?:<\/?div> ?)*/;
 const OTHER_MARKUP_PATTERN = /<(?!br ?\/?>|\/?div>)|&(?!nbsp;)|[\t\r\n\u00A0]| {2}/;
 
 /**
- * Returns the same text as `convertHtmlToText`. A field typed in Anki's editor has only line breaks
- * and inline tags, which patterns convert faster than the HTML parser.
+ * Returns the same text as `convertHtmlToText`, apart from line breaks at unbalanced tags. A field
+ * typed in Anki's editor has only line breaks and inline tags, which patterns convert faster than
+ * the HTML parser.
  */
 export function convertFieldHtml(html: string): string {
   if (!html.includes('<')) return convertHtmlToText(html);
