@@ -154,7 +154,7 @@ describe('numbers', () => {
   describeMathAnswer({ kind, value: '0.005' }, { correct: ['5E-3'], ambiguousExponent: ['5e-3'] });
   describeMathAnswer(
     { kind, value: '10' },
-    { ambiguousAbbreviation: ['10 e', '10e'], incorrect: ['8 e'] },
+    { ambiguousAbbreviation: ['10 e'], incorrect: ['8 e'] },
   );
   describeMathAnswer({ kind, value: '10*e' }, { correct: ['10 e'], incorrect: ['10'] });
   describeMathAnswer({ kind, value: '5e-3' }, { invalidKey: ['0,005'] });

@@ -35,7 +35,7 @@ const AMBIGUITIES: Ambiguity[] = [
     replacements: ['$1*10^($2)', '$1*e$2'],
   },
   // 10 e, for ten electrons
-  { reason: 'ambiguousAbbreviation', pattern: /^(\d+) ?e$/gi, replacements: ['$1'] },
+  { reason: 'ambiguousAbbreviation', pattern: /^(\d+) e$/gi, replacements: ['$1'] },
   // 1/2x, e^2x, √2x
   {
     reason: 'ambiguousGrouping',
