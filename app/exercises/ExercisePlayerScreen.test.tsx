@@ -82,7 +82,7 @@ it('acceptance 6: a missed exercise returns after a day and leaves after three c
   await pressAfterGuard('Închide');
 
   for (const [index, dayCount] of [1, 3, 7].entries()) {
-    expect(await screen.findByText('Nicio greșeală de reluat')).toBeOnTheScreen();
+    expect(await screen.findByText('Nicio greșeală de reluat azi')).toBeOnTheScreen();
     await advanceDays(services, dayCount);
     await pressAfterGuard(/1 greșeală de reluat/);
     await answerQuestion(true, index + 1);
@@ -91,7 +91,7 @@ it('acceptance 6: a missed exercise returns after a day and leaves after three c
   }
 
   await advanceDays(services, 30);
-  expect(screen.getByText('Nicio greșeală de reluat')).toBeOnTheScreen();
+  expect(screen.getByText('Nicio greșeală de reluat azi')).toBeOnTheScreen();
 });
 
 it('says when a missed exercise returns', async () => {

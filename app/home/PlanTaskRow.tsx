@@ -20,7 +20,7 @@ const TILES_BY_KIND = {
 export function PlanTaskRow({ task }: { task: PlanTask }): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const { kind, remainingCount, target } = task;
+  const { kind, remainingCount, target, hasLaterTargets } = task;
 
   if (!target) {
     return (
@@ -47,7 +47,9 @@ export function PlanTaskRow({ task }: { task: PlanTask }): ReactElement {
   return (
     <ListRow
       title={t(`today.tasks.${kind}`, { count: remainingCount })}
-      subtitle={t(`today.targets.${kind}`, { title: target.title })}
+      subtitle={t(hasLaterTargets ? 'today.firstTarget' : `today.targets.${kind}`, {
+        title: target.title,
+      })}
       leading={<IconTile {...TILES_BY_KIND[kind]} />}
       onPress={() => openTarget(target.id)}
     />

@@ -40,6 +40,16 @@ it("opens only the part of a lesson's exercises that fits the day", async () => 
   expect(await screen.findByText(`1 / ${expectedCount}`)).toBeOnTheScreen();
 });
 
+it('names the first lesson as a start when the exercises span several lessons', async () => {
+  const seedStore = (dispatch) => dispatch(updateProfile({ minutesPerDay: 120 }));
+
+  await renderApp({ subjects: [BIOLOGY], seedStore });
+
+  expect(await screen.findByRole('button', { name: /exerciții noi/ })).toHaveTextContent(
+    /Începi cu/,
+  );
+});
+
 it.each([
   ['2027-02-15', 'Termini materia înainte de examen'],
   ['2027-06-10', 'În ritmul ales nu termini materia'],

@@ -53,6 +53,7 @@ export const home = {
       revision: 'You did today’s revision',
     },
     targets: { reading: '“{{title}}”', practice: 'From “{{title}}”', revision: 'From “{{title}}”' },
+    firstTarget: 'Start with “{{title}}”',
     missed_one: '{{count}} missed exercise',
     missed_other: '{{count}} missed exercises',
     noMissed: 'No missed exercises due',

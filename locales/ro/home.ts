@@ -57,10 +57,11 @@ export const home = {
       revision: 'Ai făcut recapitularea de azi',
     },
     targets: { reading: '„{{title}}”', practice: 'Din „{{title}}”', revision: 'Din „{{title}}”' },
+    firstTarget: 'Începi cu „{{title}}”',
     missed_one: '{{count}} greșeală de reluat',
     missed_few: '{{count}} greșeli de reluat',
     missed_other: '{{count}} de greșeli de reluat',
-    noMissed: 'Nicio greșeală de reluat',
+    noMissed: 'Nicio greșeală de reluat azi',
     noMissedHint: 'Ce greșești revine aici a doua zi',
   },
   backlog: {

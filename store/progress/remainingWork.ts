@@ -29,6 +29,8 @@ export type PlanTask = {
   remainingMinutes: number;
   /** The lesson to open next, or the chapter for `revision`. Undefined once the task is finished. */
   target: { id: string; title: string } | undefined;
+  /** True when `remainingCount` includes lessons after `target`, or their exercises. */
+  hasLaterTargets: boolean;
 };
 
 function findLessons(
@@ -50,6 +52,7 @@ const selectReadingTask = createSelector(
       remainingCount: lessons.length,
       remainingMinutes: sumBy(lessons, ({ readingMinutes }) => readingMinutes),
       target: lessons[0],
+      hasLaterTargets: lessons.length > 1,
     };
   },
 );
@@ -63,12 +66,15 @@ const selectPracticeTask = createSelector(
       countUnattemptedExercises(lesson, studiedIds),
     );
     const exerciseCount = Math.max(0, unattemptedCount - omittedExerciseCount);
-    const nextLesson = lessons.find((lesson) => countUnattemptedExercises(lesson, studiedIds) > 0);
+    const pendingLessons = lessons.filter(
+      (lesson) => countUnattemptedExercises(lesson, studiedIds) > 0,
+    );
     return {
       kind: 'practice',
       remainingCount: exerciseCount,
       remainingMinutes: estimateMinutes({ exerciseCount }),
-      target: exerciseCount > 0 ? nextLesson : undefined,
+      target: exerciseCount > 0 ? pendingLessons[0] : undefined,
+      hasLaterTargets: pendingLessons.length > 1,
     };
   },
 );
@@ -94,6 +100,7 @@ const selectRevisionTask = createSelector(
       remainingCount: exerciseCount,
       remainingMinutes: estimateMinutes({ exerciseCount }),
       target: exerciseCount > 0 ? location.chapter : undefined,
+      hasLaterTargets: false,
     };
   },
 );
