@@ -26,6 +26,12 @@ it('marks a day with an answered exercise', async () => {
   expect(await screen.findByLabelText(STUDIED_TODAY_LABEL)).toBeOnTheScreen();
 });
 
+it('labels one study day in the singular', async () => {
+  await renderApp({ subjects, seedStore: recordIncorrectAttempts, path: 'progress' });
+
+  expect(await screen.findByText('Zi de studiu')).toBeOnTheScreen();
+});
+
 it('marks a day with only a card review', async () => {
   const seedStore = (dispatch) => dispatch(saveSchedules([LESSONS[0].cardIds[0]]));
   const services = await renderApp({ subjects, seedStore, path: 'review' });

@@ -30,6 +30,7 @@ function ProgressContent(): ReactElement {
   const todayStartMs = useTodayStartMs();
   const studyDayKeys = useFocusedSelector(selectStudyDayKeys);
   const chapters = useFocusedSelector(selectChapterMasteries);
+  const streakDayCount = countStreakDays(studyDayKeys, todayStartMs);
   const correctCount = sumBy(chapters, ({ mastery }) => mastery.correctCount);
 
   return (
@@ -38,9 +39,9 @@ function ProgressContent(): ReactElement {
         <StatRow
           isOnGradient
           stats={[
-            { value: studyDayKeys.size, label: t('stats.studyDays') },
-            { value: countStreakDays(studyDayKeys, todayStartMs), label: t('stats.streak') },
-            { value: correctCount, label: t('stats.solved') },
+            { value: studyDayKeys.size, label: t('stats.studyDays', { count: studyDayKeys.size }) },
+            { value: streakDayCount, label: t('stats.streak', { count: streakDayCount }) },
+            { value: correctCount, label: t('stats.solved', { count: correctCount }) },
           ]}
         />
         <AppText variant="caption" color="onPrimaryMuted">

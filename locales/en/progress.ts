@@ -3,7 +3,14 @@ export const progress = {
   subtitle: 'Study days, pace and chapters',
   disclaimer: 'It shows only your work. It predicts no grade and compares you with nobody.',
   minutesPerDay: 'Minutes of study a day',
-  stats: { studyDays: 'Study days', streak: 'Days in a row', solved: 'Solved' },
+  stats: {
+    studyDays_one: 'Study day',
+    studyDays_other: 'Study days',
+    streak_one: 'Day in a row',
+    streak_other: 'Days in a row',
+    solved_one: 'Solved',
+    solved_other: 'Solved',
+  },
   calendar: {
     weekdays: 'Mo Tu We Th Fr Sa Su',
     previousMonth: 'Previous month',

@@ -3,7 +3,17 @@ export const progress = {
   subtitle: 'Zile de studiu, ritm și capitole',
   disclaimer: 'Arată doar munca ta. Nu prezice nota și nu te compară cu nimeni.',
   minutesPerDay: 'Minute de studiu pe zi',
-  stats: { studyDays: 'Zile de studiu', streak: 'Zile la rând', solved: 'Rezolvate' },
+  stats: {
+    studyDays_one: 'Zi de studiu',
+    studyDays_few: 'Zile de studiu',
+    studyDays_other: 'Zile de studiu',
+    streak_one: 'Zi la rând',
+    streak_few: 'Zile la rând',
+    streak_other: 'Zile la rând',
+    solved_one: 'Rezolvat',
+    solved_few: 'Rezolvate',
+    solved_other: 'Rezolvate',
+  },
   calendar: {
     weekdays: 'Lu Ma Mi Jo Vi Sâ Du',
     previousMonth: 'Luna anterioară',
