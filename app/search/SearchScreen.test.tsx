@@ -29,6 +29,17 @@ it('opens the lesson whose title is typed without diacritics', async () => {
   expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
 });
 
+it.each(['menelaos', 'menelaus', 'l hopital'])(
+  'finds a lesson by the spelling "%s"',
+  async (query) => {
+    await renderApp({ subjects: [{ id: 'mathematics', syllabusVariants: [] }], path: 'search' });
+
+    await typeQuery(query);
+
+    expect(await screen.findByRole('button', { name: /^Lecție · / })).toBeOnTheScreen();
+  },
+);
+
 it('does not search a subject that is not chosen', async () => {
   await renderApp({ subjects: [BIOLOGY], path: 'search' });
 
