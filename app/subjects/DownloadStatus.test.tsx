@@ -23,6 +23,13 @@ it.each([
   expect(await screen.findByText('Disponibil online')).toBeOnTheScreen();
 });
 
+it('does not offer to mark an unavailable lesson as covered', async () => {
+  await renderOffline(`lesson/${chapter.lessons[0].id}`);
+  await screen.findByText('Disponibil online');
+
+  expect(screen.queryByText('Am parcurs')).toBeNull();
+});
+
 it('downloads the subject on a retry', async () => {
   const { networkMonitor } = await renderOffline('subjects');
   await screen.findByText('Disponibil online');

@@ -17,6 +17,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SUBJECT_THEMES } from '@/constants/theme/subjectThemes';
 import { useLesson } from '@/hooks/subjects/useLesson';
 import { useReadingProgress } from '@/hooks/subjects/useReadingProgress';
+import { useSubjectContent } from '@/hooks/subjects/useSubjectContent';
 import { useAppSelector } from '@/hooks/useStore';
 import type { LessonLocation } from '@/services/content/contentIndex';
 import { selectSyllabusLessons } from '@/store/subjects/syllabus';
@@ -35,6 +36,7 @@ function LessonReader({ navigation, location }: ReaderProps): ReactElement {
   const { subject, lesson } = location;
   const { isCovered, toggleCovered, nextLesson } = useLesson(location);
   const { progress, scrollViewProps } = useReadingProgress();
+  const { isError: isUnavailable } = useSubjectContent(subject.id);
   const accentColor = useSubjectAccent(subject.id);
   const subjectName = t(`common:subjects.${subject.id}`);
   const duration = t('common:minuteCount', { count: lesson.readingMinutes });
@@ -88,11 +90,13 @@ function LessonReader({ navigation, location }: ReaderProps): ReactElement {
         </>
       }
       footer={
-        <LessonActions
-          isCovered={isCovered}
-          onToggleCovered={toggleCovered}
-          onPractice={openExercises}
-        />
+        !isUnavailable && (
+          <LessonActions
+            isCovered={isCovered}
+            onToggleCovered={toggleCovered}
+            onPractice={openExercises}
+          />
+        )
       }
     >
       <SubjectArticle
