@@ -9,6 +9,7 @@ import { GradientView } from './GradientView';
 import { Icon } from './Icon';
 import { createStyleHook, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { useIsTextEnlarged } from './useIsTextEnlarged';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
 
@@ -48,6 +49,7 @@ export function Button({
 }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isTextEnlarged = useIsTextEnlarged();
   const appearance = isDisabled ? 'disabled' : variant;
   const labelColor = LABEL_COLORS[appearance];
 
@@ -68,7 +70,7 @@ export function Button({
       {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {icon && !isLoading && <Icon icon={icon} color={labelColor} size={18} />}
       <AppText
-        variant={size === 'regular' ? 'subheading' : 'label'}
+        variant={size === 'regular' && !isTextEnlarged ? 'subheading' : 'label'}
         color={labelColor}
         align="center"
         style={styles.label}

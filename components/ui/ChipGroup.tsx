@@ -75,6 +75,7 @@ const useStyles = createStyleHook((colors) => ({
   scroll: { paddingHorizontal: SPACING.lg },
   wrap: { flexWrap: 'wrap' },
   chip: {
+    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,

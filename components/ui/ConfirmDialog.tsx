@@ -54,7 +54,7 @@ export function ConfirmDialog({
         onDismiss={onCancel}
         contentContainerStyle={styles.dialog}
       >
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
           <View style={styles.icon}>
             <IconTile
               icon={icon}
@@ -68,6 +68,8 @@ export function ConfirmDialog({
           <AppText color="textSecondary" align="center">
             {message}
           </AppText>
+        </ScrollView>
+        <View style={styles.actions}>
           <ButtonRow>
             <Button
               variant="secondary"
@@ -85,7 +87,7 @@ export function ConfirmDialog({
               style={styles.button}
             />
           </ButtonRow>
-        </ScrollView>
+        </View>
       </Modal>
     </Portal>
   );
@@ -100,7 +102,8 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.surface,
     borderRadius: RADII.sheet,
   },
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xl },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xl },
+  actions: { padding: SPACING.lg },
   button: { flexGrow: 1 },
   icon: { alignItems: 'center' },
 }));

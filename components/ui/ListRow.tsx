@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   wrappingRow: { flexWrap: 'wrap' },
   texts: { flex: 1, gap: 2 },
-  wideTexts: { minWidth: '50%' },
+  wideTexts: { minWidth: '60%' },
 });

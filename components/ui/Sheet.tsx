@@ -5,7 +5,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SPACING } from '@/constants/theme';
+import { MAX_CHROME_FONT_SCALE, RADII, SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -42,7 +42,12 @@ function SheetContent({
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <SlideInView style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.lg }]}>
         <View style={styles.header}>
-          <AppText role="heading" variant="heading" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="heading"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton icon={X} variant="plain" accessibilityLabel={t('close')} onPress={onClose} />

@@ -38,7 +38,8 @@ export function StatRow({ stats, isOnGradient = false }: Props): ReactElement {
           <AppText
             variant="caption"
             color={isOnGradient ? 'onPrimary' : 'textSecondary'}
-            align="center"
+            align={isTextEnlarged ? 'left' : 'center'}
+            style={styles.label}
           >
             {label}
           </AppText>
@@ -52,12 +53,20 @@ const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: 'row', gap: SPACING.sm },
   wrappingRow: { flexWrap: 'wrap' },
   equalWidthTile: { flex: 1 },
-  fullWidthTile: { width: '100%' },
+  fullWidthTile: {
+    width: '100%',
+    flexDirection: 'row-reverse',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+  },
   tile: {
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
     backgroundColor: colors.surfaceMuted,
     borderRadius: RADII.medium,
   },
+  label: { flexShrink: 1 },
   tileOnGradient: { backgroundColor: colors.onPrimaryOverlay },
 }));
