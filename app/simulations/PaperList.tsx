@@ -52,7 +52,7 @@ export function PaperList({ track, attempts }: Props): ReactElement {
           icon={isOffline ? WifiOff : TriangleAlert}
           title={t(isOffline ? 'common:availableOnline' : 'startFailure.title')}
           message={t(isOffline ? 'startFailure.offline' : 'startFailure.failed')}
-          confirmLabel={t('common:retry')}
+          confirmLabel={t('startFailure.retry')}
           onConfirm={() => startPaper(failure.paperId)}
           onCancel={clearFailure}
         />

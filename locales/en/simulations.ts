@@ -41,6 +41,7 @@ export const simulations = {
     title: 'The simulation did not start',
     offline: 'You need a connection to get the paper. After that you can work offline.',
     failed: 'We could not fetch the paper. Try again shortly.',
+    retry: 'Try again',
   },
   runner: {
     timeLeft: 'Time left: {{time}}',

@@ -41,6 +41,7 @@ export const simulations = {
     title: 'Simularea nu a pornit',
     offline: 'Ai nevoie de internet ca să primești subiectul. Apoi poți lucra și fără.',
     failed: 'Nu am putut aduce subiectul. Încearcă din nou peste puțin timp.',
+    retry: 'Reîncearcă',
   },
   runner: {
     timeLeft: 'Timp rămas: {{time}}',
