@@ -57,7 +57,7 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>): ReactE
   );
 
   function renderContent(): ReactElement {
-    if (isError) return <ErrorState onRetry={() => void refetch()} />;
+    if (isError) return <ErrorState isAboveKeyboard onRetry={() => void refetch()} />;
     if (!index) return <Skeleton layout="list" />;
     return (
       <>

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { StateView } from './StateView';
 
-type Props = { title?: string; message?: string; onRetry: () => void };
+type Props = { title?: string; message?: string; isAboveKeyboard?: boolean; onRetry: () => void };
 
-export function ErrorState({ title, message, onRetry }: Props): ReactElement {
+export function ErrorState({ title, message, isAboveKeyboard, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <StateView
+      isAboveKeyboard={isAboveKeyboard}
       icon={TriangleAlert}
       title={title ?? t('error.title')}
       message={message ?? t('error.message')}
