@@ -28,7 +28,7 @@ describe('numbers', () => {
       empty: ['', '  ', '\u200B'],
       incomplete: ['1/', 'x =', '√', '1**/2', '()'],
       unbalancedBrackets: ['(1/2', '1/2)', '(1/2]', '|1/2'],
-      unknownSymbol: ['nu știu', 'x', '0,5x', '1/2?', '🙂'],
+      unknownSymbol: ['nu știu', 'cred ca 2', 'raspuns 0,5', 'x', '0,5x', '1/2?', '🙂'],
       ambiguousComma: ['0, 5', '0,5,1'],
       missingOperator: ['2 1/2'],
       wrongShape: ['1/2; 1', 'x = 1 sau x = 1/2', 'x = 1, y = 1/2', '±1/2', 'x > 1/2', 'x != 1/2'],

@@ -3,6 +3,13 @@ import { MathInputError } from './MathInputError';
 import { TRIGONOMETRIC_FUNCTIONS } from './mathTypes';
 import type { Token } from './tokenizeExpression';
 
+const MIN_WORD_LENGTH = 3;
+
+/** Detects prose, as in "cred ca 2", whose letters are consecutive symbol tokens. */
+function startsWithWord(tokens: readonly Token[]): boolean {
+  return tokens.findIndex(({ type }) => type !== 'symbol') >= MIN_WORD_LENGTH;
+}
+
 // Each `read` function removes tokens from the front of `queue` and returns their mathjs source.
 
 function skipOperator(queue: Token[], operator: string): boolean {
@@ -97,7 +104,7 @@ export function translateTokens(tokens: readonly Token[]): string {
       source += readOperand(queue);
     } else if (token.type === 'number' && previousType !== 'group') {
       // "2 1/2" may be a mixed number, and "x2" may be a square.
-      throw new MathInputError('missingOperator');
+      throw new MathInputError(startsWithWord(tokens) ? 'unknownSymbol' : 'missingOperator');
     } else {
       source += `*${readOperand(queue)}`;
     }
