@@ -6,8 +6,6 @@ import { renderApp } from '@/test/renderApp';
 
 import { TAB_ROUTES } from './navigation/tabRoutes';
 
-jest.useFakeTimers();
-
 const PATHS = [...TAB_ROUTES.map(({ path }) => path), 'about', 'lesson/bio-cell'];
 
 it.each(PATHS)('renders no advertisement at /%s', async (path) => {

@@ -40,6 +40,8 @@ Object.defineProperty(globalThis, 'navigator', {
   writable: true,
 });
 
+// The tab navigator, Animated and React Query set state from timers. A real one fires outside `act`.
+jest.useFakeTimers();
 setUpTests();
 // A cold Babel cache compiles a lazily loaded screen while a query waits for it.
 configure({ asyncUtilTimeout: 20_000 });

@@ -10,8 +10,6 @@ import { TEST_ACCOUNT } from '@/test/signInActions';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-jest.useFakeTimers();
-
 const SUBJECTS = [{ id: 'history', syllabusVariants: [] }];
 
 function renderSignedInProfile({ isOnline = true } = {}) {

@@ -5,8 +5,6 @@ import { BackendError } from '@/domain/backend/BackendError';
 import { pressButton, renderApp, restartApp } from '@/test/renderApp';
 import { buildCallbackUrl, mockSignInPage, TEST_ACCOUNT } from '@/test/signInActions';
 
-jest.useFakeTimers();
-
 const SUBJECTS = [{ id: 'history', syllabusVariants: [] }];
 const CONFIRMATION_TITLE = 'Ștergi contul definitiv?';
 

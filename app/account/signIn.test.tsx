@@ -9,8 +9,6 @@ import { createTestServices } from '@/test/createTestServices';
 import { pressButton, pressControl, renderApp, restartApp } from '@/test/renderApp';
 import { buildCallbackUrl, mockSignInPage, TEST_ACCOUNT } from '@/test/signInActions';
 
-jest.useFakeTimers();
-
 const BIOLOGY = [{ id: 'biology', syllabusVariants: [] }];
 const HISTORY = [{ id: 'history', syllabusVariants: [] }];
 const SIGN_IN_LABEL = 'Intră în cont sau fă-ți unul';

@@ -14,8 +14,6 @@ import { pressAfterGuard } from '@/test/pressAfterGuard';
 import { pressButton, pressControl, renderApp, restartApp } from '@/test/renderApp';
 import { mockSignInPage, TEST_ACCOUNT } from '@/test/signInActions';
 
-jest.useFakeTimers();
-
 const SUBJECTS = [{ id: 'romanian', syllabusVariants: ['real'] }];
 const QUIZ = ['q1', 'q2'].map(buildQuizExercise);
 const ENTRY = { entryId: 'own', nickname: 'Otilia', score: 1, submittedAt: TEST_NOW_MS };
@@ -97,6 +95,15 @@ it('stays open on a device whose clock is a month ahead', async () => {
   await openCompetition();
 
   expect(await screen.findByText('Au mai rămas 6 zile')).toBeOnTheScreen();
+});
+
+it('names the unanswered question before submission', async () => {
+  await answerFirstQuestion();
+  await pressAfterGuard('Următoarea');
+
+  await pressAfterGuard('Încheie');
+
+  expect(await screen.findByText('Nu ai răspuns la întrebarea 2')).toBeOnTheScreen();
 });
 
 it('keeps a chosen option after an offline restart', async () => {

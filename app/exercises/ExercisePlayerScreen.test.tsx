@@ -17,7 +17,6 @@ jest.mock('@/services/content/loadSubjectContent', () => ({
     jest.requireActual('@/services/content/loadSubjectContent').loadSubjectContent,
   ),
 }));
-jest.useFakeTimers();
 
 const subjects = [{ id: 'biology' as const, syllabusVariants: ['plant-animal' as const] }];
 const lessons = getSubjectOutline('biology')

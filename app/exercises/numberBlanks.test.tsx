@@ -5,8 +5,6 @@ import { recordAttempt } from '@/store/exercises/attempts';
 import { pressAfterGuard } from '@/test/pressAfterGuard';
 import { renderApp } from '@/test/renderApp';
 
-jest.useFakeTimers();
-
 /** Opens an exercise with one number blank, and returns its field. */
 async function openNumberBlank(exerciseId: string) {
   const { subject, lesson } = findLessonOfExercise(exerciseId)!;

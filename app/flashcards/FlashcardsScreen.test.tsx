@@ -6,8 +6,6 @@ import { pressAfterGuard } from '@/test/pressAfterGuard';
 import { pressButton, pressControl, renderApp } from '@/test/renderApp';
 import { rateCurrentCard } from '@/test/reviewActions';
 
-jest.useFakeTimers();
-
 const path = 'flashcards';
 const seedDueCards = (dispatch) => dispatch(saveSchedules(CARD_IDS.slice(0, 2)));
 

@@ -8,9 +8,8 @@ import { addCards } from '@/store/flashcards/cards';
 import { saveRecord } from '@/store/records/recordThunks';
 import { buildCardContents } from '@/test/flashcardBuilders';
 import { SUBJECTS } from '@/test/flashcardFixtures';
+import { pressAfterGuard } from '@/test/pressAfterGuard';
 import { pressButton, renderApp, restartApp } from '@/test/renderApp';
-
-jest.useFakeTimers();
 
 const PACK_PATH = 'pack/pack-1';
 const NEW_CARD_PATH = `${PACK_PATH}/card`;
@@ -46,6 +45,18 @@ it('shows an edited card in the list', async () => {
   await pressButton('Salvează');
 
   expect(await screen.findByRole('button', { name: /Alt răspuns/ })).toBeOnTheScreen();
+});
+
+it('offers no review once every card is reviewed', async () => {
+  await renderPack(PACK_PATH, buildCardContents(1));
+  await pressButton('Repetă pachetul');
+  await pressAfterGuard('Arată răspunsul');
+  await pressAfterGuard(/^Bine/);
+
+  await pressAfterGuard('Gata');
+
+  expect(await screen.findByText('Nimic de repetat azi')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Repetă pachetul' })).toBeNull();
 });
 
 it("typesets a formula in a card's row", async () => {

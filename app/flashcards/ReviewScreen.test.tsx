@@ -14,7 +14,6 @@ import { rateCurrentCard } from '@/test/reviewActions';
 import { startTestStore } from '@/test/startTestStore';
 
 jest.mock('@/services/content/loadSubjectContent');
-jest.useFakeTimers();
 
 const REVEAL_LABEL = 'Arată răspunsul';
 const UNDO_LABEL = 'Anulează ultimul răspuns';

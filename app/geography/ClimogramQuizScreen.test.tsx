@@ -5,9 +5,6 @@ import { recordAttempt } from '@/store/exercises/attempts';
 import { pressAfterGuard } from '@/test/pressAfterGuard';
 import { renderApp } from '@/test/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 /** A round starts with the missed questions, so seeding a miss selects the first question. */
 async function renderQuestion(exerciseId) {
   await renderApp({

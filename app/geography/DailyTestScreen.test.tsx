@@ -10,9 +10,6 @@ import { createSignedInServices, SyncDevice } from '@/test/syncDevice';
 
 const SUBJECTS = [{ id: 'geography', syllabusVariants: [] }];
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 /** Today's test asks for the first ten counties, of which the last is București. */
 function seedNineAnswers(dispatch) {
   const exerciseIds = listMapQuestions('counties', 'name')

@@ -14,9 +14,6 @@ const SCENE = getMapScene('counties');
 const SUBJECTS = [{ id: 'geography', syllabusVariants: [] }];
 const DAY_MS = 86_400_000;
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 /** Opens a round whose first question is about `featureId`, with one pixel per map unit. */
 async function renderQuiz(mode, featureId = 'satu-mare') {
   const exerciseId = `map:counties:${featureId}:${mode}`;

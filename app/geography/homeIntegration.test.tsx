@@ -13,9 +13,6 @@ jest.mock('react-native-gifted-charts', () => {
   throw new Error('The chart library was evaluated before Home');
 });
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 async function renderHomeAfterMisses(subjectId) {
   const services = createTestServices();
   await renderApp({

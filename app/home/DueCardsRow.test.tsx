@@ -6,8 +6,6 @@ import { TEST_NOW_MS } from '@/test/createTestServices';
 import { CARD_IDS, PACK, saveSchedules, SUBJECTS } from '@/test/flashcardFixtures';
 import { pressButton, renderApp } from '@/test/renderApp';
 
-jest.useFakeTimers();
-
 const TOMORROW_START_MS = getLocalDayStart(TEST_NOW_MS, 1);
 const saveCardDueTomorrow = () => saveSchedules([CARD_IDS[0]], { dueAt: TOMORROW_START_MS });
 

@@ -4,8 +4,6 @@ import { saveStudyPosition } from '@/store/subjects/studyPosition';
 import { BIOLOGY, CHAPTERS, coverLessons, LESSONS } from '@/test/progressFixtures';
 import { pressButton, renderApp } from '@/test/renderApp';
 
-jest.useFakeTimers();
-
 const coverPlantAnimalLessons = (dispatch) => dispatch(coverLessons(LESSONS));
 
 it('shows a score of 0 on the first day', async () => {

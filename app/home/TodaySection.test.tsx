@@ -11,7 +11,6 @@ jest.mock('@/services/content/loadSubjectContent', () => ({
     jest.requireActual('@/services/content/loadSubjectContent').loadSubjectContent,
   ),
 }));
-jest.useFakeTimers();
 
 it('estimates the plan without loading subject content', async () => {
   loadSubjectContent.mockClear();

@@ -7,8 +7,6 @@ import { saveSchedules } from '@/test/flashcardFixtures';
 import { answerExercises, BIOLOGY, CARD_IDS, EXERCISE_IDS } from '@/test/progressFixtures';
 import { pressButton, renderApp } from '@/test/renderApp';
 
-jest.useFakeTimers();
-
 /** After the exam the plan has no steps, so each backlog gets 15 of the default 30 minutes. */
 const PLAN_DAY_START_MS = Date.parse('2027-06-20T00:00');
 const PLANNED_CARD_COUNT = 60;

@@ -12,8 +12,6 @@ jest.mock('@/domain/text/convertHtmlToText', () => ({
     jest.requireActual('@/domain/text/convertHtmlToText').convertHtmlToText,
   ),
 }));
-// TenTap and Paper's input start timers that would fire outside a test's `act`.
-jest.useFakeTimers();
 
 const LESSON_ID = 'bio-cell';
 const SUBJECTS = [{ id: 'biology', syllabusVariants: [] }];

@@ -2,8 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, renderApp, restartApp } from '@/test/renderApp';
 
-jest.useFakeTimers();
-
 it('lists the 13 subjects', async () => {
   await renderApp();
 

@@ -3,8 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { createTestServices } from '@/test/createTestServices';
 import { pressControl, renderApp } from '@/test/renderApp';
 
-jest.useFakeTimers();
-
 const openURL = jest.spyOn(jest.requireMock('expo-linking'), 'openURL').mockResolvedValue(true);
 
 const PAGE_URL = 'https://subiecte.edu.ro/2030/';

@@ -5,8 +5,6 @@ import { answerExercises, BIOLOGY, LESSONS } from '@/test/progressFixtures';
 import { pressButton, pressControl, renderApp, restartApp } from '@/test/renderApp';
 import { rateCurrentCard } from '@/test/reviewActions';
 
-jest.useFakeTimers();
-
 const subjects = [BIOLOGY];
 const STUDIED_TODAY_LABEL = 'Luni, 15 februarie: ai învățat';
 const recordIncorrectAttempts = (dispatch) =>

@@ -8,8 +8,6 @@ import { pressButton, pressControl, renderApp } from '@/test/renderApp';
 import { rateCurrentCard } from '@/test/reviewActions';
 import { TEST_ACCOUNT } from '@/test/signInActions';
 
-jest.useFakeTimers();
-
 const SUBJECTS_WITH_GEOGRAPHY = [...SUBJECTS, { id: 'geography', syllabusVariants: [] }];
 
 beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());

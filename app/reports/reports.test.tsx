@@ -9,8 +9,6 @@ import { TEST_ACCOUNT } from '@/test/signInActions';
 import { findScore, startSimulation, submitPaper, typeAnswer } from '@/test/simulationActions';
 import { ESSAY_ITEM, ROMANIAN_PAPER } from '@/test/simulationFixtures';
 
-jest.useFakeTimers();
-
 const SYNC_TIMEOUT_MS = 20_000;
 const [LESSON] = LESSONS;
 const COMMENT = 'Lipsește un cuvânt';

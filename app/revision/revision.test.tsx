@@ -9,8 +9,6 @@ import { flushPromises, pressButton, renderApp } from '@/test/renderApp';
 import { rateCurrentCard } from '@/test/reviewActions';
 import { startTestStore } from '@/test/startTestStore';
 
-jest.useFakeTimers();
-
 const subjects = [BIOLOGY];
 const [CARD_ID] = LESSONS[0].cardIds;
 

@@ -8,8 +8,6 @@ import { createPublishedServices } from '@/test/createPublishedServices';
 import { BIOLOGY, LESSONS } from '@/test/progressFixtures';
 import { flushPromises, pressButton, renderApp } from '@/test/renderApp';
 
-jest.useFakeTimers();
-
 const ECONOMICS = { id: 'economics', syllabusVariants: [] };
 
 async function typeQuery(query) {

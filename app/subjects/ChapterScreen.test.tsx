@@ -5,8 +5,6 @@ import { findLesson } from '@/services/content/contentIndex';
 import { saveRecord } from '@/store/records/recordThunks';
 import { pressButton, pressControl, renderApp } from '@/test/renderApp';
 
-jest.useFakeTimers();
-
 const subjects = [{ id: 'mathematics', syllabusVariants: ['m2'] }];
 const path = 'chapter/math-chapter-linear-quadratic';
 

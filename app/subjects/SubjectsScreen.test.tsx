@@ -6,8 +6,6 @@ import { recordAttempt } from '@/store/exercises/attempts';
 import { saveRecord } from '@/store/records/recordThunks';
 import { pressControl, renderApp } from '@/test/renderApp';
 
-jest.useFakeTimers();
-
 const BIOLOGY = { id: 'biology', syllabusVariants: [] };
 const MATHEMATICS_M1 = { id: 'mathematics', syllabusVariants: ['m1'] };
 const MATHEMATICS_M2 = { id: 'mathematics', syllabusVariants: ['m2'] };

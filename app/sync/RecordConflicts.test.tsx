@@ -8,8 +8,6 @@ import { pressButton, renderApp } from '@/test/renderApp';
 import { TEST_ACCOUNT } from '@/test/signInActions';
 import { createSignedInServices, SyncDevice } from '@/test/syncDevice';
 
-jest.useFakeTimers();
-
 // The student types an answer, and a later one arrives from the tablet while the exercise is open.
 beforeEach(async () => {
   const { exercisesById } = await loadSubjectContent('biology');

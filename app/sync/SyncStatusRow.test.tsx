@@ -6,8 +6,6 @@ import type { TestServices } from '@/test/createTestServices';
 import { pressButton, pressControl, renderApp } from '@/test/renderApp';
 import { mockSignInPage, TEST_ACCOUNT } from '@/test/signInActions';
 
-jest.useFakeTimers();
-
 const PROFILE_PATH = 'users/ana/profile/profile';
 
 let services: TestServices;

@@ -16,7 +16,6 @@ import { pressButton, renderApp, restartApp } from '@/test/renderApp';
 
 jest.mock('expo-speech', () => jest.requireActual('@/test/fakeAudio').fakeExpoSpeech);
 jest.mock('expo-video', () => jest.requireActual('@/test/fakeAudio').fakeExpoVideo);
-jest.useFakeTimers();
 
 const WORK_ID = 'work-plumb';
 const PATH = `works/${WORK_ID}/audio`;

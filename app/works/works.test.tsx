@@ -6,13 +6,13 @@ import { countWords } from '@/domain/text/countWords';
 import { getLocalDayStart } from '@/domain/time/localDays';
 import { findWork, loadWorkContent } from '@/services/works/workIndex';
 import { recordAttempt } from '@/store/exercises/attempts';
+import { updateDraft } from '@/store/exercises/drafts';
 import { pressAfterGuard } from '@/test/pressAfterGuard';
 import { pressButton, pressControl, renderApp, restartApp } from '@/test/renderApp';
 
-jest.useFakeTimers();
-
 const POEM = findWork('work-plumb');
 const NOVELLA = findWork('work-alexandru-lapusneanul');
+const ESSAY_ID = POEM.exerciseIds.at(-1);
 const QUIZ_PATH = `exercises/workQuiz/${POEM.id}`;
 
 function openPath(path, seedStore?) {
@@ -29,7 +29,19 @@ function answerFirstQuestion(isCorrect, attemptCount = 0) {
   return pressAfterGuard(new RegExp(`^${'ABCD'[options.indexOf(isCorrect)]}, `));
 }
 
+function seedEssayAttempt(dispatch) {
+  dispatch(recordAttempt({ exerciseId: ESSAY_ID, isCorrect: true, answerText: 'Eseul meu.' }));
+}
+
 describe('the list', () => {
+  it('counts a work with only an essay attempt as practised', async () => {
+    await openPath('works', seedEssayAttempt);
+
+    await screen.findByText('Exersate');
+
+    expect(screen.getByText('1')).toBeOnTheScreen();
+  });
+
   it('finds a title typed without diacritics', async () => {
     await searchWorks('lapusneanul');
 
@@ -105,6 +117,21 @@ describe("a work's page", () => {
     await pressButton(/Scrie eseul/);
 
     expect(await screen.findByText('RĂSPUNS REDACTAT')).toBeOnTheScreen();
+  });
+
+  it('says that the essay has an attempt', async () => {
+    await openPath(`works/${POEM.id}`, seedEssayAttempt);
+
+    expect(await screen.findByText(/L-ai scris deja/)).toBeOnTheScreen();
+  });
+
+  it('offers to continue a draft that follows an attempt', async () => {
+    await openPath(`works/${POEM.id}`, (dispatch) => {
+      seedEssayAttempt(dispatch);
+      dispatch(updateDraft(ESSAY_ID, { text: 'Al doilea eseu.' }));
+    });
+
+    expect(await screen.findByText('Continuă ciorna salvată')).toBeOnTheScreen();
   });
 
   it('counts the answered questions', async () => {

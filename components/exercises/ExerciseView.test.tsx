@@ -17,7 +17,6 @@ import { ExerciseView } from './ExerciseView';
 jest.mock('@/components/markdown/Markdown', () => ({
   Markdown: jest.fn(jest.requireActual('@/components/markdown/Markdown').Markdown),
 }));
-jest.useFakeTimers();
 
 async function renderExercise(exercise: Exercise) {
   const callbacks = { onResult: jest.fn(), onContinue: jest.fn() };

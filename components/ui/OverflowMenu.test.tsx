@@ -3,8 +3,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { OverflowMenu } from './OverflowMenu';
 import { ThemeProvider } from './ThemeProvider';
 
-jest.useFakeTimers();
-
 it('translates the label of its backdrop', async () => {
   render(<OverflowMenu accessibilityLabel="Opțiuni" items={[]} />, { wrapper: ThemeProvider });
 

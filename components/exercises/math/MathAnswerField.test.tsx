@@ -45,10 +45,6 @@ function pressSymbol(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
-// Paper's input animates its label with timers.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('text input', () => {
   it('turns autocorrection off', async () => {
     await renderField();
