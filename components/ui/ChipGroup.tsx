@@ -27,8 +27,7 @@ export function ChipGroup<Value extends string | number>({
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { scrollViewRef, setChipOffset, scrollToSelectedChip } =
-    useSelectedChipScroll(selectedValue);
+  const { scrollViewRef, setChipLayout, setViewportWidth } = useSelectedChipScroll(selectedValue);
 
   const chips = (
     <View role="radiogroup" aria-label={accessibilityLabel} style={[styles.group, styles[layout]]}>
@@ -40,7 +39,7 @@ export function ChipGroup<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
-            onLayout={(event) => setChipOffset(value, event.nativeEvent.layout.x)}
+            onLayout={(event) => setChipLayout(value, event.nativeEvent.layout)}
             style={[styles.chip, isSelected && { backgroundColor: color, borderColor: color }]}
           >
             <AppText variant="label" color={isSelected ? 'onPrimary' : 'textPrimary'}>
@@ -61,7 +60,7 @@ export function ChipGroup<Value extends string | number>({
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      onLayout={scrollToSelectedChip}
+      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
       style={styles.scrollView}
     >
       {chips}

@@ -1,37 +1,41 @@
 import { type RefObject, useCallback, useEffect, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import type { LayoutRectangle, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-
-/** The distance from the left edge to the selected chip, which keeps the previous chip visible. */
-const SELECTED_CHIP_INSET = 112;
 
 type SelectedChipScroll<Value> = {
   scrollViewRef: RefObject<ScrollView | null>;
-  setChipOffset: (value: Value, offset: number) => void;
-  scrollToSelectedChip: () => void;
+  setChipLayout: (value: Value, layout: LayoutRectangle) => void;
+  setViewportWidth: (width: number) => void;
 };
 
-/** Scrolls a horizontal list to the chip of `selectedValue`, on layout and on every change. */
+/** Centres the chip of `selectedValue` in a horizontal list, on layout and on every change. */
 export function useSelectedChipScroll<Value>(selectedValue: Value): SelectedChipScroll<Value> {
   const scrollViewRef = useRef<ScrollView>(null);
-  const chipOffsetsRef = useRef(new Map<Value, number>());
+  const chipLayoutsRef = useRef(new Map<Value, LayoutRectangle>());
+  const viewportWidthRef = useRef(0);
   const isMotionReduced = useReducedMotion();
 
   const scrollToSelectedChip = useCallback(() => {
-    const offset = chipOffsetsRef.current.get(selectedValue);
-    if (offset === undefined) return;
+    const chipLayout = chipLayoutsRef.current.get(selectedValue);
+    if (!chipLayout || viewportWidthRef.current === 0) return;
+    const leftInset = Math.max(0, (viewportWidthRef.current - chipLayout.width) / 2);
     scrollViewRef.current?.scrollTo({
-      x: Math.max(0, offset - SELECTED_CHIP_INSET),
+      x: Math.max(0, chipLayout.x - leftInset),
       animated: !isMotionReduced,
     });
   }, [selectedValue, isMotionReduced]);
 
   useEffect(scrollToSelectedChip, [scrollToSelectedChip]);
 
-  function setChipOffset(value: Value, offset: number): void {
-    chipOffsetsRef.current.set(value, offset);
+  function setChipLayout(value: Value, layout: LayoutRectangle): void {
+    chipLayoutsRef.current.set(value, layout);
     if (value === selectedValue) scrollToSelectedChip();
   }
 
-  return { scrollViewRef, setChipOffset, scrollToSelectedChip };
+  function setViewportWidth(width: number): void {
+    viewportWidthRef.current = width;
+    scrollToSelectedChip();
+  }
+
+  return { scrollViewRef, setChipLayout, setViewportWidth };
 }
