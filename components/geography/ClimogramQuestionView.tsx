@@ -45,6 +45,7 @@ export function ClimogramQuestionView({ question, ...frameProps }: Props): React
   const { t } = useTranslation(['geography', 'exercises']);
   const [input, setInput] = useState('');
   const [rejectedInput, setRejectedInput] = useState<string>();
+  const hasInputError = !result && input === rejectedInput;
 
   function submitReading(numberAnswer: NumberAnswer): void {
     const reading = parseReading(input, numberAnswer.unit);
@@ -66,7 +67,7 @@ export function ClimogramQuestionView({ question, ...frameProps }: Props): React
           autoComplete="off"
           autoCorrect={false}
           returnKeyType="done"
-          errorText={input === rejectedInput ? t('climograms.numberHint') : undefined}
+          errorText={hasInputError ? t('climograms.numberHint') : undefined}
           onChangeText={setInput}
           onSubmitEditing={() => submitReading(answer)}
         />
@@ -98,7 +99,12 @@ export function ClimogramQuestionView({ question, ...frameProps }: Props): React
   );
 
   return (
-    <GeographyQuestionFrame {...frameProps} actions={actions} explanation={explanation}>
+    <GeographyQuestionFrame
+      {...frameProps}
+      actions={actions}
+      hasInputError={hasInputError}
+      explanation={explanation}
+    >
       <AppText role="heading" variant="prompt">
         {question.prompt}
       </AppText>

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ComponentRef, type ReactElement, type ReactNode, useRef } from 'react';
+import type { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { DoubleTapGuard } from '@/components/exercises/DoubleTapGuard';
 import { FeedbackPanel, getFeedbackColor } from '@/components/exercises/FeedbackPanel';
@@ -18,6 +19,8 @@ type Props = GeographyQuestionProps & {
   children: ReactNode;
   /** The footer until the answer is graded. */
   actions?: ReactNode;
+  /** Scrolls to the end of `children`, where the error text of the answer field is. */
+  hasInputError?: boolean;
   feedbackTitle?: string;
   explanation: ReactNode;
 };
@@ -29,9 +32,16 @@ export function GeographyQuestionFrame({
   feedbackTitle,
   explanation,
   actions,
+  hasInputError = false,
   children,
   onContinue,
 }: Props): ReactElement {
+  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+
+  function scrollToInputError(): void {
+    if (hasInputError) scrollViewRef.current?.scrollToEnd();
+  }
+
   const feedback = result && (
     <FeedbackPanel
       isCorrect={result.isCorrect}
@@ -48,6 +58,7 @@ export function GeographyQuestionFrame({
       <Screen
         footer={feedback ?? actions}
         footerColor={result && getFeedbackColor(result.isCorrect)}
+        scrollViewProps={{ ref: scrollViewRef, onContentSizeChange: scrollToInputError }}
       >
         {children}
       </Screen>
