@@ -26,6 +26,12 @@ it('marks the score as provisional and counts the open points', async () => {
   expect(screen.getByText('Mai ai 10 puncte de evaluat')).toBeOnTheScreen();
 });
 
+it('omits the checked points when there are none', async () => {
+  await submitEssay(50);
+
+  expect(screen.queryByText('verificate')).toBeNull();
+});
+
 it('reveals one requirement at a time', async () => {
   await submitEssay(50);
   await pressButton('Punctează-te după barem');

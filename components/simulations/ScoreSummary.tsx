@@ -17,7 +17,7 @@ export function ScoreSummary({ score }: { score: PaperScore }): ReactElement {
   const isProvisional = openPoints > 0;
   const points = { ...pointsBySource, base: BASE_POINTS };
   const sources = (['check', 'self', 'correction', 'base'] as const).filter(
-    (source) => source !== 'correction' || points.correction > 0,
+    (source) => source === 'self' || points[source] > 0,
   );
 
   return (
