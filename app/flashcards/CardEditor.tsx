@@ -101,7 +101,12 @@ export function CardEditor({ pack, card, onBack }: Props): ReactElement {
     />
   ) : (
     addedCount > 0 && (
-      <Badge tone="success" icon={Check} label={t('addedCount', { count: addedCount })} />
+      <Badge
+        isInHeader
+        tone="success"
+        icon={Check}
+        label={t('addedCount', { count: addedCount })}
+      />
     )
   );
 

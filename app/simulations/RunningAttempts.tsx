@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePaperTitle } from '@/components/simulations/usePaperTitle';
 import { AppText } from '@/components/ui/AppText';
@@ -15,15 +15,18 @@ import { type RunningAttempt, selectRunningAttempts } from '@/store/simulations/
 
 import { Countdown } from './Countdown';
 
+const MIN_TEXTS_WIDTH = 150;
+
 function RunningAttemptCard({ attempt }: { attempt: RunningAttempt }): ReactElement {
   const { t } = useTranslation('simulations');
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const title = usePaperTitle(attempt);
 
   return (
     <Touchable onPress={() => navigation.navigate('Simulation', { attemptId: attempt.id })}>
       <GradientView gradient={GRADIENTS.night} style={styles.card}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXTS_WIDTH * fontScale }]}>
           <AppText variant="caption" color="onPrimaryMuted">
             {t('archive.running')}
           </AppText>
@@ -53,5 +56,5 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     borderRadius: RADII.card,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

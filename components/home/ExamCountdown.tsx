@@ -37,6 +37,7 @@ export function ExamCountdown({ papers }: { papers: ExamPaper[] }): ReactElement
         style={styles.button}
       >
         <Badge
+          isInHeader
           icon={CalendarDays}
           label={nextPaper ? formatTimeLeft(nextPaper) : t('exam.finished')}
         />

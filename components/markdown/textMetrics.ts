@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { type TextVariant, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY } from '@/constants/theme';
 
 import type { RenderedFormula } from './renderFormula';
 
@@ -25,7 +25,8 @@ export type TextMetrics = {
 export type FormulaSize = { width: number; height: number; depth: number };
 
 export function useTextMetrics(variant: TextVariant): TextMetrics {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale: systemFontScale } = useWindowDimensions();
+  const fontScale = Math.min(systemFontScale, MAX_FONT_SCALES[variant] ?? Infinity);
   const fontSize = TYPOGRAPHY[variant].fontSize * fontScale;
   const lineHeight = TYPOGRAPHY[variant].lineHeight * fontScale;
   const halfLeading = (lineHeight - (FONT_ASCENT_EM + FONT_DESCENT_EM) * fontSize) / 2;

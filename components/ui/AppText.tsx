@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { type ColorToken, type TextVariant, TYPOGRAPHY } from '@/constants/theme';
+import { type ColorToken, MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY } from '@/constants/theme';
 
 import { useTheme } from './theme';
 
@@ -15,6 +15,7 @@ export function AppText({
   variant = 'body',
   color = 'textPrimary',
   align,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant],
   style,
   ...textProps
 }: Props): ReactElement {
@@ -22,6 +23,7 @@ export function AppText({
   return (
     <Text
       {...textProps}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
     />
   );

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING, type Tone, TONES } from '@/constants/theme';
+import { MAX_CHROME_FONT_SCALE, RADII, SPACING, type Tone, TONES } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -10,9 +10,15 @@ import { useTheme } from './theme';
 
 const ON_GRADIENT_TONE = { text: 'onPrimary', container: 'onPrimaryOverlay' } as const;
 
-type Props = { label: string; tone?: Tone | 'onGradient'; icon?: LucideIcon };
+type Props = {
+  label: string;
+  tone?: Tone | 'onGradient';
+  icon?: LucideIcon;
+  /** Limits enlarged text, which would take the width of the header's title. */
+  isInHeader?: boolean;
+};
 
-export function Badge({ label, tone = 'primary', icon }: Props): ReactElement {
+export function Badge({ label, tone = 'primary', icon, isInHeader = false }: Props): ReactElement {
   const { colors } = useTheme();
   const { text, container } = tone === 'onGradient' ? ON_GRADIENT_TONE : TONES[tone];
 
@@ -21,7 +27,12 @@ export function Badge({ label, tone = 'primary', icon }: Props): ReactElement {
     <View style={styles.row}>
       <View style={[styles.pill, { backgroundColor: colors[container] }]}>
         {icon && <Icon icon={icon} color={text} size={14} />}
-        <AppText variant="captionStrong" color={text} style={styles.label}>
+        <AppText
+          variant="captionStrong"
+          color={text}
+          maxFontSizeMultiplier={isInHeader ? MAX_CHROME_FONT_SCALE : undefined}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

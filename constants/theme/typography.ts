@@ -21,3 +21,10 @@ export const TYPOGRAPHY = {
 } as const;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Large text grows less than the system's setting, so that a long word still fits on one line. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.4,
+  heading: 1.6,
+};
