@@ -4,7 +4,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Headphones from 'lucide-react-native/icons/headphones';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,8 +26,9 @@ import {
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { findWork } from '@/services/works/workIndex';
 import { selectResumeProgress } from '@/store/works/playbackPositions';
-import { selectAttemptedCountsByWorkId } from '@/store/works/quizProgress';
+import { selectAttemptedCountsByWorkId } from '@/store/works/workProgress';
 
+import { EssayRow } from './EssayRow';
 import { UnknownWork } from './UnknownWork';
 
 const TEXT_ICONS = { study: BookOpen, plan: ListOrdered, essay: FileText };
@@ -87,12 +87,7 @@ export function WorkScreen({ navigation, route }: StackScreenProps<'Work'>): Rea
           leading={<IconTile icon={ListChecks} gradient={GRADIENTS.green} />}
           onPress={() => openExercises('workQuiz')}
         />
-        <ListRow
-          title={t('practice.workEssay')}
-          subtitle={t(work.genre === 'criticism' ? 'practice.argumentHint' : 'practice.essayHint')}
-          leading={<IconTile icon={PenLine} gradient={GRADIENTS.amber} />}
-          onPress={() => openExercises('workEssay')}
-        />
+        <EssayRow work={work} onPress={() => openExercises('workEssay')} />
       </Card>
       <SectionHeader title={t('sections.fullText')} />
       <FullTextLinks

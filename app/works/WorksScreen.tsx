@@ -17,7 +17,10 @@ import { SUBJECT_THEMES } from '@/constants/theme/subjectThemes';
 import { EMPTY_WORK_FILTER, filterWorks } from '@/domain/works/filterWorks';
 import { WORK_OUTLINES } from '@/generated/works';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
-import { selectAttemptedCountsByWorkId } from '@/store/works/quizProgress';
+import {
+  selectAttemptedCountsByWorkId,
+  selectPractisedWorkCount,
+} from '@/store/works/workProgress';
 
 const SORTED_WORKS = [...WORK_OUTLINES].sort((first, second) =>
   first.title.localeCompare(second.title, 'ro'),
@@ -28,7 +31,7 @@ export function WorksScreen({ navigation }: StackScreenProps<'Works'>): ReactEle
   const { t } = useTranslation('works');
   const [filter, setFilter] = useState(EMPTY_WORK_FILTER);
   const attemptedCounts = useFocusedSelector(selectAttemptedCountsByWorkId);
-  const startedWorkCount = Object.values(attemptedCounts).filter((count) => count > 0).length;
+  const practisedWorkCount = useFocusedSelector(selectPractisedWorkCount);
   const works = filterWorks(SORTED_WORKS, filter);
 
   return (
@@ -53,7 +56,7 @@ export function WorksScreen({ navigation }: StackScreenProps<'Works'>): ReactEle
             stats={[
               { value: WORK_OUTLINES.length, label: t('list.stats.works') },
               { value: AUTHOR_COUNT, label: t('list.stats.authors') },
-              { value: startedWorkCount, label: t('list.stats.started') },
+              { value: practisedWorkCount, label: t('list.stats.started') },
             ]}
           />
         </SummaryCard>

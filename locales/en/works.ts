@@ -1,6 +1,6 @@
 export const works = {
   title: 'Romanian works',
-  subtitle: 'Study texts, essays, grids and audio commentaries',
+  subtitle: 'Study texts, essays, quizzes and audio commentaries',
   genres: {
     all: 'All genres',
     poetry: 'Poetry',
@@ -39,10 +39,14 @@ export const works = {
     essay: { title: 'Model essay', subtitle: 'What a complete answer looks like' },
   },
   practice: {
-    workQuiz: 'Answer the grids',
+    workQuiz: 'Take the quiz',
     workEssay: 'Write the essay',
     essayHint: 'Score yourself on the official scale',
     argumentHint: 'An argumentative text, on the official scale',
+    essayStatus: {
+      draft: 'Continue your saved draft',
+      attempted: 'Written. You can start another',
+    },
   },
   quiz: {
     progress: '{{attemptedCount}} of {{itemCount}} answered',

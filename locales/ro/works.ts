@@ -44,6 +44,10 @@ export const works = {
     workEssay: 'Scrie eseul',
     essayHint: 'Te punctezi după baremul oficial',
     argumentHint: 'Text argumentativ, cu baremul oficial',
+    essayStatus: {
+      draft: 'Continuă ciorna salvată',
+      attempted: 'L-ai scris deja. Poți începe altul',
+    },
   },
   quiz: {
     progress: 'Ai răspuns la {{attemptedCount}} din {{itemCount}}',
