@@ -6,6 +6,7 @@ import { NicknameSheet } from '@/components/competition/NicknameSheet';
 import { QuestionPager } from '@/components/competition/QuestionPager';
 import { OptionButton } from '@/components/exercises/OptionButton';
 import type { CompetitionQuestion } from '@/domain/competition/competitionContracts';
+import { listUnansweredNumbers } from '@/domain/competition/quiz';
 import type { FetchedWeek } from '@/hooks/competition/useCompetitionWeek';
 import { useParticipation } from '@/hooks/competition/useParticipation';
 import { playSelectionHaptic } from '@/hooks/haptics';
@@ -26,7 +27,7 @@ export function QuizPlayer({ week, onClose }: Props): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const draft = useAppSelector((state) => selectCompetitionDraft(state, weekId));
-  const { status, answeredCount } = useParticipation(week);
+  const { status } = useParticipation(week);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function chooseOption(questionId: string, option: string): void {
@@ -69,7 +70,7 @@ export function QuizPlayer({ week, onClose }: Props): ReactElement {
       <NicknameSheet
         isVisible={isSheetVisible}
         nickname={draft.nickname}
-        unansweredCount={questions.length - answeredCount}
+        unansweredNumbers={listUnansweredNumbers(questions, draft.answers)}
         onNicknameChange={(nickname) => dispatch(updateCompetitionDraft(weekId, { nickname }))}
         onSubmit={submitAnswers}
         onClose={() => setIsSheetVisible(false)}

@@ -16,7 +16,7 @@ const MAX_INPUT_LENGTH = 100;
 type Props = {
   isVisible: boolean;
   nickname: string;
-  unansweredCount: number;
+  unansweredNumbers: readonly number[];
   onNicknameChange: (nickname: string) => void;
   /** Called only with a valid `nickname`. */
   onSubmit: () => void;
@@ -25,7 +25,7 @@ type Props = {
 
 export function NicknameSheet({
   nickname,
-  unansweredCount,
+  unansweredNumbers,
   onNicknameChange,
   onSubmit,
   ...sheetProps
@@ -46,11 +46,14 @@ export function NicknameSheet({
       title={t('submit.title')}
       footer={<Button label={t('submit.action')} icon={Send} onPress={handleSubmit} />}
     >
-      {unansweredCount > 0 && (
+      {unansweredNumbers.length > 0 && (
         <Notice
           tone="warning"
           icon={TriangleAlert}
-          title={t('submit.unansweredCount', { count: unansweredCount })}
+          title={t('submit.unansweredQuestions', {
+            count: unansweredNumbers.length,
+            numbers: unansweredNumbers.join(', '),
+          })}
         />
       )}
       <TextField

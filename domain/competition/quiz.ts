@@ -40,6 +40,15 @@ export function countValidAnswers(
   return Object.keys(filterValidAnswers(questions, answers)).length;
 }
 
+/** Returns the 1-based numbers of the `questions` that have no valid answer. */
+export function listUnansweredNumbers(
+  questions: readonly CompetitionQuestion[],
+  answers: CompetitionAnswers,
+): number[] {
+  const validAnswers = filterValidAnswers(questions, answers);
+  return questions.flatMap(({ id }, index) => (id in validAnswers ? [] : [index + 1]));
+}
+
 export function scoreAnswers(
   quiz: readonly MultipleChoiceExercise[],
   answers: CompetitionAnswers,

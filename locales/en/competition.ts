@@ -96,8 +96,8 @@ export const competition = {
     nickname: 'Nickname',
     nicknameHint: 'Other students see it. Do not use your full name.',
     action: 'Send my answers',
-    unansweredCount_one: '{{count}} question has no answer',
-    unansweredCount_other: '{{count}} questions have no answer',
+    unansweredQuestions_one: 'Question {{numbers}} has no answer',
+    unansweredQuestions_other: 'Questions {{numbers}} have no answer',
     problems: {
       emailAddress: 'A nickname cannot look like an email address.',
       link: 'A nickname cannot look like a link.',

@@ -104,9 +104,9 @@ export const competition = {
     nickname: 'Poreclă',
     nicknameHint: 'O văd ceilalți elevi. Nu îți scrie numele întreg.',
     action: 'Trimite răspunsurile',
-    unansweredCount_one: 'Ai o întrebare fără răspuns',
-    unansweredCount_few: 'Ai {{count}} întrebări fără răspuns',
-    unansweredCount_other: 'Ai {{count}} de întrebări fără răspuns',
+    unansweredQuestions_one: 'Nu ai răspuns la întrebarea {{numbers}}',
+    unansweredQuestions_few: 'Nu ai răspuns la întrebările {{numbers}}',
+    unansweredQuestions_other: 'Nu ai răspuns la întrebările {{numbers}}',
     problems: {
       emailAddress: 'Porecla nu poate semăna cu o adresă de e-mail.',
       link: 'Porecla nu poate semăna cu un link.',
