@@ -13,6 +13,11 @@ import { goOffline, openTab, pressButton } from './support/appActions';
 import { inspectScreen } from './support/inspectScreen';
 import { seedRecords } from './support/seedRecords';
 
+// Only the web export has this file; Metro's development server names its bundles differently.
+const GEOGRAPHY_CONTENT_CHUNK = '**/geography-*.js';
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+const ROUND_QUESTION_COUNT = 10;
+
 const subjects = [{ id: 'geography', syllabusVariants: [] }];
 
 /** A round starts with the missed questions, so seeding a miss selects the first question. */
@@ -96,6 +101,32 @@ test('keeps the zoom buttons below the map', async ({ page }) => {
   expect(buttonBox.y).toBeGreaterThanOrEqual(mapBox.y + mapBox.height);
 });
 
+test('shows the whole selected chip at 320x640', async ({ page }) => {
+  const [feature] = getMapScene('relief').features;
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await seedRecords(page, { subjects });
+  await page.goto('/maps/relief');
+
+  await tapFeature(page, 'relief', feature.id);
+
+  await expect(page.getByRole('radio', { checked: true })).toBeInViewport({ ratio: 1 });
+});
+
+test('ends a round with a summary that starts the next round', async ({ page }) => {
+  await seedRecords(page, { subjects });
+  await page.goto('/maps/counties/name');
+  for (let index = 0; index < ROUND_QUESTION_COUNT; index += 1) {
+    await pressButton(page, /^A, /);
+    await pressButton(page, 'Continuă');
+  }
+  await expect(page.getByText(geography.nextRound.title)).toBeVisible();
+  await inspectScreen(page, 'geography-round-summary');
+
+  await pressButton(page, geography.nextRound.label);
+
+  await expect(page.getByText(`1 / ${ROUND_QUESTION_COUNT}`)).toBeVisible();
+});
+
 test('offers a list of locations instead of a tap', async ({ page }) => {
   await seedMiss(page, 'map:rivers:bega:locate');
   await page.goto('/maps/rivers/locate');
@@ -157,6 +188,16 @@ test('calculates the annual range of a station', async ({ page }) => {
   await inspectScreen(page, 'geography-reading-correct');
 });
 
+test("shows a reading's error above the footer at 320x640", async ({ page }) => {
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await seedMiss(page, 'climogram:varful-omu:temperature-range');
+  await page.goto('/climogram-quiz');
+
+  await pressButton(page, 'Verifică');
+
+  await expect(page.getByText(geography.climograms.numberHint)).toBeInViewport({ ratio: 1 });
+});
+
 for (const [name, exerciseId, option] of [
   ['month', 'climogram:constanta:max-temperature-month', /^august/],
   ['comparison', 'climogram:constanta:bergen:wetter', /Bergen/],
@@ -187,6 +228,20 @@ test('opens the daily test at 06:00', async ({ page }) => {
   await expect(page.getByText('10 întrebări de geografie')).toBeVisible();
   await inspectScreen(page, 'geography-banner-ready');
   await pressButton(page, /Testul zilei/);
+
+  await expect(page.getByText('1 / 10')).toBeVisible();
+});
+
+test('a daily test whose content failed to load opens on a retry', async ({ page }) => {
+  await page.clock.install({ time: TEST_NOW_MS });
+  await seedRecords(page, { subjects });
+  await page.route(GEOGRAPHY_CONTENT_CHUNK, (route) => route.abort());
+  await page.goto('/daily-test');
+  await expect(page.getByText('Ceva nu a mers')).toBeVisible();
+  await inspectScreen(page, 'geography-daily-error');
+
+  await page.unroute(GEOGRAPHY_CONTENT_CHUNK);
+  await pressButton(page, 'Încearcă din nou');
 
   await expect(page.getByText('1 / 10')).toBeVisible();
 });
