@@ -96,7 +96,7 @@ export const simulations = {
     queuedMessage:
       'Răspunsurile sunt salvate pe dispozitiv. Se trimit automat când revine internetul, apoi primești rezultatul.',
     failedTitle: 'Nu am putut calcula punctajul',
-    failedMessage: 'Lucrarea este predată și niciun răspuns nu s-a pierdut.',
+    failedMessage: 'Lucrarea este predată și toate răspunsurile tale sunt păstrate.',
     signInTitle: 'Intră în cont ca să continui',
     signInMessage: 'Simulările și rezultatele lor țin de contul tău.',
     offlineMessage: 'Simularea nu este încă pe acest dispozitiv. O descărcăm când ai internet.',
