@@ -188,6 +188,18 @@ it('names the limit for an answer above 20,000 characters', async () => {
   expect(screen.getByText(/cel mult 20\.000 de caractere/)).toBeOnTheScreen();
 });
 
+it.each([
+  ['Cameră', 'Nu avem acces la cameră'],
+  ['Galerie', 'Nu avem acces la galerie'],
+])('explains a denied permission of the source %s', async (sourceLabel, expectedTitle) => {
+  picker.requestCameraPermissionsAsync.mockResolvedValue(DENIED);
+  picker.requestMediaLibraryPermissionsAsync.mockResolvedValue(DENIED);
+
+  await pressWhenEnabled(sourceLabel);
+
+  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
 it('offers the gallery when the camera is denied', async () => {
   picker.requestCameraPermissionsAsync.mockResolvedValue(DENIED);
   await pressWhenEnabled('Cameră');

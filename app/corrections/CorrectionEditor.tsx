@@ -1,17 +1,15 @@
 import { openSettings } from 'expo-linking';
-import Camera from 'lucide-react-native/icons/camera';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AnswerCard } from '@/components/corrections/AnswerCard';
+import { BlankAnswerState } from '@/components/corrections/BlankAnswerState';
 import { FailureNotice } from '@/components/corrections/FailureNotice';
 import { PhotoSources } from '@/components/corrections/PhotoSources';
 import { QuestionActions } from '@/components/exercises/QuestionActions';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { StateView } from '@/components/ui/StateView';
 import { findSubmissionProblem } from '@/domain/corrections/correctionDraft';
 import type { RequestFailure } from '@/domain/corrections/requestFailure';
 import type { CorrectionDraft } from '@/domain/records/correctionDraftSchemas';
@@ -67,14 +65,7 @@ export function CorrectionEditor({ uid, draft, failure, onSubmit }: Props): Reac
       header={<ScreenHeader title={t('title')} subtitle={t('editor.subtitle')} onBack={goBack} />}
       footer={footer}
     >
-      {isBlank && !picker.problem && (
-        <StateView
-          icon={NotebookPen}
-          badgeIcon={Camera}
-          title={t('editor.emptyTitle')}
-          message={t('editor.emptyMessage')}
-        />
-      )}
+      {isBlank && <BlankAnswerState problem={picker.problem} />}
       {hasTypedText && <AnswerCard answer={{ answerText: typedText, finalAnswer }} />}
       <DraftPages uid={uid} draft={draft} />
       {(simulationAttemptId === null || !hasTypedText) && (
@@ -82,6 +73,7 @@ export function CorrectionEditor({ uid, draft, failure, onSubmit }: Props): Reac
           pageCount={pages.length}
           isBusy={picker.isBusy}
           problem={picker.problem}
+          hasProblemNotice={!isBlank}
           onPick={picker.pickPhotos}
           onOpenSettings={openSettings}
         />

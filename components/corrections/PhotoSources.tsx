@@ -19,6 +19,8 @@ type Props = {
   pageCount: number;
   isBusy: boolean;
   problem: PhotoProblem | undefined;
+  /** False when the screen explains `problem` elsewhere. */
+  hasProblemNotice: boolean;
   onPick: (source: PhotoSource) => void;
   onOpenSettings: () => void;
 };
@@ -28,6 +30,7 @@ export function PhotoSources({
   pageCount,
   isBusy,
   problem,
+  hasProblemNotice,
   onPick,
   onOpenSettings,
 }: Props): ReactElement {
@@ -42,7 +45,7 @@ export function PhotoSources({
         subtitle={isBusy ? t('photos.preparing') : t('photos.count', counts)}
         leading={<IconTile icon={ScanText} />}
       />
-      {problem && (
+      {problem && hasProblemNotice && (
         <View role="alert">
           <Notice
             tone="warning"
