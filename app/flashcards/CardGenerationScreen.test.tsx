@@ -95,7 +95,7 @@ it('keeps draft cards across a restart', async () => {
 it('returns to the notes when all drafts are discarded', async () => {
   await generateDrafts();
 
-  await pressButton('Renunță la toate');
+  await pressButton('Șterge toate cardurile');
   await pressButton('Șterge');
 
   expect(await screen.findByDisplayValue(NOTES)).toBeOnTheScreen();

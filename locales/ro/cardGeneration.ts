@@ -26,7 +26,7 @@ export const cardGeneration = {
       'Cardurile sunt generate automat și pot avea greșeli. Citește-le înainte să le păstrezi.',
     accept: 'Păstrează {{cards}}',
     incomplete: 'Completează ambele fețe ale fiecărui card.',
-    discardAll: 'Renunță la toate',
+    discardAll: 'Șterge toate cardurile',
     discardTitle: 'Ștergi cardurile propuse?',
     discardMessage: 'Notițele rămân și poți genera alte carduri din ele.',
     discardConfirm: 'Șterge',
