@@ -22,6 +22,7 @@ import {
 } from './support/appActions';
 import { pressDevMenuControl } from './support/devMenu';
 import { inspectScreen } from './support/inspectScreen';
+import { FIRESTORE_URL_PATTERN, pauseRequests } from './support/requestFaults';
 import { seedRecords } from './support/seedRecords';
 
 async function openSignInPage(page: Page) {
@@ -36,14 +37,6 @@ async function startSignedIn(page: Page) {
   await signInFromProfile(page, user);
   await expect(page.getByText('Sincronizat', { exact: true })).toBeVisible();
   return user;
-}
-
-/** Delays the page's Firestore requests until the returned function is called. */
-async function pauseFirestore(page: Page) {
-  let resumeRequests = () => {};
-  const whenResumed = new Promise<void>((resolve) => (resumeRequests = resolve));
-  await page.route('**/databases/**', (route) => whenResumed.then(() => route.fallback()));
-  return resumeRequests;
 }
 
 test('a guest creates an account, signs out and gets the same subjects back', async ({ page }) => {
@@ -86,7 +79,7 @@ test('the student stays signed in after a restart without a connection', async (
 });
 
 test('a new account chooses its subjects after signing in from onboarding', async ({ page }) => {
-  const resumeFirestore = await pauseFirestore(page);
+  const resumeFirestore = await pauseRequests(page, FIRESTORE_URL_PATTERN);
   await signInFromOnboarding(page, await createTestUser());
   await expect(page.getByText('Îți aducem progresul…')).toBeVisible();
   await inspectScreen(page, 'account-first-sync');

@@ -10,6 +10,7 @@ import { submitSignInPage } from './support/accountActions';
 import { openTab, pressButton } from './support/appActions';
 import { pressDevMenuControl } from './support/devMenu';
 import { inspectScreen } from './support/inspectScreen';
+import { abortRequests } from './support/requestFaults';
 import { seedRecords } from './support/seedRecords';
 
 /** Each emulated function starts its own process on the first call. */
@@ -134,4 +135,25 @@ test('the server refuses an obscene nickname that an older form accepted', async
 
   await expect(page.getByText(/^Porecla ta nu poate apărea/)).toBeVisible(FUNCTION_WAIT);
   await inspectScreen(page, 'competition-refused');
+});
+
+test('a link to the quiz does not reopen finished answers', async ({ page }) => {
+  test.slow();
+  await abortRequests(page, '**/submitCompetitionAnswers');
+  await openCompetition(page);
+  await signInNewStudent(page);
+  await answerQuiz(page, 10);
+  const quizUrl = page.url();
+  await pressButton(page, /^Încheie$/);
+  await submitAnswers(page, 'Vitoria');
+  await expect(page.getByText(/^Nu ai internet/)).toBeVisible();
+
+  await page.goto(quizUrl);
+  await expect(page.getByRole('heading', { name: 'Răspunsuri în așteptare' })).toBeVisible();
+  await inspectScreen(page, 'competition-quiz-waiting');
+
+  await page.unroute('**/submitCompetitionAnswers');
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Ești în clasament' })).toBeVisible(FUNCTION_WAIT);
+  await inspectScreen(page, 'competition-quiz-submitted');
 });

@@ -13,8 +13,12 @@ import { openTab, pressButton } from './support/appActions';
 import { pressDevMenuControl } from './support/devMenu';
 import { FUNCTION_WAIT_OPTIONS } from './support/functionWait';
 import { inspectScreen } from './support/inspectScreen';
+import { failRequests, pauseRequests } from './support/requestFaults';
 import { seedRecords } from './support/seedRecords';
 import { buyPremium } from './support/subscriptionActions';
+
+const PASTED_NOTES = 'Mitocondria produce energie.';
+const SAMPLE_PHOTO = Buffer.from(samplePage.base64, 'base64');
 
 const logic: SubjectContent = JSON.parse(readFileSync('generated/content/logic.json', 'utf8'));
 const structuredExercise = Object.values(logic.exercisesById).find(
@@ -38,13 +42,23 @@ async function signInStudent(page: Page, { isPremium }: { isPremium: boolean }) 
   return user;
 }
 
-async function addPhotos(page: Page, fileNames: string[]) {
-  const buffer = Buffer.from(samplePage.base64, 'base64');
+async function addPhotos(page: Page, fileNames: string[], buffer = SAMPLE_PHOTO) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Galerie');
   await (
     await fileChooser
   ).setFiles(fileNames.map((name) => ({ name, mimeType: 'image/jpeg', buffer })));
+}
+
+function getNotesField(page: Page) {
+  return page.getByRole('textbox', { name: 'Notițele tale' });
+}
+
+async function pasteNotes(page: Page) {
+  await expect(page.getByText('Premium este activ')).toBeVisible(FUNCTION_WAIT_OPTIONS);
+  await openTab(page, 'Carduri');
+  await pressButton(page, 'Carduri din notițe');
+  await getNotesField(page).fill(PASTED_NOTES);
 }
 
 function getPointsBadges(page: Page) {
@@ -79,6 +93,9 @@ test('acceptance 8: two photos give a transcript, requirement points and a tutor
   await pressButton(page, 'Fotografii');
   await expect(page.getByText('0 din 8 pagini')).toBeVisible();
   await inspectScreen(page, 'corrections-no-pages');
+  await addPhotos(page, ['damaged.jpg'], Buffer.from('not an image'));
+  await expect(page.getByText('O fotografie nu a fost adăugată')).toBeVisible();
+  await inspectScreen(page, 'corrections-unreadable-photo');
 
   await addPhotos(page, ['page-1.jpg', 'page-2.jpg']);
   await expect(page.getByLabel('Transcrierea paginii 2')).toHaveValue(
@@ -164,20 +181,48 @@ test('a failed correction and a failed question can be retried', async ({ page }
 
 test('pasted notes become a pack of the accepted cards', async ({ page }) => {
   await signInStudent(page, { isPremium: true });
-  await expect(page.getByText('Premium este activ')).toBeVisible(FUNCTION_WAIT_OPTIONS);
-  await openTab(page, 'Carduri');
-  await pressButton(page, 'Carduri din notițe');
-  await page.getByRole('textbox', { name: 'Notițele tale' }).fill('Mitocondria produce energie.');
+  await pasteNotes(page);
   await inspectScreen(page, 'generation-notes');
 
   await pressButton(page, 'Generează carduri');
   await page.getByRole('button', { name: 'Elimină cardul 3' }).click(FUNCTION_WAIT_OPTIONS);
   await pressButton(page, 'Editează cardul 1');
   await inspectScreen(page, 'generation-drafts');
+  await pressButton(page, 'Șterge toate cardurile');
+  await inspectScreen(page, 'generation-discard');
+  await pressButton(page, /^Renunță$/);
   await pressButton(page, 'Păstrează 2 carduri');
   await pressButton(page, 'Salvează');
 
   await expect(page.getByRole('button', { name: /\[Exemplu\]/ })).toHaveCount(2);
+});
+
+test('a failed card generation keeps the notes', async ({ page }) => {
+  await failRequests(page, '**/generateCards');
+  const resumeGeneration = await pauseRequests(page, '**/generateCards');
+  await signInStudent(page, { isPremium: true });
+  await pasteNotes(page);
+
+  await pressButton(page, 'Generează carduri');
+  await expect(getNotesField(page)).not.toBeEditable();
+  await inspectScreen(page, 'generation-pending');
+  resumeGeneration();
+
+  await expect(page.getByText('Cardurile nu au fost generate')).toBeVisible();
+  await expect(getNotesField(page)).toHaveValue(PASTED_NOTES);
+  await inspectScreen(page, 'generation-failed');
+});
+
+test('the corrections screens ask a guest to sign in', async ({ page }) => {
+  await seedRecords(page, { subjects: [{ id: 'logic', syllabusVariants: [] }] });
+
+  await page.goto('/corrections');
+  await expect(page.getByText('Corectările sunt în contul tău')).toBeVisible();
+  await inspectScreen(page, 'corrections-list-signed-out');
+
+  await page.goto('/corrections/unknown');
+  await expect(page.getByText('Corectările sunt în contul tău')).toBeVisible();
+  await inspectScreen(page, 'corrections-signed-out');
 });
 
 test("a correction replaces a simulation's self-assessment", async ({ page }) => {
