@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getLocalDayStart } from '@/domain/time/localDays';
+import { addCards } from '@/store/flashcards/cards';
 import { markPackOpened } from '@/store/flashcards/packs';
 import { TEST_NOW_MS } from '@/test/createTestServices';
+import { buildCardContents } from '@/test/flashcardBuilders';
 import { CARD_IDS, PACK, saveSchedules, SUBJECTS } from '@/test/flashcardFixtures';
 import { pressButton, renderApp } from '@/test/renderApp';
 
@@ -38,4 +40,16 @@ it('shows a card as due when midnight passes', async () => {
   clock.setNowMs(TOMORROW_START_MS);
 
   expect(await screen.findByText('1 card de repetat')).toBeOnTheScreen();
+});
+
+it('names the student’s own packs beside the subjects', async () => {
+  await renderApp({
+    subjects: SUBJECTS,
+    seedStore: async (dispatch) => {
+      dispatch(saveSchedules([CARD_IDS[0]]));
+      await dispatch(addCards({ title: 'Date', source: 'user' }, buildCardContents(1)));
+    },
+  });
+
+  expect(await screen.findByText(/^Pachetele mele, Biologie/)).toBeOnTheScreen();
 });

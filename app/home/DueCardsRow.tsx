@@ -7,12 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { GRADIENTS } from '@/constants/theme';
-import { listSubjectIds } from '@/domain/flashcards/packProgress';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
 import { selectPlannedRepetition, selectPlannedReview } from '@/store/progress/remainingWork';
 
 export function DueCardsRow({ todayStartMs }: { todayStartMs: number }): ReactElement {
-  const { t } = useTranslation(['flashcards', 'home', 'common']);
+  const { t } = useTranslation(['flashcards', 'home', 'common', 'packs']);
   const navigation = useNavigation();
   const plan = useFocusedSelector((state) => selectPlannedReview(state, todayStartMs));
   const { dueCardCount } = useFocusedSelector((state) =>
@@ -52,10 +51,11 @@ export function DueCardsRow({ todayStartMs }: { todayStartMs: number }): ReactEl
   }
 
   const newCardsText = t('newCards', { count: newCount });
-  const subjectNames = listSubjectIds(packs)
-    .map((id) => t(`common:subjects.${id}`))
-    .join(', ');
-  const details = [subjectNames, status === 'due' && newCount > 0 && newCardsText];
+  const sourceNames = packs.map(({ pack: { subjectId } }) =>
+    subjectId ? t(`common:subjects.${subjectId}`) : t('packs:sectionTitle'),
+  );
+  const sourcesText = [...new Set(sourceNames)].join(', ');
+  const details = [sourcesText, status === 'due' && newCount > 0 && newCardsText];
   return (
     <ListRow
       title={status === 'due' ? t('dueCards', { count: dueCardCount }) : newCardsText}
