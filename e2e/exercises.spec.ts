@@ -10,8 +10,12 @@ import type {
   StructuredExercise,
 } from '../domain/exercises/exerciseSchema';
 import { shuffleOptions } from '../domain/exercises/shuffleOptions';
+import { listWorkExerciseIds } from '../domain/works/workParts';
+import { findWork } from '../services/works/workIndex';
+import { recordAttempt } from '../store/exercises/attempts';
 import { completeOnboarding, pressButton } from './support/appActions';
 import { inspectScreen } from './support/inspectScreen';
+import { seedRecords } from './support/seedRecords';
 
 type InspectState = (state: string) => Promise<void>;
 
@@ -166,4 +170,24 @@ test('a lesson plays through every exercise type to its summary', async ({ page 
 
   await expect(page.getByText(`din ${exercises.length}`, { exact: true })).toBeVisible();
   await inspectStateOnce('summary');
+});
+
+test('a graded essay can be read again and continued', async ({ page }) => {
+  const answerText = 'Romanul „Ion” are o structură circulară, deschisă și închisă de drum.';
+  const [exerciseId] = listWorkExerciseIds(findWork('work-ion')!, 'workEssay');
+  await seedRecords(page, {
+    subjects: [{ id: 'romanian', syllabusVariants: ['real'] }],
+    seedStore: (dispatch) =>
+      dispatch(recordAttempt({ exerciseId, answerText, isCorrect: false, awardedPoints: 18 })),
+  });
+  await page.goto('/exercises/workEssay/work-ion');
+  await page.getByText('Ce ai scris înainte').scrollIntoViewIfNeeded();
+  await inspectScreen(page, 'exercises-second-attempt');
+
+  await pressButton(page, 'Ce ai scris înainte');
+  await expect(page.getByText(answerText)).toBeVisible();
+  await inspectScreen(page, 'exercises-earlier-answers');
+  await pressButton(page, 'Pornește de la acest text');
+
+  await expect(page.getByRole('textbox', { name: 'Răspunsul tău' })).toHaveValue(answerText);
 });

@@ -17,6 +17,7 @@ import type { RunnerItem } from '@/hooks/exercises/useExerciseItems';
 import { playSelectionHaptic } from '@/hooks/haptics';
 import { findLesson } from '@/services/content/contentIndex';
 
+import { EarlierAnswers } from './EarlierAnswers';
 import { SavedTextProvider } from './SavedTextProvider';
 
 const RecordedGeographyQuestion = createLazyScreen(
@@ -43,7 +44,12 @@ function RecordedExercise(props: ComponentProps<typeof ExerciseView>): ReactElem
         {...props}
         {...attempt}
         hasPlainNumbers={subject && HUMANITIES_SUBJECT_IDS.includes(subject.id)}
-        draftNotice={<RecordConflicts collection="drafts" recordId={props.exercise.id} />}
+        draftNotice={
+          <>
+            <RecordConflicts collection="drafts" recordId={props.exercise.id} />
+            <EarlierAnswers exercise={props.exercise} attemptCount={attempt.attemptCount} />
+          </>
+        }
         correctionOffer={<ExerciseCorrectionOffer exerciseId={props.exercise.id} />}
         onSelectionChange={playSelectionHaptic}
         onResult={(result) => {

@@ -36,7 +36,7 @@ export function ExerciseSummary({ outcomes, nextStep, onClose }: Props): ReactEl
   const skippedCount = outcomes.length - correctCount - missedCount;
   const areAllCorrect = correctCount === outcomes.length;
   const stats = [
-    { value: correctCount, label: t('summary.correct') },
+    { value: correctCount, label: t('summary.correct', { count: correctCount }) },
     { value: missedCount, label: t('summary.missed') },
     ...(skippedCount > 0 ? [{ value: skippedCount, label: t('summary.skipped') }] : []),
   ];

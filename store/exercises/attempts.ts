@@ -1,14 +1,26 @@
-import { nanoid } from '@reduxjs/toolkit';
+import { createSelector, nanoid } from '@reduxjs/toolkit';
 
 import { applyAttempt, projectAttempts } from '@/domain/exercises/exerciseProgress';
 import type { Attempt } from '@/domain/records/attemptSchema';
-import type { AppThunk } from '@/store/createAppStore';
+import type { AppThunk, RootState } from '@/store/createAppStore';
 import { loadCollection } from '@/store/persistence/persistenceThunks';
 import { selectCollectionLoadStatus } from '@/store/persistence/storageStatusSlice';
 import { selectRecord, selectRecords } from '@/store/records/recordSelectors';
 import { commitRecordBatches, createRecordBatch, saveRecords } from '@/store/records/recordThunks';
 
 type Answer = Pick<Attempt, 'exerciseId' | 'isCorrect' | 'answerText' | 'awardedPoints'>;
+
+/** Returns the loaded attempts at `exerciseId`, newest first. */
+export const selectExerciseAttempts = createSelector(
+  [
+    (state: RootState) => selectRecords(state, 'attempts'),
+    (_state: RootState, exerciseId: string) => exerciseId,
+  ],
+  (attempts, exerciseId): Attempt[] =>
+    attempts
+      .filter((attempt) => attempt.exerciseId === exerciseId)
+      .sort((first, second) => second.answeredAt - first.answeredAt),
+);
 
 /** Appends an attempt and updates its `exerciseProgress` atomically, without loading the log. */
 export function recordAttempt(answer: Answer): AppThunk {
