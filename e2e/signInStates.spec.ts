@@ -1,4 +1,4 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { pressButton } from './support/appActions';
 import { inspectScreen } from './support/inspectScreen';
