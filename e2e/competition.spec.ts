@@ -9,12 +9,10 @@ import { adminServices, createTestUser } from '@/test/emulator/testUsers';
 import { submitSignInPage } from './support/accountActions';
 import { openTab, pressButton } from './support/appActions';
 import { pressDevMenuControl } from './support/devMenu';
+import { FUNCTION_WAIT_OPTIONS } from './support/functionWait';
 import { inspectScreen } from './support/inspectScreen';
 import { abortRequests } from './support/requestFaults';
 import { seedRecords } from './support/seedRecords';
-
-/** Each emulated function starts its own process on the first call. */
-const FUNCTION_WAIT = { timeout: 90_000 };
 
 const createdUids: string[] = [];
 
@@ -35,7 +33,9 @@ async function signInNewStudent(page: Page) {
   createdUids.push(user.uid);
   await pressButton(page, 'Intră în cont');
   await submitSignInPage(page, user);
-  await expect(page.getByRole('button', { name: 'Începe concursul' })).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByRole('button', { name: 'Începe concursul' })).toBeVisible(
+    FUNCTION_WAIT_OPTIONS,
+  );
 }
 
 /** Answers the first `mistakeCount` questions incorrectly, and stays on the last question. */
@@ -73,7 +73,7 @@ test('two accounts compete and see the ranking', async ({ page, browser }) => {
   await expect(page.getByText(/^Nu ai internet/)).toBeVisible();
   await inspectScreen(page, 'competition-waiting');
   await pressDevMenuControl(page, 'switch', 'Offline');
-  await expect(page.getByText('7 / 10')).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByText('7 / 10')).toBeVisible(FUNCTION_WAIT_OPTIONS);
 
   const secondContext = await browser.newContext();
   const secondPage = await secondContext.newPage();
@@ -83,13 +83,15 @@ test('two accounts compete and see the ranking', async ({ page, browser }) => {
   await pressButton(secondPage, /^Încheie$/);
   await submitAnswers(secondPage, 'Făt-Frumos');
   await expect(secondPage.getByLabel('Locul 1: Făt-Frumos (tu), 10 puncte')).toBeVisible(
-    FUNCTION_WAIT,
+    FUNCTION_WAIT_OPTIONS,
   );
   await expect(secondPage.getByLabel('Sânziana, 7 puncte')).toBeVisible();
   await secondContext.close();
 
   await pressButton(page, 'Actualizează clasamentul');
-  await expect(page.getByLabel('Locul 1: Făt-Frumos, 10 puncte')).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByLabel('Locul 1: Făt-Frumos, 10 puncte')).toBeVisible(
+    FUNCTION_WAIT_OPTIONS,
+  );
   await inspectScreen(page, 'competition-submitted');
   await page.getByText(/^La punctaj egal/).scrollIntoViewIfNeeded();
   await expect(page.getByLabel('Sânziana (tu), 7 puncte')).toBeVisible();
@@ -109,7 +111,7 @@ test('a student signs in and reads last week’s ranking and solutions', async (
   await inspectScreen(page, 'competition-offline');
 
   await pressDevMenuControl(page, 'switch', 'Offline');
-  await expect(page.getByText('Concurs încheiat')).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByText('Concurs încheiat')).toBeVisible(FUNCTION_WAIT_OPTIONS);
   await inspectScreen(page, 'competition-closed-week');
 
   await pressButton(page, 'Vezi soluțiile');
@@ -117,7 +119,7 @@ test('a student signs in and reads last week’s ranking and solutions', async (
   await inspectScreen(page, 'competition-solution');
 
   await page.goto('/competition/quiz/2026-W01');
-  await expect(page.getByText('Săptămâna s-a încheiat')).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByText('Săptămâna s-a încheiat')).toBeVisible(FUNCTION_WAIT_OPTIONS);
   await inspectScreen(page, 'competition-quiz-ended');
 });
 
@@ -133,7 +135,7 @@ test('the server refuses an obscene nickname that an older form accepted', async
 
   await submitAnswers(page, 'Otilia');
 
-  await expect(page.getByText(/^Porecla ta nu poate apărea/)).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByText(/^Porecla ta nu poate apărea/)).toBeVisible(FUNCTION_WAIT_OPTIONS);
   await inspectScreen(page, 'competition-refused');
 });
 
@@ -154,6 +156,8 @@ test('a link to the quiz does not reopen finished answers', async ({ page }) => 
 
   await page.unroute('**/submitCompetitionAnswers');
   await page.reload();
-  await expect(page.getByRole('heading', { name: 'Ești în clasament' })).toBeVisible(FUNCTION_WAIT);
+  await expect(page.getByRole('heading', { name: 'Ești în clasament' })).toBeVisible(
+    FUNCTION_WAIT_OPTIONS,
+  );
   await inspectScreen(page, 'competition-quiz-submitted');
 });

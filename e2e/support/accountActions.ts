@@ -1,21 +1,19 @@
 import { expect, type Page } from '@playwright/test';
 
 import { openTab, pressButton } from './appActions';
+import { FUNCTION_WAIT_OPTIONS } from './functionWait';
 
 type Credentials = { email: string; password: string };
 
-/** Each emulated function starts its own process on the first call. */
-const SIGN_IN_TIMEOUT_MS = 90_000;
-
 export async function fillCredentials(page: Page, { email, password }: Credentials) {
-  await page.getByLabel('E-mail').fill(email, { timeout: SIGN_IN_TIMEOUT_MS });
+  await page.getByLabel('E-mail').fill(email, FUNCTION_WAIT_OPTIONS);
   await page.getByLabel('Parolă').fill(password);
 }
 
 export async function waitForSignIn(page: Page) {
-  await expect(page.getByText('Ai intrat în cont.', { exact: true })).toBeVisible({
-    timeout: SIGN_IN_TIMEOUT_MS,
-  });
+  await expect(page.getByText('Ai intrat în cont.', { exact: true })).toBeVisible(
+    FUNCTION_WAIT_OPTIONS,
+  );
 }
 
 /** Completes the sign-in page that the app has opened, and waits until the app is signed in. */
