@@ -2,7 +2,7 @@ const { version } = require('./package.json');
 
 const APPLICATION_ID = 'ro.sporlabac.app';
 /** Both stores require a higher number for each upload. */
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const BRAND_COLOR = '#4B32AF';
 
 /** Declared by the native template or by a dependency, for a feature that the app does not use. */
