@@ -54,7 +54,7 @@ export function ConfirmDialog({
         onDismiss={onCancel}
         contentContainerStyle={styles.dialog}
       >
-        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.content}>
           <View style={styles.icon}>
             <IconTile
               icon={icon}
