@@ -44,7 +44,7 @@ export function CorrectionResult({ uid, correction }: Props): ReactElement {
         <ScreenHeader
           title={t('title')}
           subtitle={correction.title}
-          trailing={<Badge isInHeader label={`${awardedPoints} / ${maxPoints}`} />}
+          trailing={<Badge label={`${awardedPoints} / ${maxPoints}`} />}
           onBack={goBack}
         />
       }

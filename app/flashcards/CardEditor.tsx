@@ -101,12 +101,7 @@ export function CardEditor({ pack, card, onBack }: Props): ReactElement {
     />
   ) : (
     addedCount > 0 && (
-      <Badge
-        isInHeader
-        tone="success"
-        icon={Check}
-        label={t('addedCount', { count: addedCount })}
-      />
+      <Badge tone="success" icon={Check} label={t('addedCount', { count: addedCount })} />
     )
   );
 

@@ -80,7 +80,7 @@ export function ItemReview({
         <ScreenHeader
           title={t('itemTitle', { label: item.label })}
           subtitle={t('paperName', { paperNumber: attempt.paperNumber })}
-          trailing={<PointsBadge {...score} maxPoints={item.points} isInHeader />}
+          trailing={<PointsBadge {...score} maxPoints={item.points} />}
           onBack={navigation.goBack}
         />
       }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
+import { Badge, IsInsideHeaderContext } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { SubjectIcon } from '@/components/ui/SubjectIcon';
@@ -36,11 +36,12 @@ export function ExamCountdown({ papers }: { papers: ExamPaper[] }): ReactElement
         onPress={() => setIsCalendarVisible(true)}
         style={styles.button}
       >
-        <Badge
-          isInHeader
-          icon={CalendarDays}
-          label={nextPaper ? formatTimeLeft(nextPaper) : t('exam.finished')}
-        />
+        <IsInsideHeaderContext value>
+          <Badge
+            icon={CalendarDays}
+            label={nextPaper ? formatTimeLeft(nextPaper) : t('exam.finished')}
+          />
+        </IsInsideHeaderContext>
       </Touchable>
       <Sheet
         isVisible={isCalendarVisible}

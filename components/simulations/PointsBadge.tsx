@@ -5,26 +5,13 @@ import { Badge } from '@/components/ui/Badge';
 
 import { getScoreTone } from './getScoreTone';
 
-type Props = {
-  awardedPoints: number;
-  maxPoints: number;
-  openPoints?: number;
-  isInHeader?: boolean;
-};
+type Props = { awardedPoints: number; maxPoints: number; openPoints?: number };
 
-export function PointsBadge({
-  awardedPoints,
-  maxPoints,
-  openPoints = 0,
-  isInHeader,
-}: Props): ReactElement {
+export function PointsBadge({ awardedPoints, maxPoints, openPoints = 0 }: Props): ReactElement {
   const { t } = useTranslation('simulations');
-  if (openPoints > 0) {
-    return <Badge isInHeader={isInHeader} label={t('result.open', { points: openPoints })} />;
-  }
+  if (openPoints > 0) return <Badge label={t('result.open', { points: openPoints })} />;
   return (
     <Badge
-      isInHeader={isInHeader}
       tone={getScoreTone(awardedPoints, maxPoints)}
       label={`${awardedPoints} / ${maxPoints}`}
     />

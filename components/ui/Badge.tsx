@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_CHROME_FONT_SCALE, RADII, SPACING, type Tone, TONES } from '@/constants/theme';
@@ -10,16 +10,14 @@ import { useTheme } from './theme';
 
 const ON_GRADIENT_TONE = { text: 'onPrimary', container: 'onPrimaryOverlay' } as const;
 
-type Props = {
-  label: string;
-  tone?: Tone | 'onGradient';
-  icon?: LucideIcon;
-  /** Limits enlarged text, which would take the width of the header's title. */
-  isInHeader?: boolean;
-};
+/** Inside a header, a badge limits enlarged text, which would take the width of the title. */
+export const IsInsideHeaderContext = createContext(false);
 
-export function Badge({ label, tone = 'primary', icon, isInHeader = false }: Props): ReactElement {
+type Props = { label: string; tone?: Tone | 'onGradient'; icon?: LucideIcon };
+
+export function Badge({ label, tone = 'primary', icon }: Props): ReactElement {
   const { colors } = useTheme();
+  const isInsideHeader = useContext(IsInsideHeaderContext);
   const { text, container } = tone === 'onGradient' ? ON_GRADIENT_TONE : TONES[tone];
 
   // The outer row keeps the pill at its content's width inside a stretching column.
@@ -30,7 +28,7 @@ export function Badge({ label, tone = 'primary', icon, isInHeader = false }: Pro
         <AppText
           variant="captionStrong"
           color={text}
-          maxFontSizeMultiplier={isInHeader ? MAX_CHROME_FONT_SCALE : undefined}
+          maxFontSizeMultiplier={isInsideHeader ? MAX_CHROME_FONT_SCALE : undefined}
           style={styles.label}
         >
           {label}

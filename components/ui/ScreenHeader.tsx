@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_CHROME_FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { IsInsideHeaderContext } from './Badge';
 import { IconButton } from './IconButton';
 
 type Props = {
@@ -56,7 +57,11 @@ export function ScreenHeader({
           </AppText>
         )}
       </View>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {trailing && (
+        <View style={styles.trailing}>
+          <IsInsideHeaderContext value>{trailing}</IsInsideHeaderContext>
+        </View>
+      )}
     </View>
   );
 }
