@@ -1,3 +1,5 @@
+import { capitalizeText } from '@/domain/text/capitalizeText';
+
 import { i18n } from './i18n';
 
 const DATE_FORMATS = {
@@ -12,5 +14,5 @@ const DATE_FORMATS = {
 /** Formats `instantMs` in the app's language and the device's time zone, with an initial capital. */
 export function formatDate(instantMs: number, format: keyof typeof DATE_FORMATS): string {
   const text = new Date(instantMs).toLocaleString(i18n.language, DATE_FORMATS[format]);
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalizeText(text);
 }

@@ -18,6 +18,7 @@ import { showLinkFailure } from '@/components/ui/showLinkFailure';
 import { FullTextLinks } from '@/components/works/FullTextLinks';
 import { WorkSummary } from '@/components/works/WorkSummary';
 import { GRADIENTS } from '@/constants/theme';
+import { capitalizeText } from '@/domain/text/capitalizeText';
 import {
   listWorkExerciseIds,
   WORK_TEXT_IDS,
@@ -41,7 +42,7 @@ export function WorkScreen({ navigation, route }: StackScreenProps<'Work'>): Rea
   const work = findWork(workId);
   if (!work) return <UnknownWork />;
   const itemCount = listWorkExerciseIds(work, 'workQuiz').length;
-  const speciesLabel = work.species.charAt(0).toUpperCase() + work.species.slice(1);
+  const speciesLabel = capitalizeText(work.species);
 
   function openExercises(scope: WorkExerciseScope): void {
     navigation.navigate('ExercisePlayer', { scope, scopeId: workId });

@@ -1,6 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { ServerServices } from '@/functions/src/serverServices';
 
-const PREMIUM_DURATION_MS = 365 * 24 * 60 * 60_000;
+const PREMIUM_DURATION_MS = 365 * millisecondsInDay;
 
 export const TEST_PASSWORD = 'sporlabac';
 

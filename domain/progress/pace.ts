@@ -1,3 +1,4 @@
+import { sumBy } from '../numbers/sumBy';
 import type { ExamPaper } from './examCalendar';
 import { roundUpEstimate, type StudyStep } from './studySteps';
 
@@ -26,9 +27,8 @@ export function calculatePace(
   let cumulativeMinutes = backlogMinutes;
   let requiredMinutesPerDay = 0;
   for (const { subjectId, daysLeft } of papers) {
-    cumulativeMinutes += steps
-      .filter((step) => step.subjectId === subjectId)
-      .reduce((sum, { minutes }) => sum + minutes * REPETITION_MULTIPLIER, 0);
+    const subjectSteps = steps.filter((step) => step.subjectId === subjectId);
+    cumulativeMinutes += sumBy(subjectSteps, ({ minutes }) => minutes * REPETITION_MULTIPLIER);
     const paperMinutesPerDay = roundUpEstimate(cumulativeMinutes / daysLeft);
     requiredMinutesPerDay = Math.max(requiredMinutesPerDay, paperMinutesPerDay);
   }

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { baseRecordSchema, instantSchema } from './baseRecordSchema';
@@ -5,7 +6,7 @@ import { baseRecordSchema, instantSchema } from './baseRecordSchema';
 export const MAX_PACK_TITLE_LENGTH = 100;
 
 /** How long the cards of a deleted pack are kept. A later rename on another device restores it. */
-export const DELETED_PACK_RETENTION_MS = 30 * 24 * 60 * 60_000;
+export const DELETED_PACK_RETENTION_MS = 30 * millisecondsInDay;
 
 /** The collections whose records have a `packId`, and are erased with their pack. */
 export const PACK_CONTENT_COLLECTIONS = ['cards', 'cardSchedules'] as const;

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import * as logger from 'firebase-functions/logger';
 
 import { defineScheduledJob } from '../platform/defineScheduledJob';
@@ -7,7 +8,7 @@ import { deleteUserData } from './deletionSteps';
 import { getSignInCodes } from './signInCodes';
 
 /** Longer than the lifetime of any token, and of any function call, from before the deletion. */
-export const DELETED_USER_RETENTION_MS = 24 * 60 * 60_000;
+export const DELETED_USER_RETENTION_MS = millisecondsInDay;
 
 /**
  * Repeats each recent deletion, which finishes a failed one and removes what a call in progress

@@ -1,0 +1,4 @@
+/** Returns `text` with its first character in upper case. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
